@@ -1,11 +1,16 @@
 import type { AppLifecycle } from "./app-lifecycle";
+import type { AudioPlayback } from "./audio-playback";
 import type { Links } from "./links";
 import type { NetworkStatus } from "./network-status";
+import type { Notifications } from "./notifications";
 import type { Permissions } from "./permissions";
+import type { PushGateway } from "./push-gateway";
 import type { QrScanner } from "./qr-scanner";
 import type { RandomSource } from "./random-source";
 import type { KeyValueStorage, SecureStorage } from "./storage";
+import type { SystemCallUi } from "./system-call-ui";
 import type { Transport } from "./transport";
+import type { WebRtcAdapter } from "./web-rtc";
 
 /** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
 export interface Adapters {
@@ -18,4 +23,9 @@ export interface Adapters {
   links: Links;
   QrScanner: QrScanner;
   randomSource: RandomSource;
+  webRtc: WebRtcAdapter;
+  systemCallUi: SystemCallUi;
+  pushGateway: PushGateway;
+  notifications: Notifications;
+  audioPlayback: AudioPlayback;
 }
