@@ -1,0 +1,1 @@
+"""The production phone server: Asterisk, driven through ARI and SIP over WebSocket."""
