@@ -1,0 +1,74 @@
+import { View } from "react-native";
+
+import { getTint, useColors, type ColorToken } from "@/hooks/use-colors";
+import type { Presence } from "@/lib/directory/presence";
+import { getInitials } from "@/lib/format/initials";
+
+import { Icon, type IconName } from "./icon";
+import { PresenceDot } from "./presence";
+import { Text } from "./text";
+
+const AVATAR_COLORS: ColorToken[] = ["primary", "success", "dnd", "warning", "teal", "pink"];
+
+export function getAvatarColor(id: string): ColorToken {
+  const hash = [...id].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
+  return AVATAR_COLORS[hash % AVATAR_COLORS.length] ?? "primary";
+}
+
+interface AvatarProps {
+  /** Selects the tint, so that a person has one color on every screen. */
+  id: string;
+  /** Without a name that has letters, the avatar is a gray person icon. */
+  name?: string | null;
+  /** Replaces the initials, as for a group. */
+  icon?: IconName;
+  /** 30 beside bubbles, 44 in lists, 96 in details and calls. */
+  size?: number;
+  presence?: Presence;
+  /** The color behind the avatar, which the ring around the presence dot repeats. */
+  ringColor?: ColorToken;
+}
+
+export function Avatar({
+  id,
+  name,
+  icon,
+  size = 44,
+  presence,
+  ringColor = "background",
+}: AvatarProps) {
+  const colors = useColors();
+  const initials = getInitials(name ?? "");
+  const color = initials || icon ? getAvatarColor(id) : "muted";
+  const fontSize = Math.round(size * 0.37);
+  const dotOffset = size * 0.06 - 5;
+
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundColor: getTint(colors[color]) }}
+    >
+      {icon || !initials ? (
+        <Icon name={icon ?? "person"} size={size * 0.52} color={color} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          weight="semibold"
+          color={color}
+          style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
+        >
+          {initials}
+        </Text>
+      )}
+      {presence && (
+        <View
+          className="absolute rounded-full p-0.5"
+          style={{ right: dotOffset, bottom: dotOffset, backgroundColor: colors[ringColor] }}
+        >
+          <PresenceDot presence={presence} size={size > 64 ? 20 : 13} />
+        </View>
+      )}
+    </View>
+  );
+}

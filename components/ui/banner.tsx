@@ -1,0 +1,63 @@
+import { View } from "react-native";
+
+import { getTint, useColors, type ColorToken } from "@/hooks/use-colors";
+import { useIsOnline } from "@/hooks/use-is-online";
+
+import { Icon, type IconName } from "./icon";
+import { Pressable } from "./pressable";
+import { Text } from "./text";
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  color?: ColorToken;
+  action?: { label: string; onPress: () => void };
+  /** Replaces the default margins, which suit the top of a list. */
+  className?: string;
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  color = "warning",
+  action,
+  className = "mx-4 mb-2",
+}: BannerProps) {
+  const backgroundColor = getTint(useColors()[color]);
+  return (
+    <View
+      className={`min-h-touch flex-row items-center gap-3 rounded-input pl-3.5 ${action ? "" : "pr-3.5"} ${className}`}
+      style={{ backgroundColor }}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <View accessible role="alert" aria-live="polite" className="flex-1 py-2.5">
+        <Text variant="secondary" weight="semibold" color="foreground">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="secondary" color="foreground">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Pressable
+          className="min-h-touch justify-center self-stretch pl-1 pr-3.5"
+          onPress={action.onPress}
+        >
+          <Text variant="secondary" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+/** Renders nothing while the phone is online. */
+export function OfflineBanner(props: Pick<BannerProps, "message" | "className">) {
+  const isOnline = useIsOnline();
+  return isOnline ? null : <Banner icon="offline" color="muted" title="No connection" {...props} />;
+}

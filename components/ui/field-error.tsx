@@ -1,0 +1,17 @@
+import { View } from "react-native";
+
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+export function FieldError({ message }: { message: string }) {
+  return (
+    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
+      <View className="pt-px">
+        <Icon name="error" size={16} color="danger" />
+      </View>
+      <Text variant="secondary" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { SymbolView } from "expo-symbols";
+import { Platform } from "react-native";
+
+import { useColors, type ColorToken } from "@/hooks/use-colors";
+
+import { ICONS, type IconName } from "./icon-names";
+
+export type { IconName };
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** A decorative icon. The control that contains it carries the accessibility label. */
+export function Icon({ name, size = 22, color = "foreground" }: IconProps) {
+  const tintColor = useColors()[color];
+  const { ios, material } = ICONS[name];
+  return Platform.OS === "ios" ? (
+    <SymbolView aria-hidden name={ios} size={size} tintColor={tintColor} />
+  ) : (
+    <MaterialIcons aria-hidden name={material} size={size} color={tintColor} />
+  );
+}

@@ -1,0 +1,103 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { RefreshControl, View } from "react-native";
+
+import { useColors } from "@/hooks/use-colors";
+import { useIsOnline } from "@/hooks/use-is-online";
+
+import { Banner, OfflineBanner } from "./banner";
+import { EmptyState, ErrorState, type EmptyStateProps } from "./empty-state";
+import { SkeletonRows } from "./skeleton";
+import { Spinner } from "./spinner";
+
+/** The part of a useQuery or useInfiniteQuery result that the list reads. */
+export interface ListQuery {
+  data: unknown;
+  isError: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+}
+
+interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data" | "ListEmptyComponent"> {
+  query: ListQuery;
+  items: readonly Item[];
+  emptyState: EmptyStateProps;
+  /** Replaces the skeleton rows, for a list of cards. */
+  skeleton?: ReactElement;
+  /** A second line for the "No connection" banner. */
+  offlineMessage?: string;
+}
+
+/** A virtualized list with loading, empty, error and offline states, pull to refresh and paging. */
+export function QueryList<Item>({
+  query,
+  items,
+  emptyState,
+  skeleton = <SkeletonRows />,
+  offlineMessage,
+  ...listProps
+}: QueryListProps<Item>) {
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const hasData = query.data !== undefined;
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function fetchNextPage() {
+    if (query.hasNextPage) void query.fetchNextPage?.({ cancelRefetch: false });
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (hasData) return <EmptyState {...emptyState} />;
+    if (!isOnline) {
+      const message = "This will load when you’re back online.";
+      return <EmptyState icon="offline" color="muted" title="No connection" message={message} />;
+    }
+    if (query.isError) return <ErrorState isRetrying={query.isFetching} onRetry={refreshList} />;
+    return skeleton;
+  }
+
+  return (
+    <View className="flex-1">
+      {hasData && <OfflineBanner message={offlineMessage} />}
+      {hasData && isOnline && query.isError && (
+        <Banner
+          icon="warning"
+          title="Couldn’t refresh"
+          action={{ label: "Retry", onPress: refreshList }}
+        />
+      )}
+      <FlashList
+        data={items}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // New rows arrive at the top, where anchoring would leave them out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={
+          <View className="h-14 justify-center">{query.isFetchingNextPage && <Spinner />}</View>
+        }
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing && isOnline}
+            tintColor={colors.muted}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+            onRefresh={refreshList}
+          />
+        }
+        onEndReached={fetchNextPage}
+        onEndReachedThreshold={1}
+        {...listProps}
+      />
+    </View>
+  );
+}

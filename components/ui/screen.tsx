@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "./text";
+
+/** Leaves room for a field's error message between the field and the keyboard. */
+const KEYBOARD_OFFSET = 72;
+
+interface ScreenProps {
+  /** The edges to keep clear. The default suits a screen below a navigation header. */
+  edges?: readonly ("top" | "bottom")[];
+  className?: string;
+  children: ReactNode;
+}
+
+export function Screen({ edges = ["bottom"], className = "", children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: edges.includes("top") ? insets.top : 0,
+        paddingBottom: edges.includes("bottom") ? insets.bottom : 0,
+      }}
+    >
+      <View className={`flex-1 ${className}`}>{children}</View>
+    </View>
+  );
+}
+
+/** Scrolls its children and keeps the focused input above the keyboard. */
+export function ScrollContent({ className = "gap-6 p-4", children }: Omit<ScreenProps, "edges">) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View className={`grow ${className}`}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** A screen of cards or a form. */
+export function ScrollScreen({ edges, ...contentProps }: ScreenProps) {
+  return (
+    <Screen edges={edges}>
+      <ScrollContent {...contentProps} />
+    </Screen>
+  );
+}
+
+interface TabScreenProps {
+  title: string;
+  /** Controls beside the title. */
+  headerRight?: ReactNode;
+  children: ReactNode;
+}
+
+/** The root of a tab, with its large title. */
+export function TabScreen({ title, headerRight, children }: TabScreenProps) {
+  return (
+    <Screen edges={["top"]}>
+      <View className="min-h-[64px] flex-row items-center gap-2 py-2 pl-gutter pr-4">
+        <Text role="heading" variant="largeTitle" numberOfLines={1} className="flex-1">
+          {title}
+        </Text>
+        {headerRight}
+      </View>
+      {children}
+    </Screen>
+  );
+}

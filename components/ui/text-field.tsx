@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { FieldError } from "./field-error";
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+import { TextInput, type TextInputProps } from "./text-input";
+
+interface TextFieldProps extends Omit<TextInputProps, "className"> {
+  label: string;
+  /** Shown below the input unless there is an error. */
+  hint?: string;
+  error?: string;
+}
+
+/** A labeled input. With `secureTextEntry` it gets a button that reveals the text. */
+export function TextField({
+  label,
+  hint,
+  error,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const validBorderClassName = isFocused ? "border-primary" : "border-outline";
+
+  return (
+    <View className="gap-1.5">
+      <Text aria-hidden variant="secondary" weight="semibold" color="foreground">
+        {label}
+      </Text>
+      <View
+        className={`flex-row items-center rounded-input border bg-surface ${error ? "border-danger" : validBorderClassName}`}
+      >
+        <TextInput
+          aria-label={label}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          className="min-h-[50px] min-w-0 flex-1 px-3.5 py-3 text-[16px]"
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? "eyeOff" : "eye"}
+            label={isRevealed ? "Hide characters" : "Show characters"}
+            color="muted"
+            className="mr-1"
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      {error ? (
+        <FieldError message={error} />
+      ) : hint ? (
+        <Text variant="secondary">{hint}</Text>
+      ) : null}
+    </View>
+  );
+}
