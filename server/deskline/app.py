@@ -1,0 +1,62 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from deskline.clock import Clock
+from deskline.context import AppContext, Gateways
+from deskline.control_connection import hold_control_connection
+from deskline.directory.events import DirectoryChangedEvent
+from deskline.error_handlers import BodyLimitErrorMiddleware, add_error_handlers
+from deskline.errors import ErrorResponse
+from deskline.realtime.dispatch import ClientEventHandlers
+from deskline.realtime.router import create_realtime_router
+from deskline.settings import Settings
+
+# A route that takes more sets its own max_body_size.
+MAX_BODY_BYTES = 128 * 1024
+
+CLIENT_EVENT_HANDLERS: ClientEventHandlers = {}
+
+
+def create_api() -> FastAPI:
+    """Builds the routes, which is all that the OpenAPI export needs."""
+    app = FastAPI(
+        title="Deskline",
+        version=version("deskline"),
+        openapi_url=None,
+        lifespan=run_services,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    add_error_handlers(app)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.include_router(create_realtime_router(CLIENT_EVENT_HANDLERS))
+    return app
+
+
+def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> FastAPI:
+    app = create_api()
+    app.state.context = AppContext(settings, gateways, clock)
+    return app
+
+
+@asynccontextmanager
+async def run_services(app: FastAPI) -> AsyncIterator[None]:
+    """Starts the long-lived services in order, and stops them in reverse order."""
+    context: AppContext = app.state.context
+    async with AsyncExitStack() as stack:
+        await stack.enter_async_context(
+            hold_control_connection(
+                context.settings.database_url,
+                lambda: context.hub.send_to_all(DirectoryChangedEvent()),
+            )
+        )
+        stack.push_async_callback(context.database.engine.dispose)
+        stack.push_async_callback(context.background_tasks.close)
+        context.scheduler.start()
+        stack.callback(context.scheduler.shutdown)
+        yield

@@ -1,0 +1,52 @@
+import math
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from limits import RateLimitItem, RateLimitItemPerMinute
+from limits.storage import MemoryStorage
+from limits.strategies import MovingWindowRateLimiter
+
+from deskline.errors import RateLimitedError
+
+ACCOUNT_AND_ADDRESS_LIMIT = RateLimitItemPerMinute(10, 5)
+# Higher, so that guesses from one address cannot lock the owner out at another.
+ACCOUNT_LIMIT = RateLimitItemPerMinute(100, 60)
+# Counts failures only, since a whole office signs in from one address.
+ADDRESS_FAILURE_LIMIT = RateLimitItemPerMinute(100, 5)
+
+
+class AttemptLimiter:
+    """Limits password attempts by account and by client address."""
+
+    def __init__(self) -> None:
+        self._limiter = MovingWindowRateLimiter(MemoryStorage())
+
+    @contextmanager
+    def limit_attempt(self, account: str, address: str) -> Iterator[None]:
+        """Wraps one password check, which has failed if it raises.
+
+        The attempt counts before the check runs, so concurrent guesses cannot exceed the limit.
+        """
+        if not self._limiter.test(ADDRESS_FAILURE_LIMIT, "address", address):
+            raise self._create_error(ADDRESS_FAILURE_LIMIT, "address", address)
+        self._count_attempt(ACCOUNT_AND_ADDRESS_LIMIT, "pair", address, account)
+        self._count_attempt(ACCOUNT_LIMIT, "account", account)
+        try:
+            yield
+        except Exception:
+            self._limiter.hit(ADDRESS_FAILURE_LIMIT, "address", address)
+            raise
+        self._limiter.clear(ACCOUNT_AND_ADDRESS_LIMIT, "pair", address, account)
+        self._limiter.clear(ACCOUNT_LIMIT, "account", account)
+
+    def _count_attempt(self, limit: RateLimitItem, *key: str) -> None:
+        if not self._limiter.hit(limit, *key):
+            raise self._create_error(limit, *key)
+
+    def _create_error(self, limit: RateLimitItem, *key: str) -> RateLimitedError:
+        reset_time = self._limiter.get_window_stats(limit, *key).reset_time
+        return RateLimitedError(
+            f"password attempts exceed the limit of {limit}",
+            retry_after_sec=max(1, math.ceil(reset_time - time.time())),
+        )

@@ -1,0 +1,35 @@
+from dataclasses import dataclass
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from deskline.auth.rate_limit import AttemptLimiter
+from deskline.auth.tokens import TokenSigner
+from deskline.background_tasks import BackgroundTasks
+from deskline.clock import Clock
+from deskline.database import Database
+from deskline.directory.presence import PresenceService
+from deskline.realtime.hub import RealtimeHub
+from deskline.settings import Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class Gateways:
+    """The external systems. Each entry point passes in its own implementations."""
+
+
+class AppContext:
+    """Everything that lives as long as the server."""
+
+    def __init__(self, settings: Settings, gateways: Gateways, clock: Clock) -> None:
+        self.settings = settings
+        self.gateways = gateways
+        self.clock = clock
+        self.background_tasks = BackgroundTasks()
+        self.database = Database(settings, self.background_tasks)
+        # A job that is due must run however late it is; by default it is dropped after 1 s.
+        self.scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+        self.hub = RealtimeHub()
+        self.token_signer = TokenSigner(settings.secret_key, clock)
+        self.attempt_limiter = AttemptLimiter()
+        self.presence = PresenceService(self.database, self.hub)

@@ -1,0 +1,34 @@
+from pathlib import Path
+
+from pydantic import Field, HttpUrl, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    """Base of every settings class. An empty variable counts as unset."""
+
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_pool_size: int = Field(default=10, ge=1)
+
+
+class Settings(DatabaseSettings):
+    public_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    data_directory: Path = Path("data")
+    host: str = "127.0.0.1"
+    port: int = 8000
+    access_token_ttl_sec: int = Field(default=15 * 60, ge=1)
+
+    @field_validator("public_url")
+    @classmethod
+    def normalize_public_url(cls, value: str) -> str:
+        url = HttpUrl(value)
+        if url.scheme != "https" or url.path != "/" or url.query or url.fragment or url.username:
+            raise ValueError("must be an https URL with no path, such as https://phone.example.com")
+        return str(url).removesuffix("/")

@@ -1,0 +1,81 @@
+from contextlib import AsyncExitStack
+from datetime import timedelta
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from deskline.app import create_app
+from deskline.context import Gateways
+from deskline.migrations import upgrade_database
+from deskline.settings import Settings
+from tests.support.clock import FakeClock, advance_time_and_run_jobs
+from tests.support.databases import create_temporary_database
+from tests.support.factory import Factory
+
+
+@pytest.fixture(scope="session")
+def template_database_url():
+    with create_temporary_database() as url:
+        upgrade_database(url)
+        yield url
+
+
+@pytest.fixture
+def database_url(template_database_url):
+    with create_temporary_database(template_database_url) as url:
+        yield url
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        database_pool_size=2,
+        public_url="https://phone.example.com",
+        secret_key="test-secret-key-of-at-least-32-characters",
+        data_directory=tmp_path / "data",
+        # Tests advance the clock by hours, and their devices do not refresh.
+        access_token_ttl_sec=30 * 24 * 3600,
+    )
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def gateways():
+    return Gateways()
+
+
+@pytest.fixture
+async def app(settings, gateways, clock):
+    app = create_app(settings, gateways, clock)
+    async with app.router.lifespan_context(app):
+        app.state.context.scheduler.pause()
+        yield app
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+async def client(app, settings):
+    """An HTTP client with no credentials."""
+    async with AsyncClient(transport=ASGITransport(app), base_url=settings.public_url) as client:
+        yield client
+
+
+@pytest.fixture
+async def factory(app):
+    async with AsyncExitStack() as exit_stack:
+        yield Factory(app, exit_stack)
+
+
+@pytest.fixture
+def advance_time(context):
+    """`await advance_time(seconds=30)` moves the clock and runs the jobs that become due."""
+    return lambda **duration: advance_time_and_run_jobs(context, timedelta(**duration))
