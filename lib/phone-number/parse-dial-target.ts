@@ -1,0 +1,50 @@
+import { parseDigits, parsePhoneNumberFromString } from "libphonenumber-js";
+
+import { isEmergencyNumber } from "./emergency-numbers";
+import { getCountryCode } from "./region";
+
+export interface DialTarget {
+  kind: "extension" | "external" | "emergency" | "invalid";
+  /** E.164 for an external number, the digits for the other kinds, and "" when invalid. */
+  number: string;
+}
+
+const MAX_TEXT_LENGTH = 200;
+/** Direction marks, zero-width spaces and soft hyphens, which come along with copied numbers. */
+const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
+const LEADING_LABEL = /^(?:tel|callto|phone|mobile|extension|ext|x)[\s.:/]*/i;
+/** The far end's own extension or pause digits, as in ";ext=12", " x12" or ",,12". */
+const TRAILING_EXTENSION = /(?:[;,]|(?:extension|ext|x)[\s.:]*\d+$).*/i;
+const SEPARATORS = /[\s()[\]./\p{Pd}\u2212]/gu;
+/** Extensions, queue numbers and park slots, or a feature code of the company's dialplan. */
+const INTERNAL_NUMBER = /^(?:\d{2,6}|[*#][\d*#]{1,15})$/;
+
+const INVALID_TARGET: DialTarget = { kind: "invalid", number: "" };
+
+/** Removes labels and formatting from typed or pasted `text`. Other characters stay. */
+export function normalizeDialText(text: string): string {
+  return text
+    .normalize("NFKC")
+    .replace(INVISIBLE_CHARACTERS, "")
+    .trim()
+    .replace(LEADING_LABEL, "")
+    .replace(/^%2B/i, "+")
+    .replace(TRAILING_EXTENSION, "")
+    .replace(/^(\+[\d\s]+)\(0\)/, "$1")
+    .replace(SEPARATORS, "")
+    .replace(/\p{Nd}/gu, (digit) => parseDigits(digit) || digit);
+}
+
+/** Classifies typed or pasted `text`. National numbers are read in the region `regionCode`. */
+export function parseDialTarget(text: string, regionCode: string): DialTarget {
+  if (text.length > MAX_TEXT_LENGTH) return INVALID_TARGET;
+  const dialText = normalizeDialText(text);
+  if (isEmergencyNumber(dialText, regionCode)) return { kind: "emergency", number: dialText };
+  if (INTERNAL_NUMBER.test(dialText)) return { kind: "extension", number: dialText };
+  if (!/^\+?\d+$/.test(dialText)) return INVALID_TARGET;
+
+  const phoneNumber = parsePhoneNumberFromString(dialText, getCountryCode(regionCode));
+  return phoneNumber?.isPossible()
+    ? { kind: "external", number: phoneNumber.number }
+    : INVALID_TARGET;
+}

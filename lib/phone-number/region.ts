@@ -1,0 +1,6 @@
+import { isSupportedCountry, type CountryCode } from "libphonenumber-js";
+
+/** Returns undefined for an unknown region, in which only international numbers parse. */
+export function getCountryCode(regionCode: string): CountryCode | undefined {
+  return isSupportedCountry(regionCode) ? regionCode : undefined;
+}
