@@ -11,6 +11,9 @@ from deskline.control_connection import hold_control_connection
 from deskline.directory.events import DirectoryChangedEvent
 from deskline.error_handlers import BodyLimitErrorMiddleware, add_error_handlers
 from deskline.errors import ErrorResponse
+from deskline.files.router import FileAccessRules, create_files_router
+from deskline.push.router import router as push_router
+from deskline.push.router import webhook_router as push_webhook_router
 from deskline.realtime.dispatch import ClientEventHandlers
 from deskline.realtime.router import create_realtime_router
 from deskline.settings import Settings
@@ -19,6 +22,7 @@ from deskline.settings import Settings
 MAX_BODY_BYTES = 128 * 1024
 
 CLIENT_EVENT_HANDLERS: ClientEventHandlers = {}
+FILE_ACCESS_RULES: FileAccessRules = {}
 
 
 def create_api() -> FastAPI:
@@ -35,6 +39,9 @@ def create_api() -> FastAPI:
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.include_router(create_realtime_router(CLIENT_EVENT_HANDLERS))
+    app.include_router(create_files_router(FILE_ACCESS_RULES))
+    app.include_router(push_router)
+    app.webhooks.include_router(push_webhook_router)
     return app
 
 
@@ -56,7 +63,11 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
             )
         )
         stack.push_async_callback(context.database.engine.dispose)
+        stack.push_async_callback(context.gateways.push_sender.close)
+        if context.gateways.sms_gateway:
+            stack.push_async_callback(context.gateways.sms_gateway.close)
         stack.push_async_callback(context.background_tasks.close)
+        context.scheduler.add_job(context.files.delete_unreferenced_files, "interval", hours=6)
         context.scheduler.start()
         stack.callback(context.scheduler.shutdown)
         yield

@@ -9,13 +9,21 @@ from deskline.background_tasks import BackgroundTasks
 from deskline.clock import Clock
 from deskline.database import Database
 from deskline.directory.presence import PresenceService
+from deskline.files.service import FileService
+from deskline.files.storage import FileStorage
+from deskline.push.sender import PushSender
+from deskline.push.service import PushService
 from deskline.realtime.hub import RealtimeHub
 from deskline.settings import Settings
+from deskline.sms.gateway import SmsGateway
 
 
 @dataclass(frozen=True, kw_only=True)
 class Gateways:
     """The external systems. Each entry point passes in its own implementations."""
+
+    push_sender: PushSender
+    sms_gateway: SmsGateway | None
 
 
 class AppContext:
@@ -33,3 +41,8 @@ class AppContext:
         self.token_signer = TokenSigner(settings.secret_key, clock)
         self.attempt_limiter = AttemptLimiter()
         self.presence = PresenceService(self.database, self.hub)
+        self.push = PushService(
+            self.database, gateways.push_sender, self.presence, self.scheduler, clock
+        )
+        file_storage = FileStorage(settings.data_directory / "files")
+        self.files = FileService(self.database, file_storage, self.token_signer, clock)

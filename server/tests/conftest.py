@@ -8,6 +8,8 @@ from deskline.app import create_app
 from deskline.context import Gateways
 from deskline.migrations import upgrade_database
 from deskline.settings import Settings
+from dev.fake_push_sender import FakePushSender
+from dev.fake_sms_gateway import FakeSmsGateway
 from tests.support.clock import FakeClock, advance_time_and_run_jobs
 from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory
@@ -45,8 +47,18 @@ def clock():
 
 
 @pytest.fixture
-def gateways():
-    return Gateways()
+def push_sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def sms_gateway():
+    return FakeSmsGateway()
+
+
+@pytest.fixture
+def gateways(push_sender, sms_gateway):
+    return Gateways(push_sender=push_sender, sms_gateway=sms_gateway)
 
 
 @pytest.fixture
