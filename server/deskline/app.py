@@ -5,10 +5,13 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from deskline.auth.router import router as auth_router
 from deskline.clock import Clock
 from deskline.context import AppContext, Gateways
 from deskline.control_connection import hold_control_connection
-from deskline.directory.events import DirectoryChangedEvent
+from deskline.directory.events import DirectoryChangedEvent, PresenceSetEvent
+from deskline.directory.profile import set_status
+from deskline.directory.router import router as directory_router
 from deskline.error_handlers import BodyLimitErrorMiddleware, add_error_handlers
 from deskline.errors import ErrorResponse
 from deskline.files.router import FileAccessRules, create_files_router
@@ -21,7 +24,9 @@ from deskline.settings import Settings
 # A route that takes more sets its own max_body_size.
 MAX_BODY_BYTES = 128 * 1024
 
-CLIENT_EVENT_HANDLERS: ClientEventHandlers = {}
+CLIENT_EVENT_HANDLERS: ClientEventHandlers = {
+    PresenceSetEvent: set_status,
+}
 FILE_ACCESS_RULES: FileAccessRules = {}
 
 
@@ -38,6 +43,8 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.include_router(auth_router)
+    app.include_router(directory_router)
     app.include_router(create_realtime_router(CLIENT_EVENT_HANDLERS))
     app.include_router(create_files_router(FILE_ACCESS_RULES))
     app.include_router(push_router)

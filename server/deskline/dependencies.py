@@ -23,3 +23,11 @@ async def open_request_session(context: ContextDependency) -> AsyncIterator[Data
 
 # The "function" scope commits before the response is sent.
 SessionDependency = Annotated[DatabaseSession, Depends(open_request_session, scope="function")]
+
+
+async def get_client_address(connection: HTTPConnection) -> str:
+    """Behind a trusted proxy, uvicorn has already applied X-Forwarded-For."""
+    return connection.client.host if connection.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

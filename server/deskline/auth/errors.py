@@ -33,7 +33,7 @@ class WrongPasswordError(ApiError):
     status_code = 422
 
 
-class WeakPasswordError(ApiError):
+class PasswordTooShortError(ApiError):
     code = "password_too_short"
     status_code = 422
 

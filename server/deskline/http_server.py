@@ -1,0 +1,24 @@
+import uvicorn
+from starlette.types import ASGIApp
+
+from deskline.settings import Settings
+
+MAX_SOCKET_FRAME_BYTES = 128 * 1024
+SHUTDOWN_TIMEOUT_SEC = 10
+
+
+def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
+    config = uvicorn.Config(
+        app,
+        host=settings.host,
+        port=settings.port,
+        lifespan="on",
+        ws_max_size=MAX_SOCKET_FRAME_BYTES,
+        # Compression would run once per socket for every broadcast.
+        ws_per_message_deflate=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+    )
+    return uvicorn.Server(config)
