@@ -1,4 +1,3 @@
-import asyncio
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
@@ -38,6 +37,16 @@ class _Channel:
     kind: ChannelKind
 
 
+@dataclass(frozen=True)
+class ChannelStarted:
+    """A leg or a dialed channel has entered the application, and ARI accepts commands for it."""
+
+    channel_id: str
+
+
+TrackedEvent = events.PhoneEvent | ChannelStarted
+
+
 class ChannelTracker:
     """Maps Asterisk's channel IDs to Deskline's, and ARI events to phone events.
 
@@ -48,7 +57,6 @@ class ChannelTracker:
     def __init__(self) -> None:
         self._channels_by_asterisk_id: dict[str, _Channel] = {}
         self._asterisk_ids: dict[str, str] = {}
-        self.pending_legs: dict[str, asyncio.Event] = {}
 
     def reset(self, ari_channels: list[AriObject]) -> None:
         self._channels_by_asterisk_id.clear()
@@ -76,7 +84,7 @@ class ChannelTracker:
         channel = self._channels_by_asterisk_id.get(asterisk_id)
         return channel.channel_id if channel else None
 
-    def translate_event(self, ari_event: AriObject) -> events.PhoneEvent | None:
+    def translate_event(self, ari_event: AriObject) -> TrackedEvent | None:
         match ari_event:
             case {"type": "StasisStart", "channel": ari_channel, "args": arguments}:
                 return self._handle_stasis_start(ari_channel, arguments)
@@ -113,14 +121,12 @@ class ChannelTracker:
 
     def _handle_stasis_start(
         self, ari_channel: AriObject, arguments: list[str]
-    ) -> events.PhoneEvent | None:
+    ) -> TrackedEvent | None:
         self._add_stasis_channel(ari_channel["id"], arguments)
-        match arguments:
-            case [ChannelKind.LEG, channel_id] if channel_id in self.pending_legs:
-                self.pending_legs[channel_id].set()
-            case [ChannelKind.INCOMING, dialed_number]:
-                return _create_incoming_event(ari_channel, dialed_number)
-        return None
+        if arguments[:1] == [ChannelKind.INCOMING]:
+            return _create_incoming_event(ari_channel, dialed_number=arguments[1])
+        channel_id = self.find_channel_id(ari_channel["id"])
+        return ChannelStarted(channel_id) if channel_id else None
 
     def _add_stasis_channel(self, asterisk_id: str, arguments: list[str]) -> None:
         match arguments:

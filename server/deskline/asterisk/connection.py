@@ -4,11 +4,11 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
 import structlog
-from websockets import WebSocketException
+from websockets import ConnectionClosed, WebSocketException
 from websockets.asyncio.client import ClientConnection
 
-from deskline.asterisk.ari_client import AriClient
-from deskline.asterisk.channel_tracker import ChannelTracker
+from deskline.asterisk.ari_client import REQUEST_TIMEOUT_SEC, AriClient
+from deskline.asterisk.channel_tracker import ChannelStarted, ChannelTracker, TrackedEvent
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.asterisk.sip_client import SipClient, open_sip_socket
 from deskline.phone_server.errors import PhoneServerError, PhoneServerUnavailableError
@@ -29,6 +29,7 @@ class AsteriskConnection:
         self._ari_client = AriClient(settings)
         self._sip_client: SipClient | None = None
         self._has_attempted = asyncio.Event()
+        self._waiters: list[tuple[TrackedEvent, asyncio.Event]] = []
 
     @property
     def ari(self) -> AriClient:
@@ -52,6 +53,20 @@ class AsteriskConnection:
             with suppress(asyncio.CancelledError):
                 await task
             await self._ari_client.close()
+
+    @asynccontextmanager
+    async def expect_event(self, event: TrackedEvent) -> AsyncIterator[None]:
+        """Runs the block, then waits for `event`, which may arrive before the block has ended."""
+        has_arrived = asyncio.Event()
+        self._waiters.append((event, has_arrived))
+        try:
+            async with asyncio.timeout(REQUEST_TIMEOUT_SEC):
+                yield
+                await has_arrived.wait()
+        except (TimeoutError, ConnectionClosed) as error:
+            raise PhoneServerUnavailableError(f"Asterisk did not report {event}") from error
+        finally:
+            self._waiters.remove((event, has_arrived))
 
     async def _reconnect_forever(self) -> None:
         while True:
@@ -84,5 +99,9 @@ class AsteriskConnection:
 
     async def _read_events(self, event_socket: ClientConnection) -> None:
         while True:
-            if event := self.channels.translate_event(json.loads(await event_socket.recv())):
+            event = self.channels.translate_event(json.loads(await event_socket.recv()))
+            for expected_event, has_arrived in self._waiters:
+                if event == expected_event:
+                    has_arrived.set()
+            if event and not isinstance(event, ChannelStarted):
                 self.publisher.publish(event)

@@ -1,17 +1,20 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, suppress
 from pathlib import Path
+from uuid import uuid4
 
-from websockets import ConnectionClosed
-
-from deskline.asterisk.ari_client import APPLICATION_NAME, REQUEST_TIMEOUT_SEC, AriClient
+from deskline.asterisk.ari_client import APPLICATION_NAME, AriClient
 from deskline.asterisk.caller_id import create_party_variables
-from deskline.asterisk.channel_tracker import CAUSE_CODES, RECORDING_NAME_PREFIX, ChannelKind
+from deskline.asterisk.channel_tracker import (
+    CAUSE_CODES,
+    RECORDING_NAME_PREFIX,
+    ChannelKind,
+    ChannelStarted,
+)
 from deskline.asterisk.connection import AsteriskConnection
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.phone_server import arguments, errors
-from deskline.phone_server.events import ChannelEnded, PhoneEvent
+from deskline.phone_server.events import ChannelEnded, PhoneEvent, RecordingFinished
 from deskline.phone_server.sdp import rewrite_sdp_offer
 from deskline.phone_server.types import (
     AudioSource,
@@ -62,17 +65,24 @@ class AsteriskPhoneServer:
             sdp_offer, is_video=is_video, candidate_line=PLACEHOLDER_CANDIDATE_LINE
         )
         endpoint_name = "deskline-video" if is_video else "deskline-audio"
-        sip_client = self._connection.get_sip_client()
-        has_started = self._channels.pending_legs[channel_id] = asyncio.Event()
+        async with self._connection.expect_event(ChannelStarted(channel_id)):
+            sip_client = self._connection.get_sip_client()
+            return await sip_client.invite(endpoint_name, channel_id, sdp_offer)
+
+    async def has_dialplan_number(self, number: str) -> bool:
+        arguments.check_number(number)
+        # ARI evaluates dialplan functions only on a channel, so this makes one that it never dials.
+        probe_id = str(uuid4())
+        endpoint = f"Local/{number}@{self._outbound_context}/n"
+        await self._ari.post(
+            "channels/create", endpoint=endpoint, channelId=probe_id, app=APPLICATION_NAME
+        )
         try:
-            async with asyncio.timeout(REQUEST_TIMEOUT_SEC):
-                sdp_answer = await sip_client.invite(endpoint_name, channel_id, sdp_offer)
-                await has_started.wait()
-        except (TimeoutError, ConnectionClosed) as error:
-            raise errors.PhoneServerUnavailableError(f"leg {channel_id} got no answer") from error
+            expression = f"DIALPLAN_EXISTS({self._outbound_context},{number},1)"
+            result = await self._ari.get(f"channels/{probe_id}/variable", variable=expression)
         finally:
-            del self._channels.pending_legs[channel_id]
-        return sdp_answer
+            await self._ari.delete_if_present(f"channels/{probe_id}")
+        return bool(result["value"] == "1")
 
     async def dial_number(
         self, channel_id: str, number: str, *, caller_id: CallerId, bridge_id: str | None = None
@@ -201,7 +211,9 @@ class AsteriskPhoneServer:
         await self._ari.post(path, name=_get_file_name(recording_name), format=RECORDING_FORMAT)
 
     async def stop_recording(self, recording_name: str) -> None:
-        await self._ari.post_if_present(f"recordings/live/{_get_file_name(recording_name)}/stop")
+        with suppress(errors.PhoneResourceNotFoundError):
+            async with self._connection.expect_event(RecordingFinished(recording_name)):
+                await self._ari.post(f"recordings/live/{_get_file_name(recording_name)}/stop")
 
     async def list_recordings(self) -> list[str]:
         file_names = [recording["name"] for recording in await self._ari.get("recordings/stored")]
@@ -237,15 +249,16 @@ class AsteriskPhoneServer:
         variables = create_party_variables("CONNECTEDLINE", caller_id)
         self._channels.add(channel_id, channel_id, ChannelKind.DIALED)
         try:
-            await self._ari.post(
-                "channels/create",
-                endpoint=endpoint,
-                channelId=channel_id,
-                app=APPLICATION_NAME,
-                appArgs=ChannelKind.DIALED,
-                formats="slin16",
-                variables=variables,
-            )
+            async with self._connection.expect_event(ChannelStarted(channel_id)):
+                await self._ari.post(
+                    "channels/create",
+                    endpoint=endpoint,
+                    channelId=channel_id,
+                    app=APPLICATION_NAME,
+                    appArgs=ChannelKind.DIALED,
+                    formats="slin16",
+                    variables=variables,
+                )
         except errors.PhoneServerError:
             self._channels.remove(channel_id)
             raise

@@ -41,6 +41,9 @@ class PhoneServer(Protocol):
         Raises `InvalidSdpOfferError` for an offer that is malformed, oversized or not acceptable.
         """
 
+    async def has_dialplan_number(self, number: str) -> bool:
+        """Tells whether the company's dialplan has a route for `number`, without dialing it."""
+
     async def dial_number(
         self, channel_id: str, number: str, *, caller_id: CallerId, bridge_id: str | None = None
     ) -> None:
@@ -114,7 +117,8 @@ class PhoneServer(Protocol):
     async def record_bridge(self, bridge_id: str, recording_name: str) -> None:
         """Records all members of the bridge, those that join later included."""
 
-    async def stop_recording(self, recording_name: str) -> None: ...
+    async def stop_recording(self, recording_name: str) -> None:
+        """Returns once the recording is complete and can be downloaded."""
 
     async def list_recordings(self) -> list[str]:
         """Lists the names of the finished recordings that have not been deleted."""

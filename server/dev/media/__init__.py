@@ -1,0 +1,1 @@
+"""Audio and WebRTC parts that the fake phone server, simulated phones and tests share."""

@@ -1,0 +1,1 @@
+"""A phone server on aiortc, for development without Asterisk."""
