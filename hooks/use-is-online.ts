@@ -1,8 +1,8 @@
-import { onlineManager } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
+import { useStore } from "zustand";
 
-const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
+import { useServices } from "./use-services";
 
+/** Whether the phone has a network and the server is reachable through it. */
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+  return useStore(useServices().connectivity.store, (state) => state.isOnline);
 }

@@ -1,0 +1,24 @@
+import type { Adapters } from "@/lib/adapters/adapters";
+
+import { createWebCryptoRandomSource } from "../fakes/web-crypto-random-source";
+import { createLocalTransport } from "../local-transport";
+import { createBrowserLifecycle, createBrowserNetworkStatus } from "./browser-status";
+import type { LaunchOptions } from "./launch-options";
+import { createPreviewLinks } from "./preview-links";
+import { createPreviewPermissions } from "./preview-permissions";
+import { PreviewQrScanner } from "./preview-qr-scanner";
+import { createTabStorage } from "./tab-storage";
+
+export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOptions): Adapters {
+  return {
+    transport: createLocalTransport(serverUrl),
+    secureStorage: createTabStorage("secure."),
+    keyValueStorage: createTabStorage("app."),
+    networkStatus: createBrowserNetworkStatus(),
+    appLifecycle: createBrowserLifecycle(),
+    permissions: createPreviewPermissions(parameters),
+    links: createPreviewLinks(link),
+    QrScanner: PreviewQrScanner,
+    randomSource: createWebCryptoRandomSource(),
+  };
+}

@@ -1,0 +1,11 @@
+import "@expo/metro-runtime";
+
+import { registerApp } from "@/app/register-app";
+
+import { createPreviewAdapters } from "./create-preview-adapters";
+import { consumeLaunchOptions } from "./launch-options";
+import { applyPageStyle } from "./page-style";
+import { PhoneFrame } from "./phone-frame";
+
+applyPageStyle();
+registerApp(createPreviewAdapters(consumeLaunchOptions()), PhoneFrame);

@@ -1,0 +1,30 @@
+import interFont from "@fontsource-variable/inter/files/inter-latin-wght-normal.woff2";
+import { Asset } from "expo-asset";
+
+export const MAX_PHONE_WIDTH = 430;
+
+// The transform confines modals to the body. Icons set their font inline, so they keep it.
+const PAGE_CSS = `
+  html { background: dimgray; }
+  body { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; transform: translateZ(0); }
+  body :not([style*="font-family"]), body [style*="system-ui"] {
+    font-family: Inter, sans-serif !important;
+    letter-spacing: -0.011em;
+  }
+  * { scrollbar-width: none; }
+  input, textarea { outline: none; }
+  [data-vaul-overlay] { background: none !important; }
+  [data-vaul-drawer] {
+    outline: none;
+    padding-top: 8px !important;
+    border-radius: 24px 24px 0 0 !important;
+    box-shadow: 0 0 0 200vmax rgb(0 0 0 / 50%);
+  }
+`;
+
+/** Gives the page a phone's width, and a typeface close to a phone's system font. */
+export function applyPageStyle(): void {
+  const fontUrl = Asset.fromModule(interFont).uri;
+  document.fonts.add(new FontFace("Inter", `url("${fontUrl}")`, { weight: "100 900" }));
+  document.head.append(Object.assign(document.createElement("style"), { textContent: PAGE_CSS }));
+}

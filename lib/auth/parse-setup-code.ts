@@ -1,0 +1,77 @@
+import * as z from "zod/mini";
+
+import { parseJson } from "../json";
+
+export interface SetupCode {
+  /** An `https` URL without a trailing slash. */
+  server: string;
+  token: string;
+}
+
+export class SetupCodeError extends Error {
+  override readonly name = "SetupCodeError";
+
+  constructor(
+    readonly reason: "malformed" | "insecure_server",
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** A QR code holds at most 2,953 bytes; URL encoding can triple that. */
+const MAX_TEXT_LENGTH = 10_000;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const SETUP_LINK = /(?:deskline:\/\/\/?|https?:\/\/[^\s?#]+\/)setup\/?[?#](?:[^#]*?&)?code=(.*)/is;
+// React Native's URL class does not validate, so the accepted form is spelled out.
+const HTTPS_URL =
+  /^https:\/\/([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[\da-f:]+\])(?::(\d{1,5}))?((?:\/[\w.~-]+)*)\/*$/i;
+const MAX_PORT = 65_535;
+
+const setupCodeSchema = z.object({
+  server: z.string().check(z.trim()),
+  token: z.string().check(z.trim(), z.minLength(1)),
+});
+
+/**
+ * Parses a scanned code or a pasted setup link.
+ *
+ * @throws SetupCodeError if `text` holds no setup code or its server is not an `https` URL.
+ */
+export function parseSetupCode(text: string): SetupCode {
+  if (text.length > MAX_TEXT_LENGTH) {
+    throw new SetupCodeError("malformed", `text is longer than ${MAX_TEXT_LENGTH} characters`);
+  }
+  const json = extractJson(text.replace(INVISIBLE_CHARACTERS, "").trim());
+  const code = setupCodeSchema.safeParse(parseJson(json)).data;
+  if (!code) {
+    throw new SetupCodeError("malformed", "text holds no JSON object with server and token");
+  }
+  return { server: normalizeServerUrl(code.server), token: code.token };
+}
+
+/** Returns `text` itself if it is JSON, or else the JSON object in its link's `code` parameter. */
+function extractJson(text: string): string | null {
+  if (text.startsWith("{")) return text;
+  // Mail programs wrap long links, and people copy the words around them.
+  const parameter = SETUP_LINK.exec(text.replace(/\s+/g, ""))?.[1] ?? "";
+  const encodedJson = /^(?:\{|%7B).*?(?:\}|%7D)/i.exec(parameter)?.[0];
+  if (!encodedJson) return null;
+  try {
+    // Form encoding writes the spaces between JSON tokens as "+".
+    return decodeURIComponent(encodedJson).replace(/([{:,])\++(?=")/g, "$1");
+  } catch {
+    return null;
+  }
+}
+
+function normalizeServerUrl(server: string): string {
+  if (/^(?!https:)[a-z][a-z\d+.-]*:\/\//i.test(server)) {
+    throw new SetupCodeError("insecure_server", `server '${server}' does not use https`);
+  }
+  const [, host, port, path] = HTTPS_URL.exec(server) ?? [];
+  if (!host || Number(port) > MAX_PORT) {
+    throw new SetupCodeError("malformed", `server '${server}' is not an https URL`);
+  }
+  return `https://${host.toLowerCase()}${port ? `:${port}` : ""}${path}`;
+}

@@ -1,0 +1,60 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { type InfiniteData, QueryClient } from "@tanstack/react-query";
+import { persistQueryClient } from "@tanstack/react-query-persist-client";
+
+import type { KeyValueStorage } from "@/lib/adapters/storage";
+
+/** Increase this when the shape of cached data changes. A stored cache of another version is dropped. */
+const CACHE_FORMAT_VERSION = "1";
+const STORAGE_KEY = "query-cache";
+const STALE_TIME_MS = 60_000;
+
+export interface QueryCache {
+  queryClient: QueryClient;
+  /** Resolves when the stored cache is loaded or found unusable. */
+  restoration: Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Creates the query client and persists it. `meta: { isPersisted: false }` excludes a query. */
+export function createQueryCache(storage: KeyValueStorage): QueryCache {
+  // The API client owns retries. `networkMode: "always"` fails at once offline instead of pausing.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, networkMode: "always", staleTime: STALE_TIME_MS, gcTime: Infinity },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+  const persister = createAsyncStoragePersister({ storage, key: STORAGE_KEY });
+  const [, restoration] = persistQueryClient({
+    queryClient,
+    persister,
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // The default drops a query whose last refetch failed, which would empty the cache offline.
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.isPersisted !== false,
+      serializeData: keepFirstPage,
+    },
+  });
+
+  return {
+    queryClient,
+    restoration: restoration.catch(() => undefined),
+    async clear() {
+      queryClient.clear();
+      await persister.removeClient();
+    },
+  };
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
+}
+
+/** Bounds the stored size: Android cannot read a storage value above 2 MB. */
+function keepFirstPage(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}

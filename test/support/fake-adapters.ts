@@ -1,0 +1,35 @@
+import { FakeAppLifecycle } from "@/dev/fakes/fake-app-lifecycle";
+import { FakeAudioPlayback } from "@/dev/fakes/fake-audio-playback";
+import { FakeLinks } from "@/dev/fakes/fake-links";
+import { FakeNetworkStatus } from "@/dev/fakes/fake-network-status";
+import { FakeNotifications } from "@/dev/fakes/fake-notifications";
+import { FakePermissions } from "@/dev/fakes/fake-permissions";
+import { FakePushGateway } from "@/dev/fakes/fake-push-gateway";
+import { FakeQrScanner } from "@/dev/fakes/fake-qr-scanner";
+import { FakeStorage } from "@/dev/fakes/fake-storage";
+import { FakeSystemCallUi } from "@/dev/fakes/fake-system-call-ui";
+import { FakeWebRtc } from "@/dev/fakes/fake-web-rtc";
+import { createWebCryptoRandomSource } from "@/dev/fakes/web-crypto-random-source";
+import type { Adapters } from "@/lib/adapters/adapters";
+import type { Transport } from "@/lib/adapters/transport";
+
+export function createFakeAdapters(transport: Transport) {
+  return {
+    transport,
+    secureStorage: new FakeStorage(),
+    keyValueStorage: new FakeStorage(),
+    networkStatus: new FakeNetworkStatus(),
+    appLifecycle: new FakeAppLifecycle(),
+    permissions: new FakePermissions(),
+    links: new FakeLinks(),
+    QrScanner: FakeQrScanner,
+    randomSource: createWebCryptoRandomSource(),
+    webRtc: new FakeWebRtc(),
+    systemCallUi: new FakeSystemCallUi(),
+    pushGateway: new FakePushGateway(),
+    notifications: new FakeNotifications(),
+    audioPlayback: new FakeAudioPlayback(),
+  } satisfies Adapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
