@@ -1,0 +1,54 @@
+import { FakeStorage } from "@/dev/fakes/fake-storage";
+import { createQueryCache } from "@/lib/query/query-cache";
+
+async function openCache(storage) {
+  const cache = createQueryCache(storage);
+  await cache.restoration;
+  return cache.queryClient;
+}
+
+/** Runs `write` on a new cache, and returns the storage after the throttled save. */
+async function createSavedStorage(write) {
+  const storage = new FakeStorage();
+  await write(await openCache(storage));
+  await jest.advanceTimersByTimeAsync(2000);
+  return storage;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe("the persisted cache", () => {
+  it("restores data after a month", async () => {
+    const storage = await createSavedStorage((client) => client.setQueryData(["key"], "data"));
+    jest.setSystemTime(Date.now() + 30 * 24 * 3600 * 1000);
+
+    expect((await openCache(storage)).getQueryData(["key"])).toBe("data");
+  });
+
+  it("keeps data whose refetch failed", async () => {
+    const storage = await createSavedStorage(async (client) => {
+      client.setQueryData(["key"], "data");
+      const queryFn = () => Promise.reject(new Error("offline"));
+      await client.prefetchQuery({ queryKey: ["key"], queryFn, staleTime: 0 });
+    });
+
+    expect((await openCache(storage)).getQueryData(["key"])).toBe("data");
+  });
+
+  it("stores only the first page of a paged query", async () => {
+    const storage = await createSavedStorage((client) =>
+      client.setQueryData(["key"], { pages: ["first", "second"], pageParams: [null, "cursor"] }),
+    );
+
+    expect((await openCache(storage)).getQueryData(["key"]).pages).toEqual(["first"]);
+  });
+
+  it("drops a cache of another format version", async () => {
+    const storage = await createSavedStorage((client) => client.setQueryData(["key"], "data"));
+    const storedCache = JSON.parse(storage.items.get("query-cache"));
+    storage.items.set("query-cache", JSON.stringify({ ...storedCache, buster: "0" }));
+
+    expect((await openCache(storage)).getQueryData(["key"])).toBeUndefined();
+  });
+});
