@@ -1,0 +1,4 @@
+import { registerApp } from "@/app/register-app";
+import { createNativeAdapters } from "@/native/create-native-adapters";
+
+registerApp(createNativeAdapters());

@@ -1,0 +1,40 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Adapters } from "@/lib/adapters/adapters";
+import { createTransport } from "@/lib/api/create-transport";
+
+import { appLifecycle } from "./app-lifecycle";
+import { createAudioPlayback } from "./audio-playback";
+import { registerBackgroundTasks } from "./background-tasks";
+import { createSystemCallUi } from "./calls/system-call-ui";
+import { webRtc } from "./calls/web-rtc";
+import { CameraQrScanner } from "./camera-qr-scanner";
+import { links } from "./links";
+import { createNetworkStatus } from "./network-status";
+import { createNotifications } from "./notifications";
+import { permissions } from "./permissions";
+import { createPushGateway } from "./push-gateway";
+import { randomSource } from "./random-source";
+import { secureStorage } from "./secure-storage";
+
+/** Call this while the bundle loads: Android runs its background tasks right after that. */
+export function createNativeAdapters(): Adapters {
+  registerBackgroundTasks();
+  const systemCallUi = createSystemCallUi();
+  return {
+    transport: createTransport(),
+    secureStorage,
+    keyValueStorage: AsyncStorage,
+    networkStatus: createNetworkStatus(),
+    appLifecycle,
+    permissions,
+    links,
+    QrScanner: CameraQrScanner,
+    randomSource,
+    webRtc,
+    systemCallUi,
+    pushGateway: createPushGateway(),
+    notifications: createNotifications(),
+    audioPlayback: createAudioPlayback(systemCallUi),
+  };
+}
