@@ -1,1 +1,8 @@
-module.exports = require("../tailwind.config");
+const path = require("node:path");
+
+const rootConfig = require("../tailwind.config");
+
+module.exports = {
+  ...rootConfig,
+  content: [...rootConfig.content, path.join(__dirname, "preview/**/*.tsx")],
+};

@@ -3,6 +3,7 @@ import type { Adapters } from "@/lib/adapters/adapters";
 import { createWebCryptoRandomSource } from "../fakes/web-crypto-random-source";
 import { createLocalTransport } from "../local-transport";
 import { createBrowserLifecycle, createBrowserNetworkStatus } from "./browser-status";
+import { createPreviewCallAdapters } from "./create-preview-call-adapters";
 import type { LaunchOptions } from "./launch-options";
 import { createPreviewLinks } from "./preview-links";
 import { createPreviewPermissions } from "./preview-permissions";
@@ -10,8 +11,10 @@ import { PreviewQrScanner } from "./preview-qr-scanner";
 import { createTabStorage } from "./tab-storage";
 
 export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOptions): Adapters {
+  const transport = createLocalTransport(serverUrl);
   return {
-    transport: createLocalTransport(serverUrl),
+    ...createPreviewCallAdapters(transport, parameters),
+    transport,
     secureStorage: createTabStorage("secure."),
     keyValueStorage: createTabStorage("app."),
     networkStatus: createBrowserNetworkStatus(),

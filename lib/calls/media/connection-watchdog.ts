@@ -1,0 +1,37 @@
+/** A call whose media has not connected within this time ends as failed. */
+export const RECONNECT_TIMEOUT_MS = 10_000;
+/** A new leg that has not connected within this time is replaced by another. */
+export const ATTEMPT_TIMEOUT_MS = 4_000;
+/** A new network address takes up to 1.5 s to become usable, so failed requests repeat often. */
+export const RETRY_DELAY_MS = 200;
+
+export interface ConnectionWatchdog {
+  /** Starts the deadline unless it is running, and schedules the next attempt. */
+  expectConnection(retryDelayMs: number): void;
+  stop(): void;
+}
+
+export function createConnectionWatchdog(handlers: {
+  onRetry(): void;
+  onDeadline(): void;
+}): ConnectionWatchdog {
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function stop() {
+    clearTimeout(deadlineTimer);
+    clearTimeout(retryTimer);
+    deadlineTimer = undefined;
+  }
+
+  function expectConnection(retryDelayMs: number) {
+    deadlineTimer ??= setTimeout(() => {
+      stop();
+      handlers.onDeadline();
+    }, RECONNECT_TIMEOUT_MS);
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(handlers.onRetry, retryDelayMs);
+  }
+
+  return { expectConnection, stop };
+}

@@ -1,0 +1,42 @@
+export type NetworkQuality = "good" | "fair" | "poor";
+
+/** The received audio's counters at one moment. */
+export interface NetworkSample {
+  packetsReceived: number;
+  packetsLost: number;
+  jitterSec: number;
+  roundTripSec: number;
+}
+
+/** The values above which a conversation becomes hard (`poor`) or noticeably worse (`fair`). */
+const THRESHOLDS = [
+  { quality: "poor", lossRatio: 0.08, jitterSec: 0.1, roundTripSec: 0.6 },
+  { quality: "fair", lossRatio: 0.02, jitterSec: 0.04, roundTripSec: 0.3 },
+] as const;
+
+export function readNetworkSample(reports: Record<string, unknown>[]): NetworkSample {
+  const audio = reports.find(({ type, kind }) => type === "inbound-rtp" && kind === "audio");
+  const pair = reports.find(({ type, nominated }) => type === "candidate-pair" && nominated);
+  return {
+    packetsReceived: Number(audio?.packetsReceived ?? 0),
+    packetsLost: Number(audio?.packetsLost ?? 0),
+    jitterSec: Number(audio?.jitter ?? 0),
+    roundTripSec: Number(pair?.currentRoundTripTime ?? 0),
+  };
+}
+
+/** Rates the interval since `previous`, so that old packet loss does not count against the present. */
+export function rateNetworkQuality(sample: NetworkSample, previous = sample): NetworkQuality {
+  const receivedCount = sample.packetsReceived - previous.packetsReceived;
+  const lostCount = sample.packetsLost - previous.packetsLost;
+  // The counters restart with each new leg, and stand still while the call is held.
+  const lossRatio =
+    receivedCount > 0 && lostCount > 0 ? lostCount / (receivedCount + lostCount) : 0;
+  const exceeded = THRESHOLDS.find(
+    (threshold) =>
+      lossRatio > threshold.lossRatio ||
+      sample.jitterSec > threshold.jitterSec ||
+      sample.roundTripSec > threshold.roundTripSec,
+  );
+  return exceeded?.quality ?? "good";
+}

@@ -1,0 +1,87 @@
+import type { SystemCall, SystemEndReason } from "@/lib/adapters/system-call-ui";
+import type { CoreServices } from "@/lib/core-services";
+import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
+
+import type { ActiveCall, CallEndReason } from "./active-call";
+import { getRegionCode } from "./call-preconditions";
+import type { CallStore } from "./call-store";
+
+/** The parts of a call that both the app and the system's call screen can change. */
+type SharedState = Pick<ActiveCall, "isAnswered" | "isMuted" | "isHeld">;
+
+export interface SystemCallReporter {
+  /**
+   * Records a change that the system has made, so that it is not reported back. Returns false if
+   * the system already had that value, which marks the event as the echo of a report.
+   */
+  recordSystemChange(callId: string, key: keyof SharedState, value: boolean): boolean;
+}
+
+const SYSTEM_END_REASONS: Partial<Record<CallEndReason, SystemEndReason>> = {
+  hung_up: "local",
+  missed: "unanswered",
+  no_answer: "unanswered",
+  declined: "declined_elsewhere",
+  answered_elsewhere: "answered_elsewhere",
+  media_timeout: "failed",
+  failed: "failed",
+};
+
+/** Reports each change in the call store to the system's call screen. */
+export function createSystemCallReporter(
+  core: CoreServices,
+  callStore: CallStore,
+): SystemCallReporter {
+  const { systemCallUi } = core.adapters;
+  const systemStates = new Map<string, SharedState>();
+
+  function describeCall(call: ActiveCall): SystemCall {
+    const { id, remoteNumber, remoteName, queueName, isVideo } = call;
+    const formattedNumber = remoteNumber && formatPhoneNumber(remoteNumber, getRegionCode(core));
+    const partyName = remoteName ?? formattedNumber ?? "Unknown caller";
+    const displayName = queueName ? `${queueName}: ${partyName}` : partyName;
+    return { callId: id, number: remoteNumber, displayName, isVideo };
+  }
+
+  function recordSystemChange(callId: string, key: keyof SharedState, value: boolean): boolean {
+    const state = systemStates.get(callId);
+    if (!state || state[key] === value) return false;
+    state[key] = value;
+    return true;
+  }
+
+  function reportNewCall(call: ActiveCall) {
+    const { isAnswered, isMuted, isHeld } = call;
+    systemStates.set(call.id, { isAnswered, isMuted, isHeld });
+    if (call.direction === "in") systemCallUi.reportIncomingCall(describeCall(call));
+    else systemCallUi.reportOutgoingCall(describeCall(call));
+  }
+
+  function reportChanges(call: ActiveCall, previousCall: ActiveCall) {
+    const hasChanged = (key: keyof ActiveCall) => call[key] !== previousCall[key];
+    const needsReport = (key: keyof SharedState) =>
+      hasChanged(key) && recordSystemChange(call.id, key, call[key]);
+
+    if ((["remoteNumber", "remoteName", "queueName", "isVideo"] as const).some(hasChanged)) {
+      systemCallUi.updateCall(describeCall(call));
+    }
+    if (needsReport("isAnswered")) systemCallUi.answerCall(call.id);
+    if (isConnecting(previousCall) && !isConnecting(call)) systemCallUi.reportConnected(call.id);
+    if (needsReport("isMuted")) systemCallUi.setMuted(call.id, call.isMuted);
+    if (needsReport("isHeld")) systemCallUi.setHeld(call.id, call.isHeld);
+  }
+
+  callStore.onChange((call, previousCall) =>
+    previousCall ? reportChanges(call, previousCall) : reportNewCall(call),
+  );
+  callStore.onEnd((callId, endReason) => {
+    systemStates.delete(callId);
+    systemCallUi.endCall(callId, SYSTEM_END_REASONS[endReason] ?? "remote");
+  });
+
+  return { recordSystemChange };
+}
+
+function isConnecting({ state }: ActiveCall): boolean {
+  return state === "dialing" || state === "ringing";
+}
