@@ -4,11 +4,13 @@ import type { Adapters } from "@/lib/adapters/adapters";
 import { createTransport } from "@/lib/api/create-transport";
 
 import { appLifecycle } from "./app-lifecycle";
+import { attachmentFiles } from "./attachment-files";
 import { createAudioPlayback } from "./audio-playback";
 import { registerBackgroundTasks } from "./background-tasks";
 import { createSystemCallUi } from "./calls/system-call-ui";
 import { webRtc } from "./calls/web-rtc";
 import { CameraQrScanner } from "./camera-qr-scanner";
+import { filePicker } from "./file-picker";
 import { links } from "./links";
 import { createNetworkStatus } from "./network-status";
 import { createNotifications } from "./notifications";
@@ -16,6 +18,7 @@ import { permissions } from "./permissions";
 import { createPushGateway } from "./push-gateway";
 import { randomSource } from "./random-source";
 import { secureStorage } from "./secure-storage";
+import { SystemVideoPlayer } from "./system-video-player";
 
 /** Call this while the bundle loads: Android runs its background tasks right after that. */
 export function createNativeAdapters(): Adapters {
@@ -36,5 +39,8 @@ export function createNativeAdapters(): Adapters {
     pushGateway: createPushGateway(),
     notifications: createNotifications(),
     audioPlayback: createAudioPlayback(systemCallUi),
+    filePicker,
+    attachmentFiles,
+    VideoPlayer: SystemVideoPlayer,
   };
 }

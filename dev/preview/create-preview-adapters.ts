@@ -5,9 +5,12 @@ import { createLocalTransport } from "../local-transport";
 import { createBrowserLifecycle, createBrowserNetworkStatus } from "./browser-status";
 import { createPreviewCallAdapters } from "./create-preview-call-adapters";
 import type { LaunchOptions } from "./launch-options";
+import { createPreviewAttachmentFiles } from "./preview-attachment-files";
+import { createPreviewFilePicker } from "./preview-file-picker";
 import { createPreviewLinks } from "./preview-links";
 import { createPreviewPermissions } from "./preview-permissions";
 import { PreviewQrScanner } from "./preview-qr-scanner";
+import { PreviewVideoPlayer } from "./preview-video-player";
 import { createTabStorage } from "./tab-storage";
 
 export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOptions): Adapters {
@@ -23,5 +26,8 @@ export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOpt
     links: createPreviewLinks(link),
     QrScanner: PreviewQrScanner,
     randomSource: createWebCryptoRandomSource(),
+    filePicker: createPreviewFilePicker(),
+    attachmentFiles: createPreviewAttachmentFiles(),
+    VideoPlayer: PreviewVideoPlayer,
   };
 }

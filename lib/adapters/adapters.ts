@@ -1,5 +1,7 @@
 import type { AppLifecycle } from "./app-lifecycle";
+import type { AttachmentFiles } from "./attachment-files";
 import type { AudioPlayback } from "./audio-playback";
+import type { FilePicker } from "./file-picker";
 import type { Links } from "./links";
 import type { NetworkStatus } from "./network-status";
 import type { Notifications } from "./notifications";
@@ -10,6 +12,7 @@ import type { RandomSource } from "./random-source";
 import type { KeyValueStorage, SecureStorage } from "./storage";
 import type { SystemCallUi } from "./system-call-ui";
 import type { Transport } from "./transport";
+import type { VideoPlayer } from "./video-player";
 import type { WebRtcAdapter } from "./web-rtc";
 
 /** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
@@ -28,4 +31,7 @@ export interface Adapters {
   pushGateway: PushGateway;
   notifications: Notifications;
   audioPlayback: AudioPlayback;
+  filePicker: FilePicker;
+  attachmentFiles: AttachmentFiles;
+  VideoPlayer: VideoPlayer;
 }

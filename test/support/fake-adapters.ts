@@ -1,5 +1,7 @@
 import { FakeAppLifecycle } from "@/dev/fakes/fake-app-lifecycle";
+import { FakeAttachmentFiles } from "@/dev/fakes/fake-attachment-files";
 import { FakeAudioPlayback } from "@/dev/fakes/fake-audio-playback";
+import { FakeFilePicker } from "@/dev/fakes/fake-file-picker";
 import { FakeLinks } from "@/dev/fakes/fake-links";
 import { FakeNetworkStatus } from "@/dev/fakes/fake-network-status";
 import { FakeNotifications } from "@/dev/fakes/fake-notifications";
@@ -8,6 +10,7 @@ import { FakePushGateway } from "@/dev/fakes/fake-push-gateway";
 import { FakeQrScanner } from "@/dev/fakes/fake-qr-scanner";
 import { FakeStorage } from "@/dev/fakes/fake-storage";
 import { FakeSystemCallUi } from "@/dev/fakes/fake-system-call-ui";
+import { FakeVideoPlayer } from "@/dev/fakes/fake-video-player";
 import { FakeWebRtc } from "@/dev/fakes/fake-web-rtc";
 import { createWebCryptoRandomSource } from "@/dev/fakes/web-crypto-random-source";
 import type { Adapters } from "@/lib/adapters/adapters";
@@ -29,6 +32,9 @@ export function createFakeAdapters(transport: Transport) {
     pushGateway: new FakePushGateway(),
     notifications: new FakeNotifications(),
     audioPlayback: new FakeAudioPlayback(),
+    filePicker: new FakeFilePicker(),
+    attachmentFiles: new FakeAttachmentFiles(),
+    VideoPlayer: FakeVideoPlayer,
   } satisfies Adapters;
 }
 

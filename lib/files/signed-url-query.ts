@@ -1,0 +1,22 @@
+import { queryOptions } from "@tanstack/react-query";
+
+import type { CoreServices } from "@/lib/core-services";
+
+/** Well under the 30 minutes for which the server accepts a signed URL. */
+const REUSE_DURATION_MS = 10 * 60_000;
+
+/** A URL that loads a stored file without a header, for images, players and downloads. */
+export function signedUrlQuery({ api, session, adapters }: CoreServices, fileKey: string) {
+  return queryOptions({
+    queryKey: ["signed-url", fileKey],
+    async queryFn() {
+      const { serverUrl } = await session.getEndpoint();
+      const { path } = await api.get("/files/{key}/signed-url", { path: { key: fileKey } });
+      return adapters.transport.resolveUrl(serverUrl + path);
+    },
+    // A refetch changes the URL, which would restart a player.
+    staleTime: "static",
+    gcTime: REUSE_DURATION_MS,
+    meta: { isPersisted: false },
+  });
+}
