@@ -35,3 +35,17 @@ class SetupToken(Base):
     token_hash: Mapped[str] = mapped_column(unique=True)
     expires_at: Mapped[datetime]
     used_at: Mapped[datetime | None]
+    # Why the mail with this token could not be sent.
+    mail_error: Mapped[str | None]
+
+
+class Administrator(Base):
+    """An account for the console. It is separate from users and cannot sign in to the app."""
+
+    __tablename__ = "administrators"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    username: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    # A session cookie is valid while it carries this number.
+    session_generation: Mapped[int] = mapped_column(default=0)

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from urllib.parse import quote
 from uuid import UUID
 
+import segno
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -44,6 +45,9 @@ class SetupCode:
         """The code is in the fragment, which browsers and mail scanners do not send."""
         return f"{self.server_url}/setup#code={quote(self.text, safe='')}"
 
+    def create_qr_code(self) -> segno.QRCode:
+        return segno.make_qr(self.text, error="M")
+
 
 def _hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
@@ -55,7 +59,12 @@ async def issue_setup_code(
     """Creates a setup code for the user, which invalidates the previous one."""
     token = secrets.token_urlsafe(24)
     expires_at = context.clock.get_time() + ttl
-    values = {"token_hash": _hash_token(token), "expires_at": expires_at, "used_at": None}
+    values = {
+        "token_hash": _hash_token(token),
+        "expires_at": expires_at,
+        "used_at": None,
+        "mail_error": None,
+    }
     await session.execute(
         insert(SetupToken)
         .values(user_id=user_id, **values)

@@ -10,6 +10,7 @@ ALGORITHM = "HS256"
 
 ACCESS_AUDIENCE = "access"
 REFRESH_AUDIENCE = "refresh"
+CONSOLE_AUDIENCE = "console"
 PASSWORD_GRANT_AUDIENCE = "password_grant"
 
 

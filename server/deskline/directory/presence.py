@@ -2,16 +2,17 @@ import asyncio
 from collections.abc import Callable, Iterable
 from uuid import UUID
 
-from sqlalchemy import false, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from deskline.database import Database, DatabaseSession
 from deskline.directory.events import PresenceChangedEvent
 from deskline.directory.models import ManualStatus, User
 from deskline.directory.schemas import Presence
+from deskline.push.models import PushToken
 from deskline.realtime.hub import RealtimeHub
 
-HAS_PUSH_REGISTRATION = false()
+HAS_PUSH_REGISTRATION = exists().where(PushToken.user_id == User.id)
 
 
 class PresenceService:

@@ -102,10 +102,19 @@ def create_auth_tables() -> None:
         sa.Column("token_hash", sa.Text, nullable=False, unique=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("used_at", sa.DateTime(timezone=True)),
+        sa.Column("mail_error", sa.Text),
+    )
+    op.create_table(
+        "administrators",
+        sa.Column("id", sa.Uuid, primary_key=True),
+        sa.Column("username", sa.Text, nullable=False, unique=True),
+        sa.Column("password_hash", sa.Text, nullable=False),
+        sa.Column("session_generation", sa.Integer, nullable=False),
     )
 
 
 def downgrade() -> None:
+    op.drop_table("administrators")
     op.drop_table("setup_tokens")
     op.drop_table("device_sessions")
     op.drop_table("favorites")
