@@ -1,0 +1,17 @@
+const listenersByName = new Map();
+
+/** Stands in for the local Expo module. */
+export const DesklineNative = {
+  addListener(name, listener) {
+    listenersByName.set(name, listener);
+    return { remove: () => listenersByName.delete(name) };
+  },
+  setVoipPushEnabled: jest.fn(),
+  setCallPreferences: jest.fn(),
+  startCallService: jest.fn(),
+  sendWatchMessage: jest.fn(),
+};
+
+export function emitNativeEvent(name, body) {
+  return listenersByName.get(name)({ body });
+}
