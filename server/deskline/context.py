@@ -11,6 +11,7 @@ from deskline.database import Database
 from deskline.directory.presence import PresenceService
 from deskline.files.service import FileService
 from deskline.files.storage import FileStorage
+from deskline.phone_server.protocol import PhoneServer
 from deskline.push.sender import PushSender
 from deskline.push.service import PushService
 from deskline.realtime.hub import RealtimeHub
@@ -22,6 +23,7 @@ from deskline.sms.gateway import SmsGateway
 class Gateways:
     """The external systems. Each entry point passes in its own implementations."""
 
+    phone_server: PhoneServer
     push_sender: PushSender
     sms_gateway: SmsGateway | None
 

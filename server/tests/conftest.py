@@ -10,6 +10,7 @@ from deskline.migrations import upgrade_database
 from deskline.settings import Settings
 from dev.fake_push_sender import FakePushSender
 from dev.fake_sms_gateway import FakeSmsGateway
+from dev.phone_server.fake_phone_server import FakePhoneServer
 from tests.support.clock import FakeClock, advance_time_and_run_jobs
 from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory
@@ -57,8 +58,13 @@ def sms_gateway():
 
 
 @pytest.fixture
-def gateways(push_sender, sms_gateway):
-    return Gateways(push_sender=push_sender, sms_gateway=sms_gateway)
+def phone_server():
+    return FakePhoneServer()
+
+
+@pytest.fixture
+def gateways(phone_server, push_sender, sms_gateway):
+    return Gateways(phone_server=phone_server, push_sender=push_sender, sms_gateway=sms_gateway)
 
 
 @pytest.fixture

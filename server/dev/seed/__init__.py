@@ -1,0 +1,1 @@
+"""The demo company. Each feature has one file, listed in `steps.py`."""

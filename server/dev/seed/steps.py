@@ -1,0 +1,17 @@
+from sqlalchemy import exists, select
+
+from deskline.context import AppContext
+from deskline.directory.models import User
+from dev.seed.directory import seed_directory
+
+SEED_STEPS = ()
+
+
+async def seed_demo_company(context: AppContext) -> None:
+    """Seeds a database that has no users, in one transaction."""
+    async with context.database.open_session() as session:
+        if await session.scalar(select(exists(User))):
+            return
+        demo = await seed_directory(context, session)
+        for seed_step in SEED_STEPS:
+            await seed_step(context, session, demo)

@@ -1,0 +1,1 @@
+"""Colleagues and external callers that need no browser tab."""
