@@ -15,6 +15,8 @@ from tests.support.clock import FakeClock, advance_time_and_run_jobs
 from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory
 
+pytest_plugins = ["tests.support.asterisk_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def template_database_url():

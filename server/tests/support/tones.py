@@ -1,0 +1,50 @@
+import asyncio
+
+import numpy as np
+
+from dev.media.samples import SAMPLE_RATE
+
+CONDITION_TIMEOUT_SEC = 20
+MIN_TONE_AMPLITUDE = 0.02
+
+
+def has_tone(samples, frequency_hz):
+    """Tells whether any 50 ms of `samples` holds a tone of `frequency_hz`."""
+    window_length = SAMPLE_RATE // 20
+    windows = samples[: len(samples) // window_length * window_length].reshape(-1, window_length)
+    weights = np.hanning(window_length)
+    reference = np.exp(-2j * np.pi * frequency_hz * np.arange(window_length) / SAMPLE_RATE)
+    amplitudes = 2 * np.abs(windows @ (weights * reference)) / weights.sum()
+    return bool((amplitudes > MIN_TONE_AMPLITUDE).any())
+
+
+async def wait_until(get_result, description="the condition"):
+    """Polls `get_result`, which may be a coroutine function, and returns its first true result."""
+    try:
+        async with asyncio.timeout(CONDITION_TIMEOUT_SEC):
+            while True:
+                result = get_result()
+                if result := await result if asyncio.iscoroutine(result) else result:
+                    return result
+                await asyncio.sleep(0.02)
+    except TimeoutError:
+        raise AssertionError(f"timed out waiting for {description}") from None
+
+
+async def wait_for_tone(listener, frequency_hz, *, without_hz=None):
+    """Waits until `listener` hears `frequency_hz`, and at the same time not `without_hz`."""
+
+    def is_tone_heard():
+        samples = listener.get_recent_audio()
+        return has_tone(samples, frequency_hz) and not (
+            without_hz and has_tone(samples, without_hz)
+        )
+
+    await wait_until(is_tone_heard, f"a tone of {frequency_hz} Hz")
+
+
+async def wait_for_tone_to_end(listener, frequency_hz):
+    await wait_until(
+        lambda: not has_tone(listener.get_recent_audio(), frequency_hz),
+        f"the tone of {frequency_hz} Hz to end",
+    )
