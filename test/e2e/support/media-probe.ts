@@ -1,0 +1,94 @@
+/** What a test can observe of a page's media, as `window.mediaProbe`. */
+export interface MediaProbe {
+  /** Whether a tone of `frequencyHz` is in the received audio at this moment. */
+  isToneReceived(frequencyHz: number): boolean;
+  /** Whether any audio above the noise floor is received at this moment. */
+  isAudioReceived(): boolean;
+  isMicrophoneOpen(): boolean;
+  countDecodedVideoFrames(): Promise<number>;
+  peerConnections: RTCPeerConnection[];
+}
+
+declare global {
+  interface Window {
+    mediaProbe: MediaProbe;
+  }
+}
+
+/**
+ * Runs in the page before the app. Replaces the microphone with a tone of `toneHz`, which also
+ * bypasses the noise suppression that would remove it, and analyses all received audio.
+ * Playwright serializes this function, so it cannot refer to anything outside itself.
+ */
+export function installMediaProbe(toneHz: number): void {
+  if (location.href === "about:blank") return;
+  const TONE_THRESHOLD_DB = -50;
+  const FFT_SIZE = 1024;
+  const audioContext = new AudioContext({ sampleRate: 48_000 });
+  const analyser = new AnalyserNode(audioContext, { fftSize: FFT_SIZE, smoothingTimeConstant: 0 });
+  const oscillator = new OscillatorNode(audioContext, { frequency: toneHz });
+  const toneOutput = oscillator.connect(new GainNode(audioContext, { gain: 0.3 }));
+  oscillator.start();
+
+  const microphoneTracks: MediaStreamTrack[] = [];
+  const peerConnections: RTCPeerConnection[] = [];
+  // An unreferenced source node can be garbage-collected while its track is live.
+  const sourceNodes: AudioNode[] = [];
+
+  const getBrowserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async ({ audio, video } = {}) => {
+    const stream = video ? await getBrowserMedia({ video }) : new MediaStream();
+    if (audio) {
+      const destination = audioContext.createMediaStreamDestination();
+      toneOutput.connect(destination);
+      for (const track of destination.stream.getAudioTracks()) {
+        microphoneTracks.push(track);
+        stream.addTrack(track);
+      }
+    }
+    return stream;
+  };
+
+  window.RTCPeerConnection = class extends RTCPeerConnection {
+    constructor(configuration?: RTCConfiguration) {
+      super(configuration);
+      peerConnections.push(this);
+      this.addEventListener("track", ({ track }) => {
+        if (track.kind !== "audio") return;
+        const sourceNode = audioContext.createMediaStreamSource(new MediaStream([track]));
+        sourceNode.connect(analyser);
+        sourceNodes.push(sourceNode);
+      });
+    }
+  };
+
+  function readSpectrum(): Float32Array {
+    const spectrum = new Float32Array(analyser.frequencyBinCount);
+    analyser.getFloatFrequencyData(spectrum);
+    return spectrum;
+  }
+
+  window.mediaProbe = {
+    peerConnections,
+    isToneReceived(frequencyHz) {
+      const spectrum = readSpectrum();
+      const binIndex = Math.round((frequencyHz * FFT_SIZE) / audioContext.sampleRate);
+      const levelDb = spectrum[binIndex] ?? -Infinity;
+      // A click is as loud beside the tone's bin as in it; a tone is not.
+      const adjacentLevelDb = Math.min(spectrum[binIndex - 4] ?? 0, spectrum[binIndex + 4] ?? 0);
+      return levelDb > TONE_THRESHOLD_DB && levelDb > adjacentLevelDb + 15;
+    },
+    isAudioReceived: () => readSpectrum().some((levelDb) => levelDb > TONE_THRESHOLD_DB - 15),
+    isMicrophoneOpen: () => microphoneTracks.some((track) => track.readyState === "live"),
+    async countDecodedVideoFrames() {
+      let frameCount = 0;
+      for (const connection of peerConnections) {
+        if (connection.connectionState !== "connected") continue;
+        (await connection.getStats()).forEach((report) => {
+          if (report.type === "inbound-rtp") frameCount += report.framesDecoded ?? 0;
+        });
+      }
+      return frameCount;
+    },
+  };
+}
