@@ -6,6 +6,10 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from deskline.auth.router import router as auth_router
+from deskline.calls.control_router import router as call_control_router
+from deskline.calls.history.router import router as call_history_router
+from deskline.calls.lifespan import run_call_control
+from deskline.calls.router import router as calls_router
 from deskline.clock import Clock
 from deskline.context import AppContext, Gateways
 from deskline.control_connection import hold_control_connection
@@ -17,6 +21,8 @@ from deskline.errors import ErrorResponse
 from deskline.files.router import FileAccessRules, create_files_router
 from deskline.push.router import router as push_router
 from deskline.push.router import webhook_router as push_webhook_router
+from deskline.queues.monitor import QueueMonitor
+from deskline.queues.router import router as queues_router
 from deskline.realtime.dispatch import ClientEventHandlers
 from deskline.realtime.router import create_realtime_router
 from deskline.settings import Settings
@@ -45,6 +51,10 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitErrorMiddleware)
     app.include_router(auth_router)
     app.include_router(directory_router)
+    app.include_router(calls_router)
+    app.include_router(call_control_router)
+    app.include_router(call_history_router)
+    app.include_router(queues_router)
     app.include_router(create_realtime_router(CLIENT_EVENT_HANDLERS))
     app.include_router(create_files_router(FILE_ACCESS_RULES))
     app.include_router(push_router)
@@ -77,4 +87,6 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         context.scheduler.add_job(context.files.delete_unreferenced_files, "interval", hours=6)
         context.scheduler.start()
         stack.callback(context.scheduler.shutdown)
+        QueueMonitor(context).start()
+        await stack.enter_async_context(run_call_control(context))
         yield

@@ -6,6 +6,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from deskline.auth.rate_limit import AttemptLimiter
 from deskline.auth.tokens import TokenSigner
 from deskline.background_tasks import BackgroundTasks
+from deskline.calls.runtime import CallRuntime
 from deskline.clock import Clock
 from deskline.database import Database
 from deskline.directory.presence import PresenceService
@@ -46,5 +47,6 @@ class AppContext:
         self.push = PushService(
             self.database, gateways.push_sender, self.presence, self.scheduler, clock
         )
+        self.calls = CallRuntime(gateways.phone_server, self.background_tasks)
         file_storage = FileStorage(settings.data_directory / "files")
         self.files = FileService(self.database, file_storage, self.token_signer, clock)

@@ -1,6 +1,7 @@
 from pathlib import Path
+from typing import Annotated, Self
 
-from pydantic import Field, HttpUrl, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -24,6 +25,17 @@ class Settings(DatabaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     access_token_ttl_sec: int = Field(default=15 * 60, ge=1)
+    ring_timeout_sec: float = Field(default=30, gt=0)
+    park_timeout_sec: float = Field(default=120, gt=0)
+    media_timeout_sec: float = Field(default=10, gt=0)
+    turn_urls: list[Annotated[str, Field(pattern=r"^turns?:\S+$")]] = []
+    turn_secret: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def check_turn_secret(self) -> Self:
+        if self.turn_urls and not self.turn_secret:
+            raise ValueError("turn_urls is set without turn_secret")
+        return self
 
     @field_validator("public_url")
     @classmethod

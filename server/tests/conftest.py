@@ -10,10 +10,10 @@ from deskline.migrations import upgrade_database
 from deskline.settings import Settings
 from dev.fake_push_sender import FakePushSender
 from dev.fake_sms_gateway import FakeSmsGateway
-from dev.phone_server.fake_phone_server import FakePhoneServer
 from tests.support.clock import FakeClock, advance_time_and_run_jobs
 from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory
+from tests.support.phone_server_stub import PhoneServerStub
 
 pytest_plugins = ["tests.support.asterisk_fixtures"]
 
@@ -61,7 +61,7 @@ def sms_gateway():
 
 @pytest.fixture
 def phone_server():
-    return FakePhoneServer()
+    return PhoneServerStub()
 
 
 @pytest.fixture

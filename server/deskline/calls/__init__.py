@@ -1,0 +1,1 @@
+"""Call control. docs/calls.md describes the model that these modules share."""

@@ -1,0 +1,1 @@
+"""The record that each user keeps of a call."""

@@ -1,0 +1,1 @@
+"""Call recording, from the tone to the stored file."""

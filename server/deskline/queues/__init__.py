@@ -1,0 +1,1 @@
+"""Queues and ring groups, and their live figures for supervisors."""
