@@ -18,7 +18,14 @@ from deskline.directory.profile import set_status
 from deskline.directory.router import router as directory_router
 from deskline.error_handlers import BodyLimitErrorMiddleware, add_error_handlers
 from deskline.errors import ErrorResponse
+from deskline.files.models import FilePurpose
 from deskline.files.router import FileAccessRules, create_files_router
+from deskline.messages.events import MessageSendEvent
+from deskline.messages.members import can_read_attachment
+from deskline.messages.router import router as messages_router
+from deskline.messages.sending import handle_message_send
+from deskline.messages.sms.kannel_router import router as kannel_router
+from deskline.messages.sms.reports import mark_interrupted_sms_unconfirmed
 from deskline.push.router import router as push_router
 from deskline.push.router import webhook_router as push_webhook_router
 from deskline.queues.monitor import QueueMonitor
@@ -32,8 +39,9 @@ MAX_BODY_BYTES = 128 * 1024
 
 CLIENT_EVENT_HANDLERS: ClientEventHandlers = {
     PresenceSetEvent: set_status,
+    MessageSendEvent: handle_message_send,
 }
-FILE_ACCESS_RULES: FileAccessRules = {}
+FILE_ACCESS_RULES: FileAccessRules = {FilePurpose.ATTACHMENT: can_read_attachment}
 
 
 def create_api() -> FastAPI:
@@ -57,6 +65,8 @@ def create_api() -> FastAPI:
     app.include_router(queues_router)
     app.include_router(create_realtime_router(CLIENT_EVENT_HANDLERS))
     app.include_router(create_files_router(FILE_ACCESS_RULES))
+    app.include_router(messages_router)
+    app.include_router(kannel_router)
     app.include_router(push_router)
     app.webhooks.include_router(push_webhook_router)
     return app
@@ -84,6 +94,7 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         if context.gateways.sms_gateway:
             stack.push_async_callback(context.gateways.sms_gateway.close)
         stack.push_async_callback(context.background_tasks.close)
+        await mark_interrupted_sms_unconfirmed(context.database)
         context.scheduler.add_job(context.files.delete_unreferenced_files, "interval", hours=6)
         context.scheduler.start()
         stack.callback(context.scheduler.shutdown)

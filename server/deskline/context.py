@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass
 from datetime import UTC
 
@@ -50,3 +51,4 @@ class AppContext:
         self.calls = CallRuntime(gateways.phone_server, self.background_tasks)
         file_storage = FileStorage(settings.data_directory / "files")
         self.files = FileService(self.database, file_storage, self.token_signer, clock)
+        self.sms_submission_lock = asyncio.Lock()

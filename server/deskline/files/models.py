@@ -18,7 +18,10 @@ class FilePurpose(StrEnum):
 
 
 class StoredFile(Base):
-    """The metadata of a file in the data directory. Its owner can always read it."""
+    """The metadata of a file in the data directory.
+
+    Its owner can read it. An attachment has no owner: its conversation's members can read it.
+    """
 
     __tablename__ = "files"
 

@@ -1,6 +1,8 @@
 import asyncio
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -40,39 +42,45 @@ class PushService:
     clock: Clock
 
     def send_incoming_call(self, session: DatabaseSession, push: IncomingCallPush) -> None:
-        is_recipient = PushToken.user_id == push.user_id
-        session.run_after_commit(self._send_to_tokens, is_recipient, push, CALL_POLICY, 0)
+        session.run_after_commit(self._send_to_users, {push.user_id: push}, CALL_POLICY)
 
     def send_alert(self, session: DatabaseSession, alert: Alert) -> None:
-        is_recipient = PushToken.user_id == alert.payload.user_id
-        session.run_after_commit(self._send_to_tokens, is_recipient, alert, ALERT_POLICY, 0)
+        self.send_alerts(session, [alert])
+
+    def send_alerts(self, session: DatabaseSession, alerts: Iterable[Alert]) -> None:
+        """Takes at most one alert for each user, and reads all their tokens in one query."""
+        alerts_by_user_id = {alert.payload.user_id: alert for alert in alerts}
+        session.run_after_commit(self._send_to_users, alerts_by_user_id, ALERT_POLICY)
 
     async def delete_tokens(self, session: DatabaseSession, condition: ColumnElement[bool]) -> None:
         statement = delete(PushToken).where(condition).returning(PushToken.user_id)
         for user_id in set(await session.scalars(statement)):
             session.run_after_commit(self.presence.publish_presence, user_id)
 
-    async def _send_to_tokens(
-        self,
-        condition: ColumnElement[bool],
-        message: PushMessage,
-        policy: DeliveryPolicy,
-        retry_count: int,
-    ) -> None:
-        statement = select(PushToken).where(condition, PushToken.kind.in_(policy.token_kinds))
+    async def _load_tokens(self, condition: ColumnElement[bool]) -> list[PushToken]:
         async with self.database.open_session() as session:
-            tokens = list(await session.scalars(statement))
-        await asyncio.gather(
-            *(self._send_to_token(token, message, policy, retry_count) for token in tokens)
+            return list(await session.scalars(select(PushToken).where(condition)))
+
+    async def _send_to_users(
+        self, messages: Mapping[UUID, PushMessage], policy: DeliveryPolicy
+    ) -> None:
+        tokens = await self._load_tokens(
+            PushToken.user_id.in_(messages) & PushToken.kind.in_(policy.token_kinds)
         )
+        await asyncio.gather(
+            *(self._send_to_token(token, messages[token.user_id], policy, 0) for token in tokens)
+        )
+
+    async def _retry_push(
+        self, token: PushToken, message: PushMessage, policy: DeliveryPolicy, retry_count: int
+    ) -> None:
+        # Reading the row again keeps the push from a phone that has signed out since.
+        for current_token in await self._load_tokens(match_token_row(token)):
+            await self._send_to_token(current_token, message, policy, retry_count)
 
     async def _send_to_token(
         self, token: PushToken, message: PushMessage, policy: DeliveryPolicy, retry_count: int
     ) -> None:
-        # A retry reads the row again, so it never reaches a phone that has signed out since.
-        is_same_device = and_(
-            PushToken.device_session_id == token.device_session_id, PushToken.kind == token.kind
-        )
         try:
             await self.sender.send_push(PushTarget.model_validate(token), message)
         except PushError as error:
@@ -86,14 +94,20 @@ class PushService:
             if isinstance(error, DeadTokenError):
                 is_unchanged = PushToken.registered_at == token.registered_at
                 async with self.database.open_session() as session:
-                    await self.delete_tokens(session, is_same_device & is_unchanged)
+                    await self.delete_tokens(session, match_token_row(token) & is_unchanged)
             elif (delay := get_retry_delay(error, policy, retry_count)) is not None:
                 self.scheduler.add_job(
-                    self._send_to_tokens,
+                    self._retry_push,
                     "date",
                     run_date=self.clock.get_time() + delay,
-                    args=(is_same_device, message, policy, retry_count + 1),
+                    args=(token, message, policy, retry_count + 1),
                 )
+
+
+def match_token_row(token: PushToken) -> ColumnElement[bool]:
+    return and_(
+        PushToken.device_session_id == token.device_session_id, PushToken.kind == token.kind
+    )
 
 
 def get_retry_delay(error: PushError, policy: DeliveryPolicy, retry_count: int) -> timedelta | None:

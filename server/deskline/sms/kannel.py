@@ -1,3 +1,5 @@
+import secrets
+
 import httpx
 
 from deskline.gateway_health import GatewayHealth
@@ -32,9 +34,10 @@ class KannelGateway:
             "username": settings.kannel_username,
             "password": settings.kannel_password.get_secret_value(),
         }
+        self._callback_secret = settings.kannel_callback_secret.get_secret_value()
         # Kannel moves the credentials of a URL into a Basic Authorization header.
         self._report_url = httpx.URL(server_url.rstrip("/") + DELIVERY_REPORT_PATH).copy_with(
-            username=CALLBACK_USERNAME, password=settings.kannel_callback_secret.get_secret_value()
+            username=CALLBACK_USERNAME, password=self._callback_secret
         )
         # Without keep-alive, a stale connection cannot leave a send with an unknown result.
         self._client = httpx.AsyncClient(
@@ -62,7 +65,7 @@ class KannelGateway:
             raise SmsRejectedError(f"sendsms answered with status {response.status_code}")
 
     async def check_health(self) -> GatewayHealth:
-        """Submits a request without a recipient: Kannel checks the credentials, then answers 400."""
+        """Submits no recipient: Kannel checks the credentials, and then answers 400."""
         try:
             response = await self._client.get(self._sendsms_url, params=self._credentials)
         except httpx.TransportError:
@@ -79,6 +82,9 @@ class KannelGateway:
             f"Kannel answered with status {response.status_code}. "
             "Check the URL, and the username and password of its sendsms-user group.",
         )
+
+    def is_callback_secret(self, password: str) -> bool:
+        return secrets.compare_digest(password.encode(), self._callback_secret.encode())
 
     async def close(self) -> None:
         await self._client.aclose()
