@@ -52,6 +52,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     "./plugins/with-calling.ts",
+    "./plugins/with-widgets.ts",
+    "./plugins/with-wear-app.ts",
+    "@bacons/apple-targets",
     ["@config-plugins/react-native-webrtc", { cameraPermission, microphonePermission }],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     ["expo-camera", { cameraPermission, microphonePermission }],
