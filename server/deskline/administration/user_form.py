@@ -1,0 +1,63 @@
+import re
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, BeforeValidator, ValidationInfo
+
+from deskline.administration.forms import (
+    Extension,
+    Form,
+    Name,
+    Username,
+    normalize_text,
+    parse_label,
+    parse_phone_number,
+)
+from deskline.directory.models import Role
+
+MAX_CALLER_ID_COUNT = 20
+# A list separator, or the space before a number that starts with "+".
+CALLER_ID_SEPARATOR_PATTERN = re.compile(r"[,;|\r\n]|\s(?=\+)")
+DESK_PHONE_PATTERN = re.compile(r"[A-Za-z0-9_.-]{1,64}")
+
+
+def parse_email(text: str) -> str:
+    address = normalize_text(text)
+    if not address:
+        raise ValueError("Enter an email address.")
+    try:
+        return validate_email(address, check_deliverability=False).normalized
+    except EmailNotValidError as error:
+        raise ValueError(f"“{address[:100]}” is not an email address. {error}") from None
+
+
+def parse_role(text: str) -> Role:
+    name = parse_label(text)
+    try:
+        return Role(name.lower() or Role.EMPLOYEE)
+    except ValueError:
+        raise ValueError(f"“{name}” is not a role. Use employee or supervisor.") from None
+
+
+def parse_caller_ids(text: str, info: ValidationInfo) -> list[str]:
+    parts = [part for part in CALLER_ID_SEPARATOR_PATTERN.split(text) if normalize_text(part)]
+    if len(parts) > MAX_CALLER_ID_COUNT:
+        raise ValueError(f"Enter at most {MAX_CALLER_ID_COUNT} numbers.")
+    return list(dict.fromkeys(parse_phone_number(part, info) for part in parts))
+
+
+def parse_desk_phone(text: str) -> str | None:
+    endpoint_name = normalize_text(text).removeprefix("PJSIP/")
+    if endpoint_name and not DESK_PHONE_PATTERN.fullmatch(endpoint_name):
+        raise ValueError("Enter the endpoint's name from pjsip.conf, such as desk-101.")
+    return endpoint_name or None
+
+
+class UserForm(Form):
+    name: Name
+    username: Username
+    email: Annotated[str, AfterValidator(parse_email)]
+    extension: Extension
+    role: Annotated[Role, BeforeValidator(parse_role)] = Role.EMPLOYEE
+    caller_ids: Annotated[list[str], BeforeValidator(parse_caller_ids)] = []
+    desk_phone: Annotated[str | None, BeforeValidator(parse_desk_phone)] = None

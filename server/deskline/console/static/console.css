@@ -1,0 +1,115 @@
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 20px;
+  color: var(--foreground);
+  font-size: 20px;
+  font-weight: 700;
+  text-decoration: none;
+}
+
+.brand img {
+  width: 32px;
+  border-radius: 9px;
+}
+
+.navbar-vertical .navbar-collapse .navbar-nav .nav-link {
+  margin: 2px 12px;
+  padding: 10px 12px;
+  border-radius: 10px;
+}
+
+.navbar-vertical .navbar-collapse .navbar-nav .nav-link.active {
+  background: color-mix(in srgb, var(--primary) 12.5%, transparent);
+  color: var(--primary);
+}
+
+.nav-link-icon {
+  display: inline-flex !important;
+  align-items: center;
+  justify-content: center;
+  color: inherit;
+}
+
+.account {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 16px 20px;
+  border-top: 1px solid var(--border);
+}
+
+.page-header {
+  margin-top: 28px;
+}
+
+.sign-in {
+  margin: 10vh auto 0;
+}
+
+.sign-in .brand {
+  justify-content: center;
+}
+
+.state {
+  padding: 3px 10px;
+  border-radius: 999px;
+  background: color-mix(in srgb, currentcolor 12.5%, transparent);
+  color: var(--muted);
+  font-size: 13px;
+  font-weight: 600;
+  line-height: 20px;
+  white-space: nowrap;
+}
+
+.state-success {
+  color: var(--success);
+}
+
+.state-primary {
+  color: var(--primary);
+}
+
+.state-warning {
+  color: var(--warning);
+}
+
+.state-danger {
+  color: var(--danger);
+}
+
+td[data-column="name"] {
+  font-weight: 600;
+}
+
+.details {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  gap: 12px 24px;
+  margin: 0;
+}
+
+.details dt {
+  color: var(--muted);
+  font-weight: 400;
+}
+
+.details dd {
+  margin: 0;
+  overflow-wrap: anywhere;
+}
+
+.page-body form[action],
+.setup-code {
+  max-width: 720px;
+}
+
+.setup-code img {
+  border-radius: 12px;
+}
+
+.setup-code img + div {
+  flex: 1 1 260px;
+}

@@ -1,0 +1,66 @@
+/* Maps Deskline's palette onto the variables of Tabler, which starlette-admin uses. */
+html:root[data-bs-theme][data-bs-theme-base] {
+  --tblr-font-sans-serif: var(--font);
+  --tblr-body-bg: var(--background);
+  --tblr-body-color: var(--foreground);
+  --tblr-emphasis-color: var(--foreground);
+  --tblr-secondary: var(--muted);
+  --tblr-secondary-color: var(--muted);
+  --tblr-muted: var(--muted);
+  --tblr-bg-surface: var(--surface);
+  --tblr-bg-forms: var(--surface);
+  --tblr-bg-surface-secondary: var(--control);
+  --tblr-bg-surface-tertiary: var(--background);
+  --tblr-border-color: var(--border);
+  --tblr-border-color-translucent: var(--border);
+  --tblr-primary: var(--primary-fill);
+  --tblr-primary-darken: color-mix(in srgb, var(--primary-fill) 85%, black);
+  --tblr-primary-rgb: 0, 87, 255;
+  --tblr-link-color: var(--primary);
+  --tblr-link-hover-color: var(--primary);
+  --tblr-success: var(--success);
+  --tblr-warning: var(--warning);
+  --tblr-danger: var(--danger);
+  --tblr-info: var(--primary);
+  --tblr-form-invalid-color: var(--danger);
+  --tblr-border-radius: 10px;
+  --tblr-border-radius-lg: 16px;
+}
+
+a {
+  color: var(--primary);
+}
+
+h1 {
+  margin: 0;
+  font-size: 28px;
+  font-weight: 700;
+}
+
+pre {
+  background: var(--control);
+  color: var(--foreground);
+}
+
+.card {
+  --tblr-card-border-radius: 16px;
+  --tblr-card-inner-border-radius: 15px;
+}
+
+.card-title {
+  font-weight: 600;
+}
+
+.btn-danger {
+  --tblr-btn-bg: var(--danger-fill);
+  --tblr-btn-hover-bg: var(--danger-fill);
+}
+
+.form-control:not(.is-invalid, :focus),
+.select2-container--default .select2-selection--multiple {
+  border-color: var(--outline);
+}
+
+.form-hint {
+  margin-top: 4px;
+}

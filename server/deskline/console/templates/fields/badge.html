@@ -1,0 +1,1 @@
+<span class="state state-{{ data.tone }}">{{ data.label }}</span>
