@@ -3,6 +3,7 @@ from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from deskline.auth.router import router as auth_router
@@ -11,6 +12,7 @@ from deskline.calls.history.router import router as call_history_router
 from deskline.calls.lifespan import run_call_control
 from deskline.calls.router import router as calls_router
 from deskline.clock import Clock
+from deskline.console.console import mount_console
 from deskline.context import AppContext, Gateways
 from deskline.control_connection import hold_control_connection
 from deskline.directory.events import DirectoryChangedEvent, PresenceSetEvent
@@ -20,12 +22,16 @@ from deskline.error_handlers import BodyLimitErrorMiddleware, add_error_handlers
 from deskline.errors import ErrorResponse
 from deskline.files.models import FilePurpose
 from deskline.files.router import FileAccessRules, create_files_router
+from deskline.health.monitor import HealthMonitor
+from deskline.health.router import router as health_router
 from deskline.messages.events import MessageSendEvent
 from deskline.messages.members import can_read_attachment
 from deskline.messages.router import router as messages_router
 from deskline.messages.sending import handle_message_send
 from deskline.messages.sms.kannel_router import router as kannel_router
 from deskline.messages.sms.reports import mark_interrupted_sms_unconfirmed
+from deskline.pages.router import STATIC_DIRECTORY
+from deskline.pages.router import router as pages_router
 from deskline.push.router import router as push_router
 from deskline.push.router import webhook_router as push_webhook_router
 from deskline.queues.monitor import QueueMonitor
@@ -59,6 +65,9 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitErrorMiddleware)
     app.include_router(auth_router)
     app.include_router(directory_router)
+    app.include_router(health_router)
+    app.include_router(pages_router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     app.include_router(calls_router)
     app.include_router(call_control_router)
     app.include_router(call_history_router)
@@ -74,7 +83,9 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> FastAPI:
     app = create_api()
-    app.state.context = AppContext(settings, gateways, clock)
+    context = app.state.context = AppContext(settings, gateways, clock)
+    health_monitor = app.state.health_monitor = HealthMonitor(context)
+    mount_console(app, context, health_monitor)
     return app
 
 

@@ -13,6 +13,7 @@ from deskline.database import Database
 from deskline.directory.presence import PresenceService
 from deskline.files.service import FileService
 from deskline.files.storage import FileStorage
+from deskline.mail.mailer import Mailer
 from deskline.phone_server.protocol import PhoneServer
 from deskline.push.sender import PushSender
 from deskline.push.service import PushService
@@ -28,6 +29,7 @@ class Gateways:
     phone_server: PhoneServer
     push_sender: PushSender
     sms_gateway: SmsGateway | None
+    mailer: Mailer | None
 
 
 class AppContext:

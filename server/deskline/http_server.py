@@ -3,7 +3,8 @@ from starlette.types import ASGIApp
 
 from deskline.settings import Settings
 
-MAX_SOCKET_FRAME_BYTES = 128 * 1024
+# A larger frame closes the socket. Below it, an oversized event gets an error reply.
+MAX_SOCKET_FRAME_BYTES = 1024 * 1024
 SHUTDOWN_TIMEOUT_SEC = 10
 
 

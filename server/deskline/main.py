@@ -32,3 +32,7 @@ def run_server() -> None:
     app = create_app(settings, gateways, clock)
     app.add_middleware(RequestLogMiddleware)
     create_http_server(app, settings).run()
+
+
+if __name__ == "__main__":
+    run_server()

@@ -19,6 +19,7 @@ from deskline.logs import configure_logging
 from deskline.migrations import upgrade_database
 from deskline.phone_server.protocol import PhoneServer
 from dev.database_setup import DatabaseSetupError, create_database_if_missing
+from dev.fake_mailer import FakeMailer
 from dev.fake_push_sender import FakePushSender
 from dev.fake_sms_gateway import FakeSmsGateway
 from dev.page.routes import create_page_router
@@ -59,6 +60,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
         phone_server=create_phone_server(settings),
         push_sender=push_sender,
         sms_gateway=FakeSmsGateway(),
+        mailer=FakeMailer(),
     )
     dev_router = APIRouter(lifespan=run_demo_company)
     dev_router.include_router(create_page_router(settings))

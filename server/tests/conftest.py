@@ -8,6 +8,7 @@ from deskline.app import create_app
 from deskline.context import Gateways
 from deskline.migrations import upgrade_database
 from deskline.settings import Settings
+from dev.fake_mailer import FakeMailer
 from dev.fake_push_sender import FakePushSender
 from dev.fake_sms_gateway import FakeSmsGateway
 from tests.support.clock import FakeClock, advance_time_and_run_jobs
@@ -65,8 +66,15 @@ def phone_server():
 
 
 @pytest.fixture
-def gateways(phone_server, push_sender, sms_gateway):
-    return Gateways(phone_server=phone_server, push_sender=push_sender, sms_gateway=sms_gateway)
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def gateways(mailer, phone_server, push_sender, sms_gateway):
+    return Gateways(
+        phone_server=phone_server, push_sender=push_sender, sms_gateway=sms_gateway, mailer=mailer
+    )
 
 
 @pytest.fixture

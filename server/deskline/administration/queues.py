@@ -73,11 +73,13 @@ async def save_queue(
     await session.execute(delete(QueueMember).where(QueueMember.queue_id == queue.id))
     user_ids = await session.scalars(select(User.id).where(User.id.in_(form.member_ids)))
     session.add_all(QueueMember(queue_id=queue.id, user_id=user_id) for user_id in user_ids)
+    session.run_after_commit(context.calls.notify_queues_changed)
 
 
 async def remove_queue(context: AppContext, session: DatabaseSession, queue: Queue) -> None:
     await replace_number_references(context, session, queue.number, None)
     await session.delete(queue)
+    session.run_after_commit(context.calls.notify_queues_changed)
 
 
 def _parse_overflow_target(form: QueueForm, company: Company) -> str | None:

@@ -2,7 +2,7 @@ import re
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, BeforeValidator, ValidationInfo
+from pydantic import AfterValidator, BeforeValidator, Field, ValidationInfo
 
 from deskline.administration.forms import (
     Extension,
@@ -59,5 +59,5 @@ class UserForm(Form):
     email: Annotated[str, AfterValidator(parse_email)]
     extension: Extension
     role: Annotated[Role, BeforeValidator(parse_role)] = Role.EMPLOYEE
-    caller_ids: Annotated[list[str], BeforeValidator(parse_caller_ids)] = []
+    caller_ids: Annotated[list[str], BeforeValidator(parse_caller_ids)] = Field(default=[])
     desk_phone: Annotated[str | None, BeforeValidator(parse_desk_phone)] = None

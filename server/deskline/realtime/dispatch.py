@@ -9,12 +9,14 @@ from deskline.context import AppContext
 from deskline.database import DatabaseSession
 from deskline.directory.models import User
 from deskline.error_handlers import convert_to_api_error
-from deskline.errors import ApiError, InvalidRequestError
+from deskline.errors import ApiError, InvalidRequestError, RequestTooLargeError
 from deskline.realtime.connection import Connection
 from deskline.realtime.events import AckEvent, ClientEvent, ErrorEvent, PingEvent, PongEvent
 from deskline.schemas import ApiModel
 
 logger = structlog.get_logger()
+
+MAX_EVENT_BYTES = 128 * 1024
 
 # A handler takes the sender and an instance of its event class. Its session commits on return.
 ClientEventHandlers = Mapping[
@@ -35,6 +37,8 @@ async def dispatch_frame(
     try:
         envelope = Envelope.model_validate_json(frame)
         request_id = envelope.request_id
+        if len(frame.encode()) > MAX_EVENT_BYTES:
+            raise RequestTooLargeError(f"event exceeds {MAX_EVENT_BYTES} bytes")
         if envelope.type == PingEvent().type:
             connection.send_event(PongEvent())
             return
