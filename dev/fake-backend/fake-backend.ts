@@ -1,4 +1,5 @@
 import { addAuthRoutes } from "./auth-routes";
+import { addCallRoutes } from "./call-routes";
 import { FakeRouter } from "./router";
 
 /** Creates an in-memory server. Each domain adds its routes and exposes its state to tests. */
@@ -8,6 +9,7 @@ export function createFakeBackend() {
   return {
     router,
     auth,
+    calls: addCallRoutes(router, auth),
   };
 }
 
