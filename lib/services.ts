@@ -1,16 +1,24 @@
 import type { Adapters } from "./adapters/adapters";
+import { createCallHistory } from "./call-history/call-history";
 import { createCalls } from "./calls/calls";
 import { createCoreServices } from "./core-services";
+import { createDirectory } from "./directory/directory";
+import { createNavigation } from "./navigation/navigation";
 import { createAlertTaps } from "./push/alert-taps";
 import { startPushRegistration } from "./push/push-registration";
+import { createQueues } from "./queues/queues";
 
 /** Creates every store and service. None of them needs React, since a push can start the app. */
 export function createServices(adapters: Adapters) {
   const core = createCoreServices(adapters);
+  const navigation = createNavigation();
+  const directory = createDirectory(core);
+  const callHistory = createCallHistory(core);
+  const queues = createQueues(core);
   const calls = createCalls(core);
   const alertTaps = createAlertTaps(core);
   startPushRegistration(core);
-  return { ...core, calls, alertTaps };
+  return { ...core, navigation, directory, callHistory, queues, calls, alertTaps };
 }
 
 export type Services = ReturnType<typeof createServices>;

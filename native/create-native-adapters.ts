@@ -10,6 +10,7 @@ import { registerBackgroundTasks } from "./background-tasks";
 import { createSystemCallUi } from "./calls/system-call-ui";
 import { webRtc } from "./calls/web-rtc";
 import { CameraQrScanner } from "./camera-qr-scanner";
+import { contacts } from "./contacts";
 import { filePicker } from "./file-picker";
 import { links } from "./links";
 import { createNetworkStatus } from "./network-status";
@@ -31,6 +32,7 @@ export function createNativeAdapters(): Adapters {
     networkStatus: createNetworkStatus(),
     appLifecycle,
     permissions,
+    contacts,
     links,
     QrScanner: CameraQrScanner,
     randomSource,

@@ -2,18 +2,12 @@ import { View } from "react-native";
 
 import { getTint, useColors, type ColorToken } from "@/hooks/use-colors";
 import type { Presence } from "@/lib/directory/presence";
+import { getAvatarColor } from "@/lib/format/avatar-color";
 import { getInitials } from "@/lib/format/initials";
 
 import { Icon, type IconName } from "./icon";
 import { PresenceDot } from "./presence";
 import { Text } from "./text";
-
-const AVATAR_COLORS: ColorToken[] = ["primary", "success", "dnd", "warning", "teal", "pink"];
-
-export function getAvatarColor(id: string): ColorToken {
-  const hash = [...id].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
-  return AVATAR_COLORS[hash % AVATAR_COLORS.length] ?? "primary";
-}
 
 interface AvatarProps {
   /** Selects the tint, so that a person has one color on every screen. */

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useState, type ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useState, type ReactElement, type Ref } from "react";
 import { RefreshControl, View } from "react-native";
 
 import { useColors } from "@/hooks/use-colors";
@@ -29,6 +29,7 @@ interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data" | "List
   skeleton?: ReactElement;
   /** A second line for the "No connection" banner. */
   offlineMessage?: string;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualized list with loading, empty, error and offline states, pull to refresh and paging. */
@@ -38,12 +39,13 @@ export function QueryList<Item>({
   emptyState,
   skeleton = <SkeletonRows />,
   offlineMessage,
+  listRef,
   ...listProps
 }: QueryListProps<Item>) {
   const colors = useColors();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const hasData = query.data !== undefined;
+  const hasData = query.data !== undefined || items.length > 0;
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -76,6 +78,7 @@ export function QueryList<Item>({
         />
       )}
       <FlashList
+        ref={listRef}
         data={items}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -38,6 +38,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // A revealed password must not be capitalized or corrected either.
+          {...(secureTextEntry && { autoCapitalize: "none", autoCorrect: false })}
           className="min-h-[50px] min-w-0 flex-1 px-3.5 py-3 text-[16px]"
           onFocus={(event) => {
             setIsFocused(true);

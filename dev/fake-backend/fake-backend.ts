@@ -1,5 +1,8 @@
 import { addAuthRoutes } from "./auth-routes";
+import { addCallHistoryRoutes } from "./call-history-routes";
 import { addCallRoutes } from "./call-routes";
+import { addDirectoryRoutes } from "./directory-routes";
+import { addQueueRoutes } from "./queue-routes";
 import { FakeRouter } from "./router";
 
 /** Creates an in-memory server. Each domain adds its routes and exposes its state to tests. */
@@ -9,6 +12,9 @@ export function createFakeBackend() {
   return {
     router,
     auth,
+    directory: addDirectoryRoutes(router, auth),
+    callHistory: addCallHistoryRoutes(router),
+    queues: addQueueRoutes(router),
     calls: addCallRoutes(router, auth),
   };
 }

@@ -6,6 +6,7 @@ import { createBrowserLifecycle, createBrowserNetworkStatus } from "./browser-st
 import { createPreviewCallAdapters } from "./create-preview-call-adapters";
 import type { LaunchOptions } from "./launch-options";
 import { createPreviewAttachmentFiles } from "./preview-attachment-files";
+import { createPreviewContacts } from "./preview-contacts";
 import { createPreviewFilePicker } from "./preview-file-picker";
 import { createPreviewLinks } from "./preview-links";
 import { createPreviewPermissions } from "./preview-permissions";
@@ -23,6 +24,7 @@ export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOpt
     networkStatus: createBrowserNetworkStatus(),
     appLifecycle: createBrowserLifecycle(),
     permissions: createPreviewPermissions(parameters),
+    contacts: createPreviewContacts(),
     links: createPreviewLinks(link),
     QrScanner: PreviewQrScanner,
     randomSource: createWebCryptoRandomSource(),

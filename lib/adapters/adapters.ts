@@ -1,6 +1,7 @@
 import type { AppLifecycle } from "./app-lifecycle";
 import type { AttachmentFiles } from "./attachment-files";
 import type { AudioPlayback } from "./audio-playback";
+import type { Contacts } from "./contacts";
 import type { FilePicker } from "./file-picker";
 import type { Links } from "./links";
 import type { NetworkStatus } from "./network-status";
@@ -23,6 +24,7 @@ export interface Adapters {
   networkStatus: NetworkStatus;
   appLifecycle: AppLifecycle;
   permissions: Permissions;
+  contacts: Contacts;
   links: Links;
   QrScanner: QrScanner;
   randomSource: RandomSource;

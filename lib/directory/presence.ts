@@ -1,4 +1,8 @@
-export const PRESENCE_LABELS = {
+import type { Schemas } from "@/lib/api/types";
+
+export type Presence = Schemas["Presence"];
+
+export const PRESENCE_LABELS: Record<Presence, string> = {
   available: "Available",
   busy: "Busy",
   on_call: "On a call",
@@ -6,4 +10,9 @@ export const PRESENCE_LABELS = {
   offline: "Offline",
 };
 
-export type Presence = keyof typeof PRESENCE_LABELS;
+const AVAILABILITY_ORDER: Presence[] = ["available", "busy", "on_call", "dnd", "offline"];
+
+/** Orders the presences that are most likely to answer first. */
+export function compareAvailability(first: Presence, second: Presence): number {
+  return AVAILABILITY_ORDER.indexOf(first) - AVAILABILITY_ORDER.indexOf(second);
+}

@@ -1,5 +1,6 @@
 import { AsYouType, getCountryCallingCode, parsePhoneNumberFromString } from "libphonenumber-js";
 
+import { parseDialTarget } from "./parse-dial-target";
 import { getCountryCode } from "./region";
 
 const MAX_EXTENSION_LENGTH = 6;
@@ -13,6 +14,12 @@ export function formatPhoneNumber(number: string, regionCode: string): string {
   const isNational =
     countryCode && phoneNumber.countryCallingCode === getCountryCallingCode(countryCode);
   return isNational ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+}
+
+/** Formats a number from the address book. A short code or an unparsable one stays as saved. */
+export function formatSavedNumber(savedNumber: string, regionCode: string): string {
+  const { kind, number } = parseDialTarget(savedNumber, regionCode);
+  return kind === "external" ? formatPhoneNumber(number, regionCode) : savedNumber;
 }
 
 /** Formats a partly typed number. It stays plain while it could still be an extension. */

@@ -17,7 +17,7 @@ const LEADING_LABEL = /^(?:tel|callto|phone|mobile|extension|ext|x)[\s.:/]*/i;
 const TRAILING_EXTENSION = /(?:[;,]|(?:extension|ext|x)[\s.:]*\d+$).*/i;
 const SEPARATORS = /[\s()[\]./\p{Pd}\u2212]/gu;
 /** Extensions, queue numbers and park slots, or a feature code of the company's dialplan. */
-const INTERNAL_NUMBER = /^(?:\d{2,6}|[*#][\d*#]{1,15})$/;
+const INTERNAL_NUMBER = /^(?:\d{2,6}|[*#][\d*#]{1,7})$/;
 
 const INVALID_TARGET: DialTarget = { kind: "invalid", number: "" };
 

@@ -1,6 +1,7 @@
 import { FakeAppLifecycle } from "@/dev/fakes/fake-app-lifecycle";
 import { FakeAttachmentFiles } from "@/dev/fakes/fake-attachment-files";
 import { FakeAudioPlayback } from "@/dev/fakes/fake-audio-playback";
+import { FakeContacts } from "@/dev/fakes/fake-contacts";
 import { FakeFilePicker } from "@/dev/fakes/fake-file-picker";
 import { FakeLinks } from "@/dev/fakes/fake-links";
 import { FakeNetworkStatus } from "@/dev/fakes/fake-network-status";
@@ -24,6 +25,7 @@ export function createFakeAdapters(transport: Transport) {
     networkStatus: new FakeNetworkStatus(),
     appLifecycle: new FakeAppLifecycle(),
     permissions: new FakePermissions(),
+    contacts: new FakeContacts(),
     links: new FakeLinks(),
     QrScanner: FakeQrScanner,
     randomSource: createWebCryptoRandomSource(),

@@ -1,0 +1,53 @@
+import { ActionTiles } from "@/components/directory/action-tiles";
+import { ProfileHeader } from "@/components/directory/profile-header";
+import { CallOutcomeIcon } from "@/components/call-history/call-outcome-icon";
+import { CallBlockedBanner } from "@/components/permissions/call-blocked-banner";
+import { CardGroup } from "@/components/ui/card";
+import { CardRow } from "@/components/ui/card-row";
+import { ScrollScreen } from "@/components/ui/screen";
+import { useLatestCallRecord } from "@/hooks/use-call-history";
+import { useRegionCode } from "@/hooks/use-region-code";
+import { useRemoteParty } from "@/hooks/use-remote-party";
+import { getOutcomeLabel, getRemoteIdentity, isMissedCall } from "@/lib/call-history/call-record";
+import { formatDateTime } from "@/lib/format/date-time";
+import { formatDurationInWords } from "@/lib/format/duration";
+import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
+
+import type { RootScreenProps } from "../navigation/routes";
+
+export function CallDetailsScreen({ route }: RootScreenProps<"CallDetails">) {
+  const record = useLatestCallRecord(route.params.record);
+  const party = useRemoteParty(getRemoteIdentity(record));
+  const regionCode = useRegionCode();
+  const { remoteNumber, callerIdUsed, queueName } = record;
+  const withheldCaption = remoteNumber ? null : "The caller withheld their number.";
+
+  return (
+    <ScrollScreen>
+      <CallBlockedBanner />
+      <ProfileHeader
+        {...party}
+        caption={(party.name && party.formattedNumber) ?? withheldCaption}
+      />
+      {remoteNumber && (
+        <ActionTiles number={remoteNumber} name={party.name} colleagueId={party.colleagueId} />
+      )}
+      <CardGroup>
+        <CardRow
+          leading={<CallOutcomeIcon record={record} size={20} />}
+          title={getOutcomeLabel(record)}
+          titleColor={isMissedCall(record) ? "danger" : "foreground"}
+          value={formatDateTime(record.startedAt)}
+        />
+        {record.durationSec > 0 && (
+          <CardRow title="Duration" value={formatDurationInWords(record.durationSec)} />
+        )}
+        <CardRow title="Type" value={record.isVideo ? "Video call" : "Voice call"} />
+        {queueName && <CardRow title="Queue" value={queueName} />}
+        {callerIdUsed && (
+          <CardRow title="Your caller ID" value={formatPhoneNumber(callerIdUsed, regionCode)} />
+        )}
+      </CardGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { NavigationContainer } from "@react-navigation/native";
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import { StatusBar } from "expo-status-bar";
+import { View } from "react-native";
+
+import { useNeedsPermissionStep } from "@/hooks/use-needs-permission-step";
+import { useServices } from "@/hooks/use-services";
+import { useSession } from "@/hooks/use-session";
+
+import { renderSetupScreens } from "./setup-screens";
+import { renderSignedInScreens } from "./signed-in-screens";
+import { Stack } from "./stack";
+import { useNavigationTheme } from "./use-navigation-theme";
+import { useOpenedLinks } from "./use-opened-links";
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerTitleAlign: "center",
+  headerTitleStyle: { fontSize: 17, fontWeight: "600" },
+  headerBackButtonDisplayMode: "minimal",
+};
+
+/** The session's status selects the routes. When they change, the first route of the set opens. */
+export function RootNavigator() {
+  const { navigation } = useServices();
+  const status = useSession((session) => session.status);
+  const needsPermissionStep = useNeedsPermissionStep();
+  const theme = useNavigationTheme();
+  useOpenedLinks();
+
+  if (status === "restoring") return <View className="flex-1 bg-background" />;
+
+  return (
+    <NavigationContainer
+      ref={navigation.ref}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={navigation.openPendingRoute}
+      onStateChange={navigation.openPendingRoute}
+    >
+      <StatusBar style="auto" />
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {status === "signed_in"
+          ? renderSignedInScreens(needsPermissionStep)
+          : renderSetupScreens(status === "signed_out")}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

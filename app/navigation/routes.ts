@@ -1,0 +1,47 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { Schemas } from "@/lib/api/types";
+
+export type TabParams = {
+  Calls: undefined;
+  Team: undefined;
+  Queues: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Welcome: undefined;
+  ScanCode: undefined;
+  PasteLink: undefined;
+  RedeemCode: { code: string };
+  SignIn: undefined;
+  Permissions: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Dialer: { number?: string } | undefined;
+  CallDetails: { record: Schemas["CallRecord"] };
+  Colleague: { colleagueId: string };
+  QueueAgents: { queueId: string; name: string };
+  Status: undefined;
+  Ringtone: undefined;
+  ChangePassword: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<RootStackParams>
+>;
+
+// Types useNavigation() in components and hooks, which cannot import from app/.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}

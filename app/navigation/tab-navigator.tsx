@@ -1,0 +1,81 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { formatBadgeCount } from "@/components/ui/badge";
+import { playHaptic } from "@/components/ui/haptics";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { useUnseenMissedCallCount } from "@/hooks/use-call-history";
+import { useColors } from "@/hooks/use-colors";
+import { useHasQueueAccess } from "@/hooks/use-queues";
+
+import { CallsScreen } from "../tabs/calls-screen";
+import { QueuesScreen } from "../tabs/queues-screen";
+import { SettingsScreen } from "../tabs/settings-screen";
+import { TeamScreen } from "../tabs/team-screen";
+import type { TabParams } from "./routes";
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function getTabOptions(title: string, icon: IconName, newCount = 0): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size={25} color={focused ? "primary" : "muted"} />
+    ),
+    tabBarBadge: formatBadgeCount(newCount),
+    tabBarAccessibilityLabel: newCount > 0 ? `${title}, ${newCount} new` : title,
+  };
+}
+
+export function TabNavigator() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const missedCallCount = useUnseenMissedCallCount();
+  const hasQueueAccess = useHasQueueAccess();
+
+  return (
+    <Tabs.Navigator
+      screenListeners={{ tabPress: () => playHaptic("light") }}
+      screenOptions={{
+        headerShown: false,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: { fontSize: 10, lineHeight: 14, fontWeight: "600", marginHorizontal: -5 },
+        tabBarBadgeStyle: { color: colors.onFill, fontSize: 11, fontWeight: "700" },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingTop: 2,
+          backgroundColor: colors.surface,
+          borderTopWidth: StyleSheet.hairlineWidth,
+          elevation: 0,
+        },
+      }}
+    >
+      <Tabs.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={getTabOptions("Calls", "call", missedCallCount)}
+      />
+      <Tabs.Screen name="Team" component={TeamScreen} options={getTabOptions("Team", "team")} />
+      {hasQueueAccess && (
+        <Tabs.Screen
+          name="Queues"
+          component={QueuesScreen}
+          options={getTabOptions("Queues", "queues")}
+        />
+      )}
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getTabOptions("Settings", "settings")}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,73 @@
+import { useMutation } from "@tanstack/react-query";
+import { Platform, View } from "react-native";
+
+import { PermissionRow } from "@/components/permissions/permission-row";
+import { SetupHeading } from "@/components/setup/setup-heading";
+import { Button } from "@/components/ui/button";
+import { CardGroup } from "@/components/ui/card";
+import { ScrollScreen } from "@/components/ui/screen";
+import { useServices } from "@/hooks/use-services";
+import { CALL_PERMISSION_NAMES } from "@/lib/permissions/call-permissions";
+
+import type { RootScreenProps } from "../navigation/routes";
+
+export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">) {
+  const { permissions } = useServices();
+  const finishStep = useMutation({
+    async mutationFn() {
+      // The system shows one prompt at a time.
+      for (const name of CALL_PERMISSION_NAMES) await permissions.request(name);
+    },
+    onSettled: () => navigation.replace("Tabs"),
+  });
+
+  return (
+    <ScrollScreen edges={["top", "bottom"]} className="gap-6 p-gutter pt-10">
+      <SetupHeading
+        title="Get ready for calls"
+        message="Deskline needs your permission to work like a phone."
+      />
+      <CardGroup title="For calls">
+        <PermissionRow
+          name="microphone"
+          title="Microphone"
+          reason="So that people can hear you."
+          icon="microphone"
+          color="primary"
+        />
+        <PermissionRow
+          name="notifications"
+          title="Notifications"
+          reason="So that you don’t miss calls or messages."
+          icon="bell"
+          color="warning"
+        />
+        {Platform.OS === "android" && (
+          <PermissionRow
+            name="phoneAccount"
+            title="Calling account"
+            reason="Turn on Deskline in the list, so that calls ring."
+            icon="call"
+            color="success"
+          />
+        )}
+      </CardGroup>
+      <CardGroup title="Optional" footer="Your contacts stay on this phone and are never uploaded.">
+        <PermissionRow
+          name="contacts"
+          title="Contacts"
+          reason="To see who’s calling, and to call them."
+          icon="contacts"
+          color="dnd"
+        />
+      </CardGroup>
+      <View className="grow justify-end">
+        <Button
+          label="Continue"
+          isPending={finishStep.isPending}
+          onPress={() => finishStep.mutate()}
+        />
+      </View>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { useMutation } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+import { View, type TextInput } from "react-native";
+
+import { AppLogo } from "@/components/setup/app-logo";
+import { SetupHeading } from "@/components/setup/setup-heading";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { CardGroup } from "@/components/ui/card";
+import { CardRow } from "@/components/ui/card-row";
+import { ScrollScreen } from "@/components/ui/screen";
+import { TextField } from "@/components/ui/text-field";
+import { useServices } from "@/hooks/use-services";
+import { useSession } from "@/hooks/use-session";
+import { getAuthErrorText } from "@/lib/auth/error-text";
+import { NEW_PASSWORD_HINT, validateNewPassword } from "@/lib/auth/new-password";
+import { formatServerUrl } from "@/lib/auth/server-name";
+
+import type { RootScreenProps } from "../navigation/routes";
+
+export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
+  const { session } = useServices();
+  const account = useSession((state) => state);
+  const { needsPassword } = account;
+  const passwordInput = useRef<TextInput>(null);
+  const [username, setUsername] = useState(account.username);
+  const [password, setPassword] = useState("");
+  const [errors, setErrors] = useState<{ username?: string; password?: string }>({});
+  const signIn = useMutation({
+    mutationFn: session.signIn,
+    onError: (error) => setErrors({ password: getAuthErrorText(error) }),
+  });
+
+  function submitCredentials() {
+    if (signIn.isPending) return;
+    const missingPasswordText = password ? undefined : "Enter your password.";
+    const nextErrors = {
+      username: username.trim() ? undefined : "Enter your username.",
+      password: needsPassword ? validateNewPassword(password) : missingPasswordText,
+    };
+    setErrors(nextErrors);
+    if (!nextErrors.username && !nextErrors.password) signIn.mutate({ username, password });
+  }
+
+  return (
+    <ScrollScreen edges={["top", "bottom"]} className="gap-6 p-gutter pt-8">
+      <AppLogo size={56} />
+      <SetupHeading
+        title={needsPassword ? "Choose a password" : "Sign in"}
+        message={
+          needsPassword
+            ? "You’ll use it whenever you sign in to Deskline."
+            : "Use your work phone account."
+        }
+      />
+      {account.hasExpired && (
+        <Banner
+          icon="lock"
+          title="You were signed out"
+          message="Sign in again so that calls ring."
+          className=""
+        />
+      )}
+      <CardGroup>
+        <CardRow
+          icon="company"
+          title={account.companyName}
+          subtitle={formatServerUrl(account.serverUrl)}
+        />
+      </CardGroup>
+      <View className="gap-4">
+        <TextField
+          label="Username"
+          value={username}
+          error={errors.username}
+          readOnly={needsPassword}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="username"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onChangeText={setUsername}
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+        <TextField
+          ref={passwordInput}
+          label={needsPassword ? "New password" : "Password"}
+          hint={needsPassword ? NEW_PASSWORD_HINT : undefined}
+          value={password}
+          error={errors.password}
+          secureTextEntry
+          autoComplete={needsPassword ? "new-password" : "current-password"}
+          enterKeyHint="go"
+          onChangeText={setPassword}
+          onSubmitEditing={submitCredentials}
+        />
+      </View>
+      <View className="gap-1">
+        <Button
+          label={needsPassword ? "Set password and sign in" : "Sign in"}
+          isPending={signIn.isPending}
+          onPress={submitCredentials}
+        />
+        <Button
+          label="Use a new setup code"
+          variant="plain"
+          onPress={() => navigation.navigate("Welcome")}
+        />
+      </View>
+    </ScrollScreen>
+  );
+}

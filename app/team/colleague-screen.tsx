@@ -1,0 +1,67 @@
+import { ActionTiles } from "@/components/directory/action-tiles";
+import { ProfileHeader } from "@/components/directory/profile-header";
+import { getContactTarget } from "@/components/directory/use-contact-actions";
+import { CallBlockedBanner } from "@/components/permissions/call-blocked-banner";
+import { CardGroup } from "@/components/ui/card";
+import { CardRow } from "@/components/ui/card-row";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScrollScreen } from "@/components/ui/screen";
+import { useColleague, usePresence } from "@/hooks/use-directory";
+import { useMe } from "@/hooks/use-me";
+import { useToggleFavorite } from "@/hooks/use-toggle-favorite";
+import type { DirectoryEntry } from "@/lib/directory/directory-entry";
+
+import type { RootScreenProps } from "../navigation/routes";
+
+export function ColleagueScreen({ navigation, route }: RootScreenProps<"Colleague">) {
+  const colleague = useColleague(route.params.colleagueId);
+  return (
+    <ScrollScreen>
+      {colleague ? (
+        <ColleagueDetails colleague={colleague} />
+      ) : (
+        <EmptyState
+          icon="person"
+          color="muted"
+          title="No longer in the directory"
+          message="Your administrator has removed this colleague."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function ColleagueDetails({ colleague }: { colleague: DirectoryEntry }) {
+  const { id, name, numbers, isFavorite } = colleague;
+  const { presence, statusNote } = usePresence(id) ?? {};
+  const companyName = useMe().data?.companySettings.name;
+  const { label, toggleFavorite } = useToggleFavorite(colleague);
+
+  return (
+    <>
+      <CallBlockedBanner />
+      <ProfileHeader
+        avatarId={id}
+        name={name}
+        title={name}
+        presence={presence}
+        caption={statusNote && `“${statusNote}”`}
+      />
+      <ActionTiles {...getContactTarget(colleague)} />
+      <CardGroup>
+        <CardRow icon="keypad" title="Extension" value={numbers[0]} />
+        <CardRow icon="company" iconColor="teal" title="Company" value={companyName} />
+      </CardGroup>
+      <CardGroup>
+        <CardRow
+          icon={isFavorite ? "star" : "starOutline"}
+          iconColor="warning"
+          title={label}
+          accessory={null}
+          onPress={toggleFavorite}
+        />
+      </CardGroup>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { getTint, useColors } from "@/hooks/use-colors";
+
+import { useContactActions, type ContactTarget } from "./use-contact-actions";
+
+/** The row of call, video and message tiles on a details screen. */
+export function ActionTiles(target: ContactTarget) {
+  const colors = useColors();
+  const actions = Object.values(useContactActions(target)).filter((action) => action !== null);
+
+  return (
+    <View className="flex-row gap-2.5">
+      {actions.map(({ title, icon, iconColor = "primary", disabled, onPress }) => (
+        <Pressable
+          key={title}
+          aria-label={title}
+          disabled={disabled}
+          haptic="light"
+          className={`min-h-[76px] flex-1 items-center justify-center gap-1.5 rounded-card p-2 ${disabled ? "opacity-40" : ""}`}
+          style={{ backgroundColor: getTint(colors[iconColor]) }}
+          onPress={onPress}
+        >
+          <Icon name={icon} size={24} color={iconColor} />
+          <Text variant="secondary" weight="semibold" color={iconColor} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { SheetAction } from "@/components/ui/action-sheet";
+import { useMe } from "@/hooks/use-me";
+import { useStartCall } from "@/hooks/use-start-call";
+import type { DirectoryEntry } from "@/lib/directory/directory-entry";
+
+export interface ContactTarget {
+  number: string;
+  name: string | null;
+  /** Null for anyone outside the company. */
+  colleagueId: string | null;
+}
+
+export function getContactTarget({ kind, id, name, numbers }: DirectoryEntry): ContactTarget {
+  return { number: numbers[0], name, colleagueId: kind === "colleague" ? id : null };
+}
+
+/** The ways to reach someone that the company currently allows. */
+export function useContactActions({ number, name, colleagueId }: ContactTarget) {
+  const { startCall, blockedReason } = useStartCall();
+  const settings = useMe().data?.companySettings;
+  const callRequest = { number, name: name ?? undefined };
+  const disabled = blockedReason !== null;
+
+  const call: SheetAction = {
+    title: "Call",
+    icon: "call",
+    iconColor: "success",
+    disabled,
+    onPress: () => void startCall(callRequest),
+  };
+  const video: SheetAction = {
+    title: "Video",
+    icon: "video",
+    iconColor: "primary",
+    disabled,
+    onPress: () => void startCall({ ...callRequest, isVideo: true }),
+  };
+
+  return { call, video: colleagueId && settings?.videoEnabled ? video : null };
+}

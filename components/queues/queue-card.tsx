@@ -1,0 +1,47 @@
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import type { QueueStat } from "@/lib/queues/queues";
+
+import { QueueFigures } from "./queue-figures";
+
+interface QueueCardProps {
+  stat: QueueStat;
+  isStale: boolean;
+  onPress: () => void;
+}
+
+export function QueueCard({ stat, isStale, onPress }: QueueCardProps) {
+  const isQueue = stat.kind === "queue";
+  return (
+    <Card className="mx-4 mb-3">
+      <Pressable feedback="highlight" accessibilityHint="Lists the agents" onPress={onPress}>
+        <View className="flex-row items-center gap-3 p-4">
+          <IconTile
+            icon={isQueue ? "headset" : "group"}
+            color={isQueue ? "primary" : "dnd"}
+            size={40}
+          />
+          <View className="flex-1">
+            <Text variant="rowTitle" numberOfLines={2}>
+              {stat.name}
+            </Text>
+            <Text variant="secondary">
+              {isQueue ? "Queue" : "Ring group"} · Ext. {stat.number}
+            </Text>
+          </View>
+          {isStale && <Badge label="Out of date" color="muted" />}
+          <Icon name="chevronRight" size={18} color="outline" />
+        </View>
+        <Divider />
+        <QueueFigures stat={stat} isStale={isStale} />
+      </Pressable>
+    </Card>
+  );
+}

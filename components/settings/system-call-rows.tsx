@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { Linking, Platform } from "react-native";
+
+import { CardRow, SwitchRow } from "@/components/ui/card-row";
+import { useCallPreferences } from "@/hooks/use-call-preferences";
+import { usePermission } from "@/hooks/use-permission";
+import { RINGTONES } from "@/lib/calls/ringtones";
+
+// On Android the system rings and logs the app's calls itself, so these rows open its settings.
+
+export function RingtoneRow() {
+  const navigation = useNavigation();
+  const { ringtoneId } = useCallPreferences();
+  const rowProps = { icon: "ringtone", iconColor: "pink", title: "Ringtone" } as const;
+
+  return Platform.OS === "android" ? (
+    <CardRow
+      {...rowProps}
+      subtitle="Your phone’s ringtone"
+      accessory="externalLink"
+      onPress={() => Linking.sendIntent("android.settings.SOUND_SETTINGS")}
+    />
+  ) : (
+    <CardRow
+      {...rowProps}
+      value={RINGTONES.find(({ id }) => id === ringtoneId)?.name}
+      onPress={() => navigation.navigate("Ringtone")}
+    />
+  );
+}
+
+export function SystemRecentsRow() {
+  const { isShownInRecents, update } = useCallPreferences();
+  const { openSettings } = usePermission("phoneAccount");
+  const rowProps = {
+    icon: "history",
+    iconColor: "teal",
+    title: "Show in phone’s recents",
+  } as const;
+
+  return Platform.OS === "android" ? (
+    <CardRow
+      {...rowProps}
+      subtitle="Android lists calls of your calling accounts"
+      accessory="externalLink"
+      onPress={openSettings}
+    />
+  ) : (
+    <SwitchRow
+      {...rowProps}
+      value={isShownInRecents}
+      onValueChange={(value) => update({ isShownInRecents: value })}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback, useEffect, useMemo } from "react";
+
+import type { CallRecordFilter } from "@/lib/call-history/call-history";
+import { groupByDay, type CallRecord } from "@/lib/call-history/call-record";
+
+import { useEndOfToday } from "./use-end-of-today";
+import { useServices } from "./use-services";
+
+export function useCallHistory(filter: CallRecordFilter) {
+  const { callHistory } = useServices();
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery(callHistory.getRecordsQuery(filter));
+  const endOfToday = useEndOfToday();
+  const pages = query.data?.pages;
+  const items = useMemo(
+    () => groupByDay(pages?.flatMap((page) => page.items) ?? [], endOfToday),
+    [pages, endOfToday],
+  );
+
+  // The other filter then opens at once, and offline too.
+  useEffect(() => {
+    void queryClient.prefetchInfiniteQuery(callHistory.getRecordsQuery("missed"));
+  }, [callHistory, queryClient]);
+
+  return { query, items };
+}
+
+/** Returns the latest version of `record`, whose recording can arrive after the call. */
+export function useLatestCallRecord(record: CallRecord): CallRecord {
+  const { data } = useInfiniteQuery(useServices().callHistory.getRecordsQuery("all"));
+  return data?.pages.flatMap((page) => page.items).find(({ id }) => id === record.id) ?? record;
+}
+
+export function useUnseenMissedCallCount(): number {
+  return useQuery(useServices().callHistory.unseenMissedQuery).data?.count ?? 0;
+}
+
+/** Calls is the first screen, so its badge stays until the user leaves the screen or the app. */
+export function useMarkMissedCallsSeenOnLeave(): void {
+  const { adapters, callHistory } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      const unsubscribe = adapters.appLifecycle.subscribe((isForeground) => {
+        if (!isForeground) void callHistory.markMissedCallsSeen();
+      });
+      return () => {
+        unsubscribe();
+        // A push can mount the screen behind the system's call screen, where nobody sees it.
+        if (adapters.appLifecycle.isForeground()) void callHistory.markMissedCallsSeen();
+      };
+    }, [adapters, callHistory]),
+  );
+}

@@ -1,0 +1,46 @@
+import type { Schemas } from "@/lib/api/types";
+import type { RemoteIdentity } from "@/lib/directory/remote-party";
+import { formatDay } from "@/lib/format/date-time";
+
+export type CallRecord = Schemas["CallRecord"];
+
+/** A day's heading, or a record. */
+export type HistoryItem = string | CallRecord;
+
+/** An outgoing call that nobody answered has the result `missed` too, but is not a missed call. */
+export function isMissedCall({ direction, result }: CallRecord): boolean {
+  return direction === "in" && result === "missed";
+}
+
+export function getOutcomeLabel({ direction, result }: CallRecord): string {
+  const isIncoming = direction === "in";
+  switch (result) {
+    case "answered":
+      return isIncoming ? "Incoming" : "Outgoing";
+    case "missed":
+      return isIncoming ? "Missed" : "No answer";
+    case "declined":
+      return "Declined";
+    case "failed":
+      return "Failed";
+  }
+}
+
+export function getRemoteIdentity(record: CallRecord): RemoteIdentity {
+  return { number: record.remoteNumber, name: record.remoteName, userId: record.remoteUserId };
+}
+
+/** Puts a heading before each day's records. `records` is sorted newest first. */
+export function groupByDay(records: readonly CallRecord[], now: number): HistoryItem[] {
+  const items: HistoryItem[] = [];
+  let previousDate: string | undefined;
+  for (const record of records) {
+    // A phone whose clock is behind would otherwise get two headings for today.
+    const startedAt = Math.min(Date.parse(record.startedAt), now);
+    const date = new Date(startedAt).toDateString();
+    if (date !== previousDate) items.push(formatDay(startedAt, now));
+    items.push(record);
+    previousDate = date;
+  }
+  return items;
+}

@@ -1,0 +1,84 @@
+import type { ErrorTexts } from "@/lib/api/error-text";
+import type { Schemas } from "@/lib/api/types";
+import { formatPhoneNumber, formatSavedNumber } from "@/lib/phone-number/format-phone-number";
+import { parseDialTarget } from "@/lib/phone-number/parse-dial-target";
+
+export type ForwardingRule = Schemas["ForwardingRule"];
+export type ForwardingMode = ForwardingRule["mode"];
+
+/** The form's fields, as typed. */
+export interface ForwardingDraft {
+  mode: ForwardingMode;
+  target: string;
+  ringSec: string;
+}
+
+export type ForwardingErrors = Partial<Record<"target" | "ringSec", string>>;
+
+export const MIN_RING_SEC = 5;
+export const MAX_RING_SEC = 60;
+
+export const FORWARDING_MODE_LABELS: Record<ForwardingMode, string> = {
+  off: "Off",
+  always: "Always",
+  busy: "When busy",
+  no_answer: "When I don’t answer",
+};
+
+export const FORWARDING_ERROR_TEXTS = {
+  forwarding_target_missing: "Enter an extension or a phone number.",
+  forwarding_to_self: "That’s your own number. Enter a different one.",
+  forwarding_to_park_slot: "That’s a park slot. Enter an extension or a phone number.",
+  invalid_number: "That isn’t an extension or a full phone number.",
+  emergency_number: "Calls can’t be forwarded to an emergency number.",
+  country_not_allowed: "Your company doesn’t allow calls to that country.",
+  premium_number: "Your company doesn’t allow calls to premium-rate numbers.",
+} satisfies ErrorTexts;
+
+export function createForwardingDraft(rule: ForwardingRule, regionCode: string): ForwardingDraft {
+  const target = formatSavedNumber(rule.target ?? "", regionCode);
+  return { mode: rule.mode, target, ringSec: String(rule.ringSec) };
+}
+
+function validateTarget(text: string, { extension, companySettings }: Schemas["Me"]) {
+  if (text.trim() === "") return FORWARDING_ERROR_TEXTS.forwarding_target_missing;
+  const { kind, number } = parseDialTarget(text, companySettings.regionCode);
+  if (kind === "invalid") return FORWARDING_ERROR_TEXTS.invalid_number;
+  if (kind === "emergency") return FORWARDING_ERROR_TEXTS.emergency_number;
+  return number === extension.number ? FORWARDING_ERROR_TEXTS.forwarding_to_self : undefined;
+}
+
+function validateRingSec(text: string) {
+  const ringSec = Number(text);
+  const isInRange = Number.isInteger(ringSec) && ringSec >= MIN_RING_SEC && ringSec <= MAX_RING_SEC;
+  return isInRange ? undefined : `Enter ${MIN_RING_SEC} to ${MAX_RING_SEC} seconds.`;
+}
+
+/** Checks only the fields that the draft's mode shows. */
+export function validateForwardingDraft(
+  draft: ForwardingDraft,
+  me: Schemas["Me"],
+): ForwardingErrors {
+  return {
+    target: draft.mode === "off" ? undefined : validateTarget(draft.target, me),
+    ringSec: draft.mode === "no_answer" ? validateRingSec(draft.ringSec) : undefined,
+  };
+}
+
+/** Converts a valid draft. Fields that its mode hides keep their saved values. */
+export function createForwardingRule(draft: ForwardingDraft, me: Schemas["Me"]): ForwardingRule {
+  const { mode } = draft;
+  const { number } = parseDialTarget(draft.target, me.companySettings.regionCode);
+  return {
+    mode,
+    target: mode === "off" ? me.forwarding.target : number,
+    ringSec: mode === "no_answer" ? Number(draft.ringSec) : me.forwarding.ringSec,
+  };
+}
+
+/** "Forwarding off" or "Forwarding to Ext. 102 when busy". */
+export function describeForwarding({ mode, target }: ForwardingRule, regionCode: string): string {
+  if (mode === "off" || !target) return "Forwarding off";
+  const condition = { always: "", busy: " when busy", no_answer: " on no answer" }[mode];
+  return `Forwarding to ${formatPhoneNumber(target, regionCode)}${condition}`;
+}
