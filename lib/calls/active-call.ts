@@ -87,3 +87,9 @@ export function findForegroundCall(calls: readonly ActiveCall[]): ActiveCall | u
   const newestFirst = calls.filter(isInProgress).reverse();
   return newestFirst.find((call) => !call.isHeld) ?? newestFirst[0];
 }
+
+/** Whether a person has answered, which transfer, park and hold require. */
+export function isInConversation(call: ServerCall): boolean {
+  const isEstablished = call.state === "connected" || call.state === "held";
+  return isEstablished && call.connectedAt !== null && !call.isWaitingInQueue;
+}
