@@ -1,6 +1,7 @@
+import { CallOutcomeIcon } from "@/components/call-history/call-outcome-icon";
+import { RecordingPlayer } from "@/components/call/recording-player";
 import { ActionTiles } from "@/components/directory/action-tiles";
 import { ProfileHeader } from "@/components/directory/profile-header";
-import { CallOutcomeIcon } from "@/components/call-history/call-outcome-icon";
 import { CallBlockedBanner } from "@/components/permissions/call-blocked-banner";
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
@@ -48,6 +49,7 @@ export function CallDetailsScreen({ route }: RootScreenProps<"CallDetails">) {
           <CardRow title="Your caller ID" value={formatPhoneNumber(callerIdUsed, regionCode)} />
         )}
       </CardGroup>
+      {record.recordingId && <RecordingPlayer fileKey={record.recordingId} />}
     </ScrollScreen>
   );
 }

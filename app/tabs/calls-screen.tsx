@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { CallRecordRow } from "@/components/call-history/call-record-row";
+import { ParkedCallsSection } from "@/components/call/parked-calls-section";
 import { PermissionBanners } from "@/components/permissions/permission-banners";
 import { StatusBanner } from "@/components/status/status-banner";
 import { StatusButton } from "@/components/status/status-button";
@@ -59,6 +60,7 @@ export function CallsScreen({ navigation }: TabScreenProps<"Calls">) {
           <>
             <PermissionBanners />
             <StatusBanner />
+            <ParkedCallsSection />
           </>
         }
         offlineMessage="You can call again once you’re back online."

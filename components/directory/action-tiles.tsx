@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { getTint, useColors } from "@/hooks/use-colors";
 
@@ -14,17 +15,24 @@ export function ActionTiles(target: ContactTarget) {
 
   return (
     <View className="flex-row gap-2.5">
-      {actions.map(({ title, icon, iconColor = "primary", disabled, onPress }) => (
+      {actions.map(({ title, icon, iconColor = "primary", disabled, isPending, onPress }) => (
         <Pressable
           key={title}
           aria-label={title}
-          disabled={disabled}
+          aria-busy={isPending}
+          disabled={disabled || isPending}
           haptic="light"
           className={`min-h-[76px] flex-1 items-center justify-center gap-1.5 rounded-card p-2 ${disabled ? "opacity-40" : ""}`}
           style={{ backgroundColor: getTint(colors[iconColor]) }}
           onPress={onPress}
         >
-          <Icon name={icon} size={24} color={iconColor} />
+          <View className="h-6 justify-center">
+            {isPending ? (
+              <Spinner color={iconColor} />
+            ) : (
+              <Icon name={icon} size={24} color={iconColor} />
+            )}
+          </View>
           <Text variant="secondary" weight="semibold" color={iconColor} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>

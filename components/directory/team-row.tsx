@@ -1,11 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import type { DirectoryEntry } from "@/lib/directory/directory-entry";
 
 import { DirectoryRow } from "./directory-row";
 import { getContactTarget, useContactActions } from "./use-contact-actions";
+
+/** Below this width a third button would leave too little room for the name. */
+const MIN_WIDTH_FOR_MESSAGE_BUTTON = 360;
 
 interface TeamRowProps {
   entry: DirectoryEntry;
@@ -14,7 +18,9 @@ interface TeamRowProps {
 
 export const TeamRow = memo(function TeamRow({ entry, onOpenActions }: TeamRowProps) {
   const navigation = useNavigation();
-  const { call } = useContactActions(getContactTarget(entry));
+  const { call, message } = useContactActions(getContactTarget(entry));
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForMessage = width / fontScale >= MIN_WIDTH_FOR_MESSAGE_BUTTON;
   const openActions = () => onOpenActions(entry);
   const openColleague = () => navigation.navigate("Colleague", { colleagueId: entry.id });
 
@@ -25,6 +31,14 @@ export const TeamRow = memo(function TeamRow({ entry, onOpenActions }: TeamRowPr
       onLongPress={openActions}
       actions={
         <>
+          {message && hasRoomForMessage && (
+            <IconButton
+              icon="message"
+              label={`Message ${entry.name}`}
+              isPending={message.isPending}
+              onPress={message.onPress}
+            />
+          )}
           <IconButton
             icon="call"
             label={`Call ${entry.name}`}

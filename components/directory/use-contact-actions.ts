@@ -1,5 +1,6 @@
 import type { SheetAction } from "@/components/ui/action-sheet";
 import { useMe } from "@/hooks/use-me";
+import { useOpenChat } from "@/hooks/use-open-chat";
 import { useStartCall } from "@/hooks/use-start-call";
 import type { DirectoryEntry } from "@/lib/directory/directory-entry";
 
@@ -17,6 +18,7 @@ export function getContactTarget({ kind, id, name, numbers }: DirectoryEntry): C
 /** The ways to reach someone that the company currently allows. */
 export function useContactActions({ number, name, colleagueId }: ContactTarget) {
   const { startCall, blockedReason } = useStartCall();
+  const { openChat, isPending: isOpeningChat } = useOpenChat();
   const settings = useMe().data?.companySettings;
   const callRequest = { number, name: name ?? undefined };
   const disabled = blockedReason !== null;
@@ -35,6 +37,15 @@ export function useContactActions({ number, name, colleagueId }: ContactTarget) 
     disabled,
     onPress: () => void startCall({ ...callRequest, isVideo: true }),
   };
+  const message: SheetAction | null = colleagueId
+    ? {
+        title: "Message",
+        icon: "message",
+        iconColor: "dnd",
+        isPending: isOpeningChat,
+        onPress: () => openChat(colleagueId),
+      }
+    : null;
 
-  return { call, video: colleagueId && settings?.videoEnabled ? video : null };
+  return { call, video: colleagueId && settings?.videoEnabled ? video : null, message };
 }

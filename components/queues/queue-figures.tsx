@@ -1,28 +1,34 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import type { ColorToken } from "@/hooks/use-colors";
+import { useElapsedSeconds } from "@/hooks/use-elapsed-seconds";
 import { formatDuration } from "@/lib/format/duration";
-import { getLongestWaitSec, type QueueStat } from "@/lib/queues/queues";
+import type { QueueStat } from "@/lib/queues/queues";
 
-const TICK_INTERVAL_MS = 1000;
 const LONG_WAIT_SEC = 120;
 
+interface QueueFiguresProps {
+  stat: QueueStat;
+  isStale: boolean;
+}
+
 /** The four figures of a queue. Stale ones are gray, and their wait stands still. */
-export function QueueFigures({ stat, isStale }: { stat: QueueStat; isStale: boolean }) {
+export function QueueFigures({ stat, isStale }: QueueFiguresProps) {
+  return stat.waiting > 0 && !isStale ? (
+    <TickingFigureRow stat={stat} />
+  ) : (
+    <FigureRow stat={stat} isStale={isStale} waitSec={stat.longestWaitSec} />
+  );
+}
+
+function TickingFigureRow({ stat }: { stat: QueueStat }) {
+  const waitSec = stat.longestWaitSec + useElapsedSeconds(stat.receivedAt);
+  return <FigureRow stat={stat} isStale={false} waitSec={waitSec} />;
+}
+
+function FigureRow({ stat, isStale, waitSec }: QueueFiguresProps & { waitSec: number }) {
   const hasCallers = stat.waiting > 0;
-  const isTicking = useIsFocused() && hasCallers && !isStale;
-  const [now, setNow] = useState(Date.now);
-
-  useEffect(() => {
-    if (!isTicking) return;
-    const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isTicking]);
-
-  const waitSec = getLongestWaitSec(stat, isStale ? stat.receivedAt : now);
   const emptyAgentsColor = hasCallers ? "danger" : "foreground";
   const figures: { label: string; value: string | number; color: ColorToken }[] = [
     { label: "Waiting", value: stat.waiting, color: hasCallers ? "warning" : "foreground" },

@@ -14,6 +14,7 @@ export interface SheetAction {
   iconColor?: ColorToken;
   titleColor?: ColorToken;
   disabled?: boolean;
+  isPending?: boolean;
   onPress: () => void;
 }
 

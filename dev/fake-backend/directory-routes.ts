@@ -37,7 +37,7 @@ export function addDirectoryRoutes(router: FakeRouter, auth: ReturnType<typeof a
     setFavorite(path.colleague_id, false),
   );
   router.handle("patch", "/me", ({ body }) => {
-    auth.updateMe({ extension: body });
+    auth.updateMe({ extension: { ...auth.me.extension, ...body } });
     return auth.me;
   });
   router.handle("put", "/me/forwarding", ({ body }) => {

@@ -11,7 +11,7 @@ export function createNavigation() {
   function openPendingRoute() {
     if (!pendingRoute || !ref.isReady()) return;
     const { name, params } = pendingRoute;
-    if (!ref.getRootState().routeNames.includes(name)) return;
+    if (!ref.getRootState()?.routeNames.includes(name)) return;
     pendingRoute = undefined;
     ref.dispatch(CommonActions.navigate(name, params, { pop: true }));
   }

@@ -8,12 +8,6 @@ export type QueueStat = Schemas["QueueStat"] & { receivedAt: number };
 
 const STATS_KEY = ["queues", "stats"];
 
-/** Returns the longest wait at the time `now`. It grows between events while callers wait. */
-export function getLongestWaitSec(stat: QueueStat, now: number): number {
-  if (stat.waiting === 0) return 0;
-  return stat.longestWaitSec + Math.max(0, now - stat.receivedAt) / 1000;
-}
-
 function selectNewerStat(stat: QueueStat, candidates: readonly QueueStat[]): QueueStat {
   const candidate = candidates.find(({ queueId }) => queueId === stat.queueId);
   const isNewer = candidate && Date.parse(candidate.updatedAt) >= Date.parse(stat.updatedAt);
