@@ -4,7 +4,7 @@ import { createCalls } from "./calls/calls";
 import { createCoreServices } from "./core-services";
 import { createDirectory } from "./directory/directory";
 import { createNavigation } from "./navigation/navigation";
-import { createAlertTaps } from "./push/alert-taps";
+import { subscribeToAlertTaps } from "./push/alert-taps";
 import { startPushRegistration } from "./push/push-registration";
 import { createQueues } from "./queues/queues";
 
@@ -15,10 +15,10 @@ export function createServices(adapters: Adapters) {
   const directory = createDirectory(core);
   const callHistory = createCallHistory(core);
   const queues = createQueues(core);
-  const calls = createCalls(core);
-  const alertTaps = createAlertTaps(core);
+  const calls = createCalls(core, directory, navigation);
+  subscribeToAlertTaps(core, navigation);
   startPushRegistration(core);
-  return { ...core, navigation, directory, callHistory, queues, calls, alertTaps };
+  return { ...core, navigation, directory, callHistory, queues, calls };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -7,6 +7,8 @@ import { useNeedsPermissionStep } from "@/hooks/use-needs-permission-step";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 
+import { renderCallBarLayout } from "../call/call-screens";
+import { useCallToasts } from "../call/use-call-toasts";
 import { renderSetupScreens } from "./setup-screens";
 import { renderSignedInScreens } from "./signed-in-screens";
 import { Stack } from "./stack";
@@ -27,6 +29,7 @@ export function RootNavigator() {
   const needsPermissionStep = useNeedsPermissionStep();
   const theme = useNavigationTheme();
   useOpenedLinks();
+  useCallToasts();
 
   if (status === "restoring") return <View className="flex-1 bg-background" />;
 
@@ -39,7 +42,7 @@ export function RootNavigator() {
       onStateChange={navigation.openPendingRoute}
     >
       <StatusBar style="auto" />
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderCallBarLayout}>
         {status === "signed_in"
           ? renderSignedInScreens(needsPermissionStep)
           : renderSetupScreens(status === "signed_out")}

@@ -20,6 +20,8 @@ export type RootStackParams = {
   Permissions: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Dialer: { number?: string } | undefined;
+  ActiveCall: undefined;
+  Transfer: { callId: string };
   CallDetails: { record: Schemas["CallRecord"] };
   Colleague: { colleagueId: string };
   QueueAgents: { queueId: string; name: string };

@@ -1,3 +1,4 @@
+import { renderCallScreens } from "../call/call-screens";
 import { CallDetailsScreen } from "../call-history/call-details-screen";
 import { DialerScreen } from "../dialer/dialer-screen";
 import { QueueAgentsScreen } from "../queues/queue-agents-screen";
@@ -48,6 +49,7 @@ export function renderSignedInScreens(needsPermissionStep: boolean) {
         component={ChangePasswordScreen}
         options={{ title: "Change password" }}
       />
+      {renderCallScreens()}
     </>
   );
 }

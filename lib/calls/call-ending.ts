@@ -32,7 +32,7 @@ export function createCallEnding({ api, session }: CoreServices, callStore: Call
   session.onBeforeSignOut(() =>
     Promise.all(callStore.store.getState().calls.map(({ id }) => hangUpCall(id))),
   );
-  session.onClearUserData(callStore.dismissEndedCall);
+  session.onClearUserData(callStore.clearEndedCall);
 
   return {
     hangUpCall,

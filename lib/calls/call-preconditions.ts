@@ -5,7 +5,7 @@ import { type DialTarget, parseDialTarget } from "@/lib/phone-number/parse-dial-
 import { CallError } from "./call-errors";
 
 /** Returns "" before the account is loaded, in which case only international numbers parse. */
-export function getRegionCode({ api, queryClient }: CoreServices): string {
+function getRegionCode({ api, queryClient }: CoreServices): string {
   return queryClient.getQueryData(meQuery(api).queryKey)?.companySettings.regionCode ?? "";
 }
 

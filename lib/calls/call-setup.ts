@@ -1,5 +1,6 @@
 import { hasErrorCode } from "@/lib/api/api-error";
 import type { CoreServices } from "@/lib/core-services";
+import type { Navigation } from "@/lib/navigation/navigation";
 
 import { type ActiveCall, createActiveCall, isInProgress } from "./active-call";
 import type { CallEnding } from "./call-ending";
@@ -40,10 +41,11 @@ interface CallSetupDependencies {
   callStore: CallStore;
   callEnding: CallEnding;
   getMediaSession: GetMediaSession;
+  navigation: Navigation;
 }
 
 export function createCallSetup(dependencies: CallSetupDependencies): CallSetup {
-  const { core, callStore, callEnding, getMediaSession } = dependencies;
+  const { core, callStore, callEnding, getMediaSession, navigation } = dependencies;
   const { adapters, api, session } = core;
 
   /** The server accepts a repeat, and a connection that idled in the background often fails once. */
@@ -55,6 +57,13 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
         if (!hasErrorCode(error, "network_error")) throw error;
         return sendOffer(sdpOffer, signal);
       }
+    });
+  }
+
+  /** Yields first, so that rendering the screen does not delay the request that carries the offer. */
+  function openCallScreen() {
+    setTimeout(() => {
+      if (session.store.getState().status === "signed_in") navigation.openRoute("ActiveCall");
     });
   }
 
@@ -88,6 +97,7 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     const party = { remoteNumber: number, remoteName: name ?? null };
     const video = { isVideo, isCameraEnabled: isVideo };
     callStore.addCall(createActiveCall({ id: callId, direction: "out", ...party, ...video }));
+    openCallScreen();
     connectMedia(callId, (sdpOffer) =>
       api.post("/calls", { body: { callId, target: number, callerId, isVideo, sdpOffer } }),
     ).catch((error: unknown) => {
@@ -119,6 +129,7 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     const call = callStore.getCall(callId);
     if (!call || isInProgress(call)) return;
     callStore.updateCall(callId, { isAnswered: true });
+    void session.waitUntilRestored().then(openCallScreen);
     try {
       await Promise.all([session.waitUntilRestored(), requirePermission(core, "microphone")]);
       await connectMedia(callId, (sdpOffer) =>

@@ -14,7 +14,7 @@ import {
 export interface CallsState {
   /** The calls that ring or are in progress on this device, oldest first. */
   calls: ActiveCall[];
-  /** The last call in progress to end. The call screen shows it until it is dismissed. */
+  /** The last call in progress to end. The call screen shows it while there is no other. */
   endedCall: EndedCall | null;
 }
 
@@ -29,7 +29,7 @@ export interface CallStore {
   mergeServerCall(serverCall: ServerCall): void;
   /** `callId` may be unknown to the store, since the system can ring before the app knows why. */
   endCall(callId: string, endReason: CallEndReason, details?: Partial<EndedCall>): void;
-  dismissEndedCall(): void;
+  clearEndedCall(): void;
   /** `previousCall` is `undefined` for a new call. */
   onChange(listener: (call: ActiveCall, previousCall?: ActiveCall) => unknown): () => void;
   /** `call` is `undefined` if the store did not have it. */
@@ -101,7 +101,7 @@ export function createCallStore(): CallStore {
     updateCall,
     mergeServerCall,
     endCall,
-    dismissEndedCall: () => store.setState({ endedCall: null }),
+    clearEndedCall: () => store.setState({ endedCall: null }),
     onChange: changeListeners.add,
     onEnd: endListeners.add,
   };

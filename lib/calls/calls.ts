@@ -1,5 +1,7 @@
 import type { CoreServices } from "@/lib/core-services";
+import type { Directory } from "@/lib/directory/directory";
 import { createListeners } from "@/lib/listeners";
+import type { Navigation } from "@/lib/navigation/navigation";
 
 import { createAudioRoutes } from "./audio-routes";
 import { createCallControls } from "./call-controls";
@@ -16,13 +18,13 @@ import { subscribeToSystemCallEvents } from "./system-call-events";
 import { createSystemCallReporter } from "./system-call-reporter";
 
 /** Connects the call modules to each other, and returns what screens and the watch use. */
-export function createCalls(core: CoreServices) {
+export function createCalls(core: CoreServices, directory: Directory, navigation: Navigation) {
   const errorListeners = createListeners<[unknown]>();
   const callStore = createCallStore();
   const callSync = createCallSync(core, callStore);
   const callEnding = createCallEnding(core, callStore);
   const callControls = createCallControls(core, callStore, callSync);
-  const reporter = createSystemCallReporter(core, callStore);
+  const reporter = createSystemCallReporter(core.adapters.systemCallUi, directory, callStore);
   const audioRoutes = createAudioRoutes(core.adapters.systemCallUi, callStore);
   const getMediaSession = createMediaSessions({
     core,
@@ -34,7 +36,7 @@ export function createCalls(core: CoreServices) {
       callControls.setCameraOn(callId, false).catch(errorListeners.emit);
     },
   });
-  const callSetup = createCallSetup({ core, callStore, callEnding, getMediaSession });
+  const callSetup = createCallSetup({ core, callStore, callEnding, getMediaSession, navigation });
   const commands = { ...callSetup, ...callEnding, ...callControls };
 
   startRingTimeouts(callStore);
@@ -47,7 +49,6 @@ export function createCalls(core: CoreServices) {
     ...commands,
     store: callStore.store,
     getCall: callStore.getCall,
-    dismissEndedCall: callStore.dismissEndedCall,
     onEnd: callStore.onEnd,
     /** Reports the failures that have no caller to reject to, such as those of system actions. */
     onError: errorListeners.add,

@@ -1,9 +1,7 @@
-import type { SystemCall, SystemEndReason } from "@/lib/adapters/system-call-ui";
-import type { CoreServices } from "@/lib/core-services";
-import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
+import type { SystemCall, SystemCallUi, SystemEndReason } from "@/lib/adapters/system-call-ui";
+import type { Directory } from "@/lib/directory/directory";
 
 import type { ActiveCall, CallEndReason } from "./active-call";
-import { getRegionCode } from "./call-preconditions";
 import type { CallStore } from "./call-store";
 
 /** The parts of a call that both the app and the system's call screen can change. */
@@ -29,17 +27,17 @@ const SYSTEM_END_REASONS: Partial<Record<CallEndReason, SystemEndReason>> = {
 
 /** Reports each change in the call store to the system's call screen. */
 export function createSystemCallReporter(
-  core: CoreServices,
+  systemCallUi: SystemCallUi,
+  directory: Directory,
   callStore: CallStore,
 ): SystemCallReporter {
-  const { systemCallUi } = core.adapters;
   const systemStates = new Map<string, SharedState>();
 
   function describeCall(call: ActiveCall): SystemCall {
-    const { id, remoteNumber, remoteName, queueName, isVideo } = call;
-    const formattedNumber = remoteNumber && formatPhoneNumber(remoteNumber, getRegionCode(core));
-    const partyName = remoteName ?? formattedNumber ?? "Unknown caller";
-    const displayName = queueName ? `${queueName}: ${partyName}` : partyName;
+    const { id, remoteNumber, remoteName, remoteUserId, queueName, isVideo } = call;
+    const identity = { number: remoteNumber, name: remoteName, userId: remoteUserId };
+    const { title } = directory.getRemoteParty(identity);
+    const displayName = queueName ? `${queueName}: ${title}` : title;
     return { callId: id, number: remoteNumber, displayName, isVideo };
   }
 

@@ -1,0 +1,47 @@
+import { useQuery } from "@tanstack/react-query";
+import { View } from "react-native";
+
+import { AudioScrubber } from "@/components/ui/audio-scrubber";
+import { Banner } from "@/components/ui/banner";
+import { CardGroup } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { useAudioPlayer } from "@/hooks/use-audio-player";
+import { useServices } from "@/hooks/use-services";
+import { signedUrlQuery } from "@/lib/files/signed-url-query";
+
+export function RecordingPlayer({ fileKey }: { fileKey: string }) {
+  const services = useServices();
+  const urlQuery = signedUrlQuery(services, fileKey);
+  const { data: url, isError } = useQuery(urlQuery);
+  const { status, play, pause, seekTo } = useAudioPlayer(url ? { url } : null);
+  const isPlaying = status.state === "playing";
+
+  if (isError || status.state === "failed") {
+    // The signed URL may have expired, so a retry starts from a new one.
+    const onPress = () => services.queryClient.resetQueries({ queryKey: urlQuery.queryKey });
+    return (
+      <Banner
+        icon="warning"
+        title="Couldn’t load the recording"
+        className=""
+        action={{ label: "Retry", onPress }}
+      />
+    );
+  }
+
+  return (
+    <CardGroup title="Recording">
+      <View className="flex-row items-center gap-4 px-4 pb-3 pt-2">
+        <IconButton
+          icon={isPlaying ? "pause" : "play"}
+          label={isPlaying ? "Pause recording" : "Play recording"}
+          variant="primary"
+          size={48}
+          isPending={status.state === "loading"}
+          onPress={isPlaying ? pause : play}
+        />
+        <AudioScrubber status={status} onSeek={seekTo} />
+      </View>
+    </CardGroup>
+  );
+}
