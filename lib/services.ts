@@ -7,6 +7,8 @@ import { createNavigation } from "./navigation/navigation";
 import { subscribeToAlertTaps } from "./push/alert-taps";
 import { startPushRegistration } from "./push/push-registration";
 import { createQueues } from "./queues/queues";
+import { startWatch } from "./watch/watch";
+import { createWidgets } from "./widgets/widgets";
 
 /** Creates every store and service. None of them needs React, since a push can start the app. */
 export function createServices(adapters: Adapters) {
@@ -17,8 +19,10 @@ export function createServices(adapters: Adapters) {
   const queues = createQueues(core);
   const calls = createCalls(core, directory, navigation);
   subscribeToAlertTaps(core, navigation);
+  const widgets = createWidgets(core, { calls, directory, navigation });
   startPushRegistration(core);
-  return { ...core, navigation, directory, callHistory, queues, calls };
+  startWatch(core, { calls, colleagues: directory.colleagues, navigation });
+  return { ...core, navigation, directory, callHistory, queues, calls, widgets };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -20,6 +20,8 @@ import { createPushGateway } from "./push-gateway";
 import { randomSource } from "./random-source";
 import { secureStorage } from "./secure-storage";
 import { SystemVideoPlayer } from "./system-video-player";
+import { createWatchLink } from "./watch/create-watch-link";
+import { createWidgets } from "./widgets/create-widgets";
 
 /** Call this while the bundle loads: Android runs its background tasks right after that. */
 export function createNativeAdapters(): Adapters {
@@ -44,5 +46,7 @@ export function createNativeAdapters(): Adapters {
     filePicker,
     attachmentFiles,
     VideoPlayer: SystemVideoPlayer,
+    widgets: createWidgets(),
+    watchLink: createWatchLink(),
   };
 }

@@ -6,7 +6,7 @@ import { parseOpenedLink } from "@/lib/navigation/parse-opened-link";
 
 /** Routes the link that launched the app, and each link that is opened while it runs. */
 export function useOpenedLinks(): void {
-  const { adapters, navigation, session } = useServices();
+  const { adapters, navigation, session, widgets } = useServices();
 
   useEffect(() => {
     async function openLink(url: string | null) {
@@ -15,7 +15,8 @@ export function useOpenedLinks(): void {
       await session.waitUntilRestored();
       const isSignedIn = session.store.getState().status === "signed_in";
 
-      if (link.kind === "dial") navigation.openRoute("Dialer", { number: link.number });
+      if (link.kind === "dial") await widgets.openDialLink(link);
+      else if (link.kind === "tab") navigation.openRoute("Tabs", { screen: link.tab });
       else if (isSignedIn)
         toast.info("You’re already signed in. Sign out to use a new setup link.");
       else navigation.openRoute("RedeemCode", { code: url });
@@ -23,5 +24,5 @@ export function useOpenedLinks(): void {
 
     void adapters.links.getInitialUrl().then(openLink);
     return adapters.links.subscribe(openLink);
-  }, [adapters, navigation, session]);
+  }, [adapters, navigation, session, widgets]);
 }

@@ -3,6 +3,7 @@ import type { Adapters } from "@/lib/adapters/adapters";
 import { createWebCryptoRandomSource } from "../fakes/web-crypto-random-source";
 import { createLocalTransport } from "../local-transport";
 import { createBrowserLifecycle, createBrowserNetworkStatus } from "./browser-status";
+import { mountCompanionPanels } from "./companions/companion-panels";
 import { createPreviewCallAdapters } from "./create-preview-call-adapters";
 import type { LaunchOptions } from "./launch-options";
 import { createPreviewAttachmentFiles } from "./preview-attachment-files";
@@ -18,6 +19,7 @@ export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOpt
   const transport = createLocalTransport(serverUrl);
   return {
     ...createPreviewCallAdapters(transport, parameters),
+    ...mountCompanionPanels(),
     transport,
     secureStorage: createTabStorage("secure."),
     keyValueStorage: createTabStorage("app."),

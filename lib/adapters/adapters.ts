@@ -14,7 +14,9 @@ import type { KeyValueStorage, SecureStorage } from "./storage";
 import type { SystemCallUi } from "./system-call-ui";
 import type { Transport } from "./transport";
 import type { VideoPlayer } from "./video-player";
+import type { WatchLink } from "./watch-link";
 import type { WebRtcAdapter } from "./web-rtc";
+import type { Widgets } from "./widgets";
 
 /** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
 export interface Adapters {
@@ -36,4 +38,6 @@ export interface Adapters {
   filePicker: FilePicker;
   attachmentFiles: AttachmentFiles;
   VideoPlayer: VideoPlayer;
+  widgets: Widgets;
+  watchLink: WatchLink;
 }

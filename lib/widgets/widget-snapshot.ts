@@ -1,10 +1,10 @@
-import type { AvatarColor } from "@/lib/format/avatar-color";
+import type { getAvatarColor } from "@/lib/format/avatar-color";
 
 export interface WidgetFavorite {
   name: string;
   firstName: string;
   initials: string;
-  color: AvatarColor;
+  color: ReturnType<typeof getAvatarColor>;
   url: string;
 }
 

@@ -120,6 +120,7 @@ export function createSystemCallUi(): SystemCallUi {
       platform.updateCall(call);
     },
     endCall(callId, reason) {
+      reportedCallIds.add(callId);
       removeCall(callId);
       if (reason === "local") RNCallKeep.endCall(callId);
       else RNCallKeep.reportEndCallWithUUID(callId, endReasonCodes[reason]);

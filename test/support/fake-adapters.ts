@@ -12,7 +12,9 @@ import { FakeQrScanner } from "@/dev/fakes/fake-qr-scanner";
 import { FakeStorage } from "@/dev/fakes/fake-storage";
 import { FakeSystemCallUi } from "@/dev/fakes/fake-system-call-ui";
 import { FakeVideoPlayer } from "@/dev/fakes/fake-video-player";
+import { FakeWatchLink } from "@/dev/fakes/fake-watch-link";
 import { FakeWebRtc } from "@/dev/fakes/fake-web-rtc";
+import { FakeWidgets } from "@/dev/fakes/fake-widgets";
 import { createWebCryptoRandomSource } from "@/dev/fakes/web-crypto-random-source";
 import type { Adapters } from "@/lib/adapters/adapters";
 import type { Transport } from "@/lib/adapters/transport";
@@ -37,6 +39,8 @@ export function createFakeAdapters(transport: Transport) {
     filePicker: new FakeFilePicker(),
     attachmentFiles: new FakeAttachmentFiles(),
     VideoPlayer: FakeVideoPlayer,
+    widgets: new FakeWidgets(),
+    watchLink: new FakeWatchLink(),
   } satisfies Adapters;
 }
 

@@ -1,0 +1,93 @@
+import { queryOptions } from "@tanstack/react-query";
+
+import { getRemoteIdentity, isMissedCall } from "@/lib/call-history/call-record";
+import type { Calls } from "@/lib/calls/calls";
+import { createCoalescedPublisher } from "@/lib/coalesced-publisher";
+import type { CoreServices } from "@/lib/core-services";
+import type { Directory } from "@/lib/directory/directory";
+import type { Navigation } from "@/lib/navigation/navigation";
+
+import {
+  buildWidgetSnapshot,
+  MAX_WIDGET_MISSED_CALLS,
+  type WidgetData,
+} from "./build-widget-snapshot";
+import { createCallKey } from "./call-key";
+
+interface WidgetDependencies {
+  calls: Calls;
+  directory: Directory;
+  navigation: Navigation;
+}
+
+/** Keeps the home screen widgets current, and handles their call links. */
+export function createWidgets(core: CoreServices, dependencies: WidgetDependencies) {
+  const { adapters, api, queryClient, realtime, session } = core;
+  const { calls, directory, navigation } = dependencies;
+  const callKey = createCallKey(adapters);
+  const missedCallsQuery = queryOptions({
+    queryKey: ["widget-missed-calls"],
+    queryFn: () =>
+      api.get("/call-records", { query: { filter: "missed", limit: MAX_WIDGET_MISSED_CALLS } }),
+    staleTime: 0,
+  });
+  const isSignedIn = () => session.store.getState().status === "signed_in";
+
+  function collectData(): WidgetData {
+    const records = queryClient.getQueryData(missedCallsQuery.queryKey)?.items ?? [];
+    const entries = [
+      ...directory.colleagues.store.getState().entries,
+      ...directory.deviceContacts.store.getState().entries,
+    ];
+    return {
+      favorites: entries.filter((entry) => entry.isFavorite),
+      missedCalls: records.map((record) => ({
+        name: directory.getRemoteParty(getRemoteIdentity(record)).title,
+        number: record.remoteNumber,
+        startedAt: record.startedAt,
+      })),
+      unreadVoicemailCount: 0,
+      callKey: callKey.store.getState().callKey,
+    };
+  }
+
+  const publisher = createCoalescedPublisher(
+    () => buildWidgetSnapshot(isSignedIn() ? collectData() : null),
+    (snapshot) => adapters.widgets.publishSnapshot(snapshot),
+  );
+
+  async function refetchData() {
+    await session.waitUntilRestored();
+    if (!isSignedIn()) return;
+    // A response that is already on its way could lack the newest call.
+    await queryClient.cancelQueries(missedCallsQuery);
+    await queryClient.prefetchQuery(missedCallsQuery);
+  }
+
+  /** Publishing earlier would replace the stored snapshot with a signed-out one. */
+  async function startPublishing() {
+    await Promise.all([session.waitUntilRestored(), callKey.restoration]);
+    queryClient.getQueryCache().subscribe(publisher.schedulePublish);
+    directory.deviceContacts.store.subscribe(publisher.schedulePublish);
+    callKey.store.subscribe(publisher.publishNow);
+    session.store.subscribe(publisher.publishNow);
+    publisher.schedulePublish();
+  }
+
+  /** Calls `number` if the link came from a widget. Otherwise, it only fills the Dialer. */
+  async function openDialLink({ number, key }: { number: string; key: string | null }) {
+    const openDialer = () => navigation.openRoute("Dialer", { number });
+    const isFromWidget = await callKey.consumeKey(key);
+    // The Dialer shows why a call cannot start, such as a missing connection.
+    if (isFromWidget && isSignedIn()) await calls.startCall({ number }).catch(openDialer);
+    else openDialer();
+  }
+
+  realtime.onConnect(refetchData);
+  realtime.on("call_record.new", ({ record }) => isMissedCall(record) && refetchData());
+  adapters.widgets.onAlertPush(refetchData);
+  session.onClearUserData(callKey.replaceKey);
+  void startPublishing();
+
+  return { openDialLink };
+}
