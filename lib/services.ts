@@ -3,6 +3,7 @@ import { createCallHistory } from "./call-history/call-history";
 import { createCalls } from "./calls/calls";
 import { createCoreServices } from "./core-services";
 import { createDirectory } from "./directory/directory";
+import { createMessages } from "./messages/messages";
 import { createNavigation } from "./navigation/navigation";
 import { subscribeToAlertTaps } from "./push/alert-taps";
 import { startPushRegistration } from "./push/push-registration";
@@ -18,11 +19,12 @@ export function createServices(adapters: Adapters) {
   const callHistory = createCallHistory(core);
   const queues = createQueues(core);
   const calls = createCalls(core, directory, navigation);
+  const messages = createMessages(core);
   subscribeToAlertTaps(core, navigation);
   const widgets = createWidgets(core, { calls, directory, navigation });
   startPushRegistration(core);
   startWatch(core, { calls, colleagues: directory.colleagues, navigation });
-  return { ...core, navigation, directory, callHistory, queues, calls, widgets };
+  return { ...core, navigation, directory, callHistory, queues, calls, messages, widgets };
 }
 
 export type Services = ReturnType<typeof createServices>;

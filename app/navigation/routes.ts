@@ -7,6 +7,7 @@ import type { Schemas } from "@/lib/api/types";
 export type TabParams = {
   Calls: undefined;
   Team: undefined;
+  Messages: undefined;
   Queues: undefined;
   Settings: undefined;
 };
@@ -24,6 +25,14 @@ export type RootStackParams = {
   Transfer: { callId: string };
   CallDetails: { record: Schemas["CallRecord"] };
   Colleague: { colleagueId: string };
+  Conversation: { conversationId: string };
+  Media: { fileKey: string; name: string; mime: string };
+  NewChat: undefined;
+  NewGroup: undefined;
+  NewSms: undefined;
+  GroupDetails: { conversationId: string };
+  RenameGroup: { conversationId: string; name: string };
+  AddMembers: { conversationId: string };
   QueueAgents: { queueId: string; name: string };
   Status: undefined;
   Ringtone: undefined;

@@ -1,5 +1,6 @@
 import { renderCallScreens } from "../call/call-screens";
 import { CallDetailsScreen } from "../call-history/call-details-screen";
+import { renderChatScreens } from "../chat/chat-screens";
 import { DialerScreen } from "../dialer/dialer-screen";
 import { QueueAgentsScreen } from "../queues/queue-agents-screen";
 import { ChangePasswordScreen } from "../settings/change-password-screen";
@@ -49,6 +50,7 @@ export function renderSignedInScreens(needsPermissionStep: boolean) {
         component={ChangePasswordScreen}
         options={{ title: "Change password" }}
       />
+      {renderChatScreens()}
       {renderCallScreens()}
     </>
   );

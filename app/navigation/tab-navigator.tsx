@@ -10,9 +10,11 @@ import { playHaptic } from "@/components/ui/haptics";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { useUnseenMissedCallCount } from "@/hooks/use-call-history";
 import { useColors } from "@/hooks/use-colors";
+import { useUnreadMessageCounts } from "@/hooks/use-conversations";
 import { useHasQueueAccess } from "@/hooks/use-queues";
 
 import { CallsScreen } from "../tabs/calls-screen";
+import { MessagesScreen } from "../tabs/messages-screen";
 import { QueuesScreen } from "../tabs/queues-screen";
 import { SettingsScreen } from "../tabs/settings-screen";
 import { TeamScreen } from "../tabs/team-screen";
@@ -37,6 +39,7 @@ export function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const missedCallCount = useUnseenMissedCallCount();
+  const unreadMessageCount = useUnreadMessageCounts().total;
   const hasQueueAccess = useHasQueueAccess();
 
   return (
@@ -64,6 +67,11 @@ export function TabNavigator() {
         options={getTabOptions("Calls", "call", missedCallCount)}
       />
       <Tabs.Screen name="Team" component={TeamScreen} options={getTabOptions("Team", "team")} />
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={getTabOptions("Messages", "messages", unreadMessageCount)}
+      />
       {hasQueueAccess && (
         <Tabs.Screen
           name="Queues"

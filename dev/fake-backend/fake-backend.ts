@@ -2,6 +2,7 @@ import { addAuthRoutes } from "./auth-routes";
 import { addCallHistoryRoutes } from "./call-history-routes";
 import { addCallRoutes } from "./call-routes";
 import { addDirectoryRoutes } from "./directory-routes";
+import { addMessageRoutes } from "./message-routes";
 import { addQueueRoutes } from "./queue-routes";
 import { FakeRouter } from "./router";
 
@@ -16,6 +17,7 @@ export function createFakeBackend() {
     callHistory: addCallHistoryRoutes(router),
     queues: addQueueRoutes(router),
     calls: addCallRoutes(router, auth),
+    messages: addMessageRoutes(router, auth),
   };
 }
 

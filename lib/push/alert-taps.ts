@@ -12,6 +12,9 @@ export function subscribeToAlertTaps({ adapters, session }: CoreServices, naviga
   });
 }
 
-function openAlertScreen(navigation: Navigation, { screen }: AlertPush) {
+function openAlertScreen(navigation: Navigation, { screen, targetId }: AlertPush) {
   if (screen === "calls") navigation.openRoute("Tabs", { screen: "Calls" });
+  if (screen === "conversation" && targetId) {
+    navigation.openRoute("Conversation", { conversationId: targetId });
+  }
 }

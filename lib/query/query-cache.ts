@@ -35,7 +35,8 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
       // The default drops a query whose last refetch failed, which would empty the cache offline.
       shouldDehydrateQuery: (query) =>
         query.state.data !== undefined && query.meta?.isPersisted !== false,
-      serializeData: keepFirstPage,
+      // Bounds the stored size: Android cannot read a storage value above 2 MB.
+      serializeData: (data) => (isInfiniteData(data) ? keepFirstPage(data) : data),
     },
   });
 
@@ -53,8 +54,6 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
 }
 
-/** Bounds the stored size: Android cannot read a storage value above 2 MB. */
-function keepFirstPage(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
-  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+export function keepFirstPage<Page>({ pages, pageParams }: InfiniteData<Page>): InfiniteData<Page> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }

@@ -1,0 +1,53 @@
+import { Composer } from "@/components/messages/composer";
+import { ConversationHeader, HeaderBar } from "@/components/messages/conversation-header";
+import { KeyboardScreen } from "@/components/messages/keyboard-screen";
+import { MessageList } from "@/components/messages/message-list";
+import { LoadingPlaceholder } from "@/components/messages/message-list-states";
+import { OfflineBanner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { useConversation } from "@/hooks/use-conversations";
+import { hasErrorCode } from "@/lib/api/api-error";
+
+import type { RootScreenProps } from "../navigation/routes";
+
+const EDGES = ["top", "bottom"] as const;
+
+export function ConversationScreen({ route, navigation }: RootScreenProps<"Conversation">) {
+  const query = useConversation(route.params.conversationId);
+  const conversation = query.data;
+
+  if (hasErrorCode(query.error, "conversation_not_found", "sms_disabled")) {
+    return (
+      <Screen edges={EDGES}>
+        <HeaderBar />
+        <EmptyState
+          icon="messages"
+          color="muted"
+          title="Conversation not available"
+          message="You’re no longer a member, or your company has turned it off."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  if (!conversation) {
+    return (
+      <Screen edges={EDGES}>
+        <HeaderBar />
+        <LoadingPlaceholder query={query} />
+      </Screen>
+    );
+  }
+
+  // An alert can point this route at another conversation, which starts with fresh state.
+  return (
+    <KeyboardScreen key={conversation.id} edges={EDGES}>
+      <ConversationHeader conversation={conversation} />
+      <OfflineBanner message="Messages will send when you’re back online." className="mx-3 mt-2" />
+      <MessageList conversation={conversation} />
+      <Composer conversation={conversation} />
+    </KeyboardScreen>
+  );
+}

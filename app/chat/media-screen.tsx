@@ -1,0 +1,84 @@
+import { useQuery } from "@tanstack/react-query";
+import { Image } from "expo-image";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { HeaderBar } from "@/components/messages/conversation-header";
+import { ErrorState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { Spinner } from "@/components/ui/spinner";
+import { Text } from "@/components/ui/text";
+import { ThemeProvider } from "@/components/ui/theme-provider";
+import { useOpenRemoteFile, useRemoteMediaSource } from "@/hooks/use-attachments";
+import { useServices } from "@/hooks/use-services";
+import { signedUrlQuery } from "@/lib/files/signed-url-query";
+import { getAttachmentKind } from "@/lib/messages/attachment-kind";
+
+import type { RootScreenProps } from "../navigation/routes";
+
+const MAX_ZOOM_SCALE = 4;
+
+/** Shows a photo or plays a video at full size. */
+export function MediaScreen({ route }: RootScreenProps<"Media">) {
+  const { fileKey, name, mime } = route.params;
+  const services = useServices();
+  const { VideoPlayer } = services.adapters;
+  const signedUrl = useQuery(signedUrlQuery(services, fileKey));
+  const source = useRemoteMediaSource(fileKey);
+  const openFile = useOpenRemoteFile();
+  const [hasFailed, setHasFailed] = useState(false);
+  const isVideo = getAttachmentKind(mime) === "video";
+
+  async function retryLoading() {
+    await signedUrl.refetch();
+    setHasFailed(false);
+  }
+
+  function renderMedia() {
+    if (hasFailed || (isVideo && signedUrl.isError)) {
+      return (
+        <ErrorState
+          title={isVideo ? "Couldn’t play this video" : "Couldn’t load this photo"}
+          message="Check your connection, or open it with another app."
+          isRetrying={signedUrl.isFetching}
+          onRetry={retryLoading}
+        />
+      );
+    }
+    if (!source) return <Spinner size="large" />;
+    if (isVideo) return <VideoPlayer uri={source.uri} onError={() => setHasFailed(true)} />;
+    return (
+      <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerClassName="grow">
+        <Image
+          accessibilityLabel={name}
+          source={source}
+          contentFit="contain"
+          style={{ flex: 1 }}
+          onError={() => setHasFailed(true)}
+        />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <ThemeProvider scheme="dark">
+      <StatusBar style="light" />
+      <Screen edges={["top", "bottom"]}>
+        <HeaderBar>
+          <Text role="heading" variant="heading" numberOfLines={1} className="flex-1 text-center">
+            {name}
+          </Text>
+          <IconButton
+            icon="share"
+            label="Share or save"
+            isPending={openFile.isPending}
+            onPress={() => openFile.mutate(route.params)}
+          />
+        </HeaderBar>
+        <View className="flex-1 justify-center">{renderMedia()}</View>
+      </Screen>
+    </ThemeProvider>
+  );
+}

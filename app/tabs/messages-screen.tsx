@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { ConversationRow } from "@/components/messages/conversation-row";
+import { IconButton } from "@/components/ui/icon-button";
+import { QueryList } from "@/components/ui/query-list";
+import { TabScreen } from "@/components/ui/screen";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import {
+  useConversationList,
+  useIsSmsEnabled,
+  useUnreadMessageCounts,
+} from "@/hooks/use-conversations";
+import type { ConversationFilter } from "@/lib/messages/types";
+
+import type { TabScreenProps } from "../navigation/routes";
+
+const LISTS = {
+  chat: {
+    route: "NewChat",
+    actionLabel: "New chat",
+    emptyState: {
+      icon: "messages",
+      title: "No chats yet",
+      message: "Message a colleague, or start a group for your team.",
+    },
+  },
+  sms: {
+    route: "NewSms",
+    actionLabel: "New SMS",
+    emptyState: {
+      icon: "sms",
+      title: "No texts yet",
+      message: "Text customers and partners from your company number.",
+    },
+  },
+} as const;
+
+export function MessagesScreen({ navigation }: TabScreenProps<"Messages">) {
+  const isSmsEnabled = useIsSmsEnabled();
+  const [selectedFilter, setSelectedFilter] = useState<ConversationFilter>("chat");
+  const filter = isSmsEnabled ? selectedFilter : "chat";
+  const { query, conversations } = useConversationList(filter);
+  const unreadCounts = useUnreadMessageCounts();
+  const { route, actionLabel, emptyState } = LISTS[filter];
+  const action = { label: actionLabel, onPress: () => navigation.navigate(route) };
+
+  return (
+    <TabScreen
+      title="Messages"
+      headerRight={<IconButton icon="compose" variant="secondary" {...action} />}
+    >
+      {isSmsEnabled && (
+        <View className="px-4 pb-2">
+          <SegmentedControl
+            label="Message type"
+            options={[
+              { value: "chat", label: "Chat", count: unreadCounts.chat },
+              { value: "sms", label: "SMS", count: unreadCounts.sms },
+            ]}
+            value={filter}
+            onChange={setSelectedFilter}
+          />
+        </View>
+      )}
+      <QueryList
+        key={filter}
+        query={query}
+        items={conversations}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ConversationRow conversation={item} />}
+        emptyState={{ ...emptyState, action }}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Divider } from "@/components/ui/divider";
+import { IconButton } from "@/components/ui/icon-button";
+import { PresenceText } from "@/components/ui/presence";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { useConversationParty } from "@/hooks/use-conversations";
+import { useColleague, usePresence } from "@/hooks/use-directory";
+import { useMe } from "@/hooks/use-me";
+import { useStartCall } from "@/hooks/use-start-call";
+import { formatMemberCount } from "@/lib/messages/format-member-count";
+import type { Conversation } from "@/lib/messages/types";
+
+import { ConversationAvatar } from "./conversation-avatar";
+
+/** A native header cannot shorten a two-line title between a back button and two actions. */
+export function HeaderBar({ children }: { children?: ReactNode }) {
+  const navigation = useNavigation();
+  return (
+    <View>
+      <View className="min-h-14 flex-row items-center pl-1 pr-2">
+        <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />
+        {children}
+      </View>
+      <Divider />
+    </View>
+  );
+}
+
+export function ConversationHeader({ conversation }: { conversation: Conversation }) {
+  const { id, kind, memberIds, externalNumber } = conversation;
+  const navigation = useNavigation();
+  const { title, name, formattedNumber, colleagueId } = useConversationParty(conversation);
+  const presence = usePresence(colleagueId);
+  const extension = useColleague(colleagueId)?.numbers[0];
+  const isVideoEnabled = useMe().data?.companySettings.videoEnabled;
+  const { startCall, blockedReason } = useStartCall();
+  const number = extension ?? (externalNumber?.startsWith("+") ? externalNumber : undefined);
+  const isOffline = blockedReason === "offline";
+
+  function openDetails() {
+    if (colleagueId) navigation.navigate("Colleague", { colleagueId });
+    else navigation.navigate("GroupDetails", { conversationId: id });
+  }
+
+  return (
+    <HeaderBar>
+      <Pressable
+        role={kind === "group" || colleagueId ? "button" : "none"}
+        disabled={kind !== "group" && !colleagueId}
+        className="min-h-touch flex-1 flex-row items-center gap-2.5 py-1"
+        onPress={openDetails}
+      >
+        <ConversationAvatar conversation={conversation} size={38} />
+        <View className="flex-1">
+          <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {kind === "group" && formatMemberCount(memberIds.length)}
+            {kind === "sms" && (name ? `SMS · ${formattedNumber}` : "SMS")}
+            {presence && <PresenceText presence={presence.presence} maxFontSizeMultiplier={1.4} />}
+            {presence?.statusNote && ` · ${presence.statusNote}`}
+          </Text>
+        </View>
+      </Pressable>
+      {extension && isVideoEnabled && (
+        <IconButton
+          icon="video"
+          label={`Video call ${title}`}
+          haptic="success"
+          disabled={isOffline}
+          onPress={() => startCall({ number: extension, name, isVideo: true })}
+        />
+      )}
+      {number && (
+        <IconButton
+          icon="call"
+          label={`Call ${title}`}
+          haptic="success"
+          disabled={isOffline}
+          onPress={() => startCall({ number, name })}
+        />
+      )}
+      {kind === "group" && <IconButton icon="info" label="Group details" onPress={openDetails} />}
+    </HeaderBar>
+  );
+}

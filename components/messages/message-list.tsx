@@ -1,0 +1,104 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { FlatList, View } from "react-native";
+
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { IconButton } from "@/components/ui/icon-button";
+import { showMessageError } from "@/hooks/use-open-chat";
+import { useServices } from "@/hooks/use-services";
+import { useTimeline } from "@/hooks/use-timeline";
+import type { TimelineRow } from "@/lib/messages/timeline";
+import type { Conversation } from "@/lib/messages/types";
+
+import { MessageListPlaceholder, OlderMessagesStatus } from "./message-list-states";
+import { MessageRow } from "./message-row";
+
+/** Within this distance of the newest message, the list follows new ones. */
+const FOLLOW_DISTANCE = 120;
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+const INITIAL_ROW_COUNT = 16;
+
+/** The list is inverted, so an older page is appended at its end and moves nothing on screen. */
+export function MessageList({ conversation }: { conversation: Conversation }) {
+  const { id: conversationId, kind } = conversation;
+  const { messages } = useServices();
+  const { query, rows } = useTimeline(conversation);
+  const listRef = useRef<FlatList<TimelineRow>>(null);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [messageIdToDelete, setMessageIdToDelete] = useState<string>();
+  const newestOwnKey = rows[0]?.isOwn ? rows[0].key : undefined;
+
+  useEffect(() => {
+    if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestOwnKey]);
+
+  const retryMessage = useCallback(
+    ({ id, sequence }: Pick<TimelineRow, "id" | "sequence">) => {
+      if (sequence === undefined) void messages.outbox.retryMessage(id);
+      else messages.retrySms({ id, conversationId }).catch(showMessageError);
+    },
+    [messages, conversationId],
+  );
+
+  function deleteMessage() {
+    if (messageIdToDelete) void messages.outbox.deleteMessage(messageIdToDelete);
+    setMessageIdToDelete(undefined);
+  }
+
+  function fetchOlderMessages() {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  if (rows.length === 0)
+    return <MessageListPlaceholder conversation={conversation} query={query} />;
+
+  return (
+    <View className="flex-1">
+      <FlatList
+        ref={listRef}
+        inverted
+        aria-label="Messages"
+        data={rows}
+        renderItem={({ item: { key, ...row } }) => (
+          <MessageRow
+            {...row}
+            isSenderShown={kind !== "chat"}
+            onRetry={retryMessage}
+            onDelete={setMessageIdToDelete}
+          />
+        )}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={11}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="py-2.5"
+        ListFooterComponent={<OlderMessagesStatus query={query} />}
+        onEndReached={fetchOlderMessages}
+        onEndReachedThreshold={1.5}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+        }
+      />
+      {isScrolledBack && (
+        <IconButton
+          icon="chevronDown"
+          label="Go to the newest message"
+          variant="neutral"
+          className="absolute bottom-3 right-3 border border-border"
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={messageIdToDelete !== undefined}
+        title="Delete this message?"
+        message="It hasn’t been sent, and it will be removed from this phone."
+        confirmLabel="Delete"
+        cancelLabel="Keep"
+        isDestructive
+        onConfirm={deleteMessage}
+        onCancel={() => setMessageIdToDelete(undefined)}
+      />
+    </View>
+  );
+}

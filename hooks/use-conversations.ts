@@ -1,0 +1,48 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import {
+  conversationListQuery,
+  conversationQuery,
+  unreadCountsQuery,
+} from "@/lib/messages/queries";
+import type { Conversation, ConversationFilter } from "@/lib/messages/types";
+
+import { useMe } from "./use-me";
+import { useRemoteParty } from "./use-remote-party";
+import { useServices } from "./use-services";
+import { useSession } from "./use-session";
+
+export function useIsSmsEnabled(): boolean {
+  return useMe().data?.companySettings.smsEnabled ?? false;
+}
+
+export function useConversationList(filter: ConversationFilter) {
+  const query = useInfiniteQuery(conversationListQuery(useServices().api, filter));
+  const { data } = query;
+  const conversations = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  return { query, conversations };
+}
+
+/** Starts from the list's copy, so that a conversation opens at once, also offline. */
+export function useConversation(conversationId: string) {
+  const { api, messages } = useServices();
+  return useQuery({
+    ...conversationQuery(api, conversationId),
+    initialData: () => messages.findConversation(conversationId),
+  });
+}
+
+export function useUnreadMessageCounts() {
+  const { chat = 0, sms = 0 } = useQuery(unreadCountsQuery(useServices().api)).data ?? {};
+  return { chat, sms, total: chat + sms };
+}
+
+/** Returns the name, avatar and presence of the other side. A group has only its name. */
+export function useConversationParty({ id, kind, title, memberIds, externalNumber }: Conversation) {
+  const ownUserId = useSession((session) => session.userId);
+  const userId = kind === "chat" ? memberIds.find((memberId) => memberId !== ownUserId) : null;
+  const name = kind === "sms" ? null : title;
+  const party = useRemoteParty({ number: externalNumber, name, userId });
+  return kind === "group" ? { ...party, avatarId: id } : party;
+}

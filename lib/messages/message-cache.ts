@@ -1,0 +1,109 @@
+import type { CoreServices } from "@/lib/core-services";
+import { updateQueryData } from "@/lib/query/update-query-data";
+
+import {
+  isOutdated,
+  removeListedConversation,
+  upsertListedConversation,
+  upsertMessage,
+} from "./page-updates";
+import {
+  CONVERSATION_LIST_KEY,
+  conversationListQuery,
+  conversationQuery,
+  messageListQuery,
+  unreadCountsQuery,
+} from "./queries";
+import { type Conversation, getConversationFilter, type Message } from "./types";
+
+const FILTERS = ["chat", "sms"] as const;
+
+/** Keeps the cached conversations and messages in step with the server's events. */
+export function createMessageCache({ api, queryClient, realtime, session }: CoreServices) {
+  const getListKey = (filter: (typeof FILTERS)[number]) =>
+    conversationListQuery(api, filter).queryKey;
+
+  function listConversations(): Conversation[] {
+    const pages = FILTERS.flatMap((filter) => queryClient.getQueryData(getListKey(filter))?.pages);
+    return pages.flatMap((page) => page?.items ?? []);
+  }
+
+  function findConversation(conversationId: string): Conversation | undefined {
+    return (
+      listConversations().find(({ id }) => id === conversationId) ??
+      queryClient.getQueryData(conversationQuery(api, conversationId).queryKey)
+    );
+  }
+
+  function storeConversation(conversation: Conversation) {
+    const { queryKey } = conversationQuery(api, conversation.id);
+    if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, conversation);
+    updateQueryData(queryClient, queryKey, (current) =>
+      isOutdated(conversation, current) ? current : conversation,
+    );
+    const isListed = conversation.kind === "group" || conversation.lastMessage !== null;
+    if (!isListed) return;
+    updateQueryData(queryClient, getListKey(getConversationFilter(conversation)), (data) =>
+      upsertListedConversation(data, conversation),
+    );
+  }
+
+  function removeConversation(conversationId: string) {
+    for (const filter of FILTERS) {
+      updateQueryData(queryClient, getListKey(filter), (data) =>
+        removeListedConversation(data, conversationId),
+      );
+    }
+    // An open screen refetches, and shows that the user is no longer a member.
+    void queryClient.invalidateQueries(conversationQuery(api, conversationId));
+    void queryClient.resetQueries({ queryKey: messageListQuery(api, conversationId).queryKey });
+    refetchUnreadCounts();
+  }
+
+  function storeMessage(message: Message, unread?: number) {
+    const { conversationId, sentAt } = message;
+    const { queryKey } = messageListQuery(api, conversationId);
+    updateQueryData(queryClient, queryKey, (data) => upsertMessage(data, message));
+
+    const conversation = findConversation(conversationId);
+    if (!conversation) return void refetchConversation(conversationId);
+    const changes = { lastMessage: message, lastMessageAt: sentAt };
+    storeConversation({ ...conversation, ...changes, unread: unread ?? conversation.unread });
+  }
+
+  async function refetchConversation(conversationId: string) {
+    const query = conversationQuery(api, conversationId);
+    await queryClient.cancelQueries(query);
+    await queryClient.fetchQuery(query).then(storeConversation, () => undefined);
+  }
+
+  function refetchUnreadCounts() {
+    void queryClient.invalidateQueries(unreadCountsQuery(api));
+  }
+
+  realtime.on("message.new", ({ message, unread }) => {
+    storeMessage(message, unread);
+    if (message.senderId !== session.store.getState().userId) refetchUnreadCounts();
+  });
+  realtime.on("message.state", ({ message }) => storeMessage(message));
+  realtime.on("conversation.changed", ({ conversation }) => {
+    storeConversation(conversation);
+    refetchUnreadCounts();
+  });
+  realtime.on("conversation.removed", ({ conversationId }) => removeConversation(conversationId));
+  // Turning SMS on or off changes the SMS list and its unread count.
+  realtime.on("me.changed", () => {
+    void queryClient.invalidateQueries({ queryKey: [CONVERSATION_LIST_KEY, "sms"] });
+    refetchUnreadCounts();
+  });
+
+  return {
+    listConversations,
+    findConversation,
+    storeConversation,
+    removeConversation,
+    storeMessage,
+  };
+}
+
+export type MessageCache = ReturnType<typeof createMessageCache>;

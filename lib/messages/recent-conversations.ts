@@ -1,0 +1,46 @@
+import type { CoreServices } from "@/lib/core-services";
+
+import type { MessageCache } from "./message-cache";
+import {
+  CONVERSATION_KEY,
+  conversationListQuery,
+  MESSAGE_LIST_KEY,
+  messageListQuery,
+} from "./queries";
+import type { Conversation } from "./types";
+
+const RECENT_CONVERSATION_COUNT = 15;
+
+/** On each connect, caches the newest page of the recent conversations and evicts the others. */
+export function syncRecentConversations(core: CoreServices, cache: MessageCache): void {
+  const { api, queryClient, realtime } = core;
+
+  async function prefetchMessages({ id, lastMessage }: Conversation) {
+    const query = messageListQuery(api, id);
+    const newestMessage = queryClient.getQueryData(query.queryKey)?.pages[0]?.items[0];
+    if (newestMessage?.id === lastMessage?.id) return;
+    await queryClient.prefetchInfiniteQuery(query);
+  }
+
+  realtime.onConnect(async () => {
+    await Promise.all([
+      queryClient.prefetchInfiniteQuery(conversationListQuery(api, "chat")),
+      queryClient.prefetchInfiniteQuery(conversationListQuery(api, "sms")),
+    ]);
+    const recentConversations = cache
+      .listConversations()
+      .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt))
+      .slice(0, RECENT_CONVERSATION_COUNT);
+    for (const key of [CONVERSATION_KEY, MESSAGE_LIST_KEY]) {
+      queryClient.removeQueries({
+        queryKey: [key],
+        type: "inactive",
+        predicate: ({ queryKey }) => !recentConversations.some(({ id }) => id === queryKey[1]),
+      });
+    }
+    // One at a time, so that they do not delay a call that woke the app.
+    for (const conversation of recentConversations) {
+      if (realtime.store.getState().isConnected) await prefetchMessages(conversation);
+    }
+  });
+}

@@ -1,0 +1,11 @@
+import type { Schemas } from "@/lib/api/types";
+
+export type Conversation = Schemas["Conversation"];
+export type Message = Schemas["Message"];
+
+/** The two lists of the Messages tab. `chat` includes groups. */
+export type ConversationFilter = keyof Schemas["UnreadMessageCounts"];
+
+export function getConversationFilter({ kind }: Conversation): ConversationFilter {
+  return kind === "sms" ? "sms" : "chat";
+}

@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type * as z from "zod/mini";
+
+import type { CoreServices } from "@/lib/core-services";
+import { parseJson } from "@/lib/json";
+
+export interface UserStore<State> {
+  store: StoreApi<State>;
+  /** Resolves when the stored state is loaded. */
+  restoration: Promise<void>;
+  /** Changes the state at once, and resolves when it is stored. */
+  saveState(state: State): Promise<void>;
+}
+
+/** Creates a store that survives a restart and is reset when the user changes. */
+export function createUserStore<State>(
+  { adapters: { keyValueStorage }, session }: CoreServices,
+  storageKey: string,
+  schema: z.ZodMiniType<State>,
+  emptyState: State,
+): UserStore<State> {
+  const store = createStore(() => emptyState);
+
+  async function loadState() {
+    const text = await keyValueStorage.getItem(storageKey).catch(() => null);
+    store.setState(schema.safeParse(parseJson(text)).data ?? emptyState, true);
+  }
+
+  function saveState(state: State) {
+    store.setState(state, true);
+    return keyValueStorage.setItem(storageKey, JSON.stringify(state));
+  }
+
+  session.onClearUserData(() => {
+    store.setState(emptyState, true);
+    return keyValueStorage.removeItem(storageKey);
+  });
+  return { store, restoration: loadState(), saveState };
+}
