@@ -16,7 +16,7 @@ class BackgroundTasks:
         self._tasks: set[asyncio.Task[object]] = set()
 
     def start_task(self, coroutine: Coroutine[Any, Any, object]) -> asyncio.Task[object]:
-        task = asyncio.create_task(coroutine, name=coroutine.__qualname__)
+        task = asyncio.create_task(coroutine)
         self._tasks.add(task)
         task.add_done_callback(self._handle_task_done)
         return task
@@ -36,4 +36,4 @@ class BackgroundTasks:
     def _handle_task_done(self, task: asyncio.Task[object]) -> None:
         self._tasks.discard(task)
         if not task.cancelled() and (error := task.exception()):
-            logger.error("background_task_failed", task=task.get_name(), exc_info=error)
+            logger.error("background_task_failed", exc_info=error)

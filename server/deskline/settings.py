@@ -1,8 +1,14 @@
 from pathlib import Path
-from typing import Annotated, Self
+from typing import Annotated, Self, TypeVar
 
-from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
+
+
+class SettingsError(Exception):
+    pass
 
 
 class EnvironmentSettings(BaseSettings):
@@ -34,7 +40,7 @@ class Settings(DatabaseSettings):
     @model_validator(mode="after")
     def check_turn_secret(self) -> Self:
         if self.turn_urls and not self.turn_secret:
-            raise ValueError("turn_urls is set without turn_secret")
+            raise ValueError("TURN_URLS needs TURN_SECRET")
         return self
 
     @field_validator("public_url")
@@ -44,3 +50,17 @@ class Settings(DatabaseSettings):
         if url.scheme != "https" or url.path != "/" or url.query or url.fragment or url.username:
             raise ValueError("must be an https URL with no path, such as https://phone.example.com")
         return str(url).removesuffix("/")
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Reads the environment. Raises SettingsError with a line for each wrong variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config.get("env_prefix", "")
+        lines = []
+        for item in error.errors():
+            names = [f"{prefix}{name}".upper() for name in item["loc"]]
+            message = "not set" if item["type"] == "missing" else item["msg"]
+            lines.append(": ".join([*names, message.removeprefix("Value error, ")]))
+        raise SettingsError("\n".join(lines)) from None

@@ -61,7 +61,7 @@ def read_user_table(content: bytes) -> UserTable:
     fields = _get_fields(headings)
     _check_header(header_row_number, fields)
 
-    values_by_row = {}
+    values_by_row: dict[int, dict[str, str]] = {}
     for row_number, cells in islice(_read_rows(text, delimiter), header_row_number, None):
         if not normalize_text("".join(cells)) or _get_fields(cells) == fields:
             continue

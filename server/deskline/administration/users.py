@@ -13,6 +13,12 @@ from deskline.administration.numbering_plan import (
 from deskline.administration.user_form import UserForm
 from deskline.auth.device_sessions import revoke_device_sessions
 from deskline.auth.models import DeviceSession, SetupToken
+from deskline.calls.engine import open_call_transaction
+from deskline.calls.models import Party
+from deskline.calls.service import decline_call
+from deskline.calls.states import PartyState
+from deskline.calls.teardown import hang_up_party
+from deskline.calls.types import CallEndReason
 from deskline.company.models import Company
 from deskline.company.service import lock_company
 from deskline.context import AppContext
@@ -92,10 +98,13 @@ async def set_user_disabled(
     user.is_disabled = is_disabled
     if is_disabled:
         await revoke_device_sessions(context, session, DeviceSession.user_id == user.id)
+        session.run_after_commit(_hang_up_calls, context, user.id)
     await notify_directory_changed(session)
 
 
 async def remove_user(context: AppContext, session: DatabaseSession, user: User) -> None:
+    # Comes first, because ending a call writes a history record that refers to the user.
+    await _hang_up_calls(context, user.id)
     await revoke_device_sessions(context, session, DeviceSession.user_id == user.id)
     await replace_number_references(context, session, user.extension, None)
     await session.delete(user)
@@ -111,3 +120,12 @@ async def _parse_user_values(
     if messages:
         raise FieldError(messages)
     return form
+
+
+async def _hang_up_calls(context: AppContext, user_id: UUID) -> None:
+    async with open_call_transaction(context) as transaction:
+        while party := await transaction.find_party(Party.user_id == user_id):
+            if party.state is PartyState.RINGING:
+                await decline_call(transaction, party, is_busy=False)
+            else:
+                await hang_up_party(transaction, party, CallEndReason.HUNG_UP)

@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import suppress
+from typing import Any
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
@@ -57,7 +58,8 @@ async def _run_connection(
             asyncio.create_task(_read_frames(context, handlers, websocket, connection)),
             asyncio.create_task(_write_frames(websocket, connection)),
         ]
-        await asyncio.wait([*tasks, connection.close_code], return_when=asyncio.FIRST_COMPLETED)
+        futures: list[asyncio.Future[Any]] = [*tasks, connection.close_code]
+        await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         context.hub.remove_connection(connection)
         context.background_tasks.start_task(context.presence.publish_presence(connection.user_id))

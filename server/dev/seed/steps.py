@@ -2,9 +2,10 @@ from sqlalchemy import exists, select
 
 from deskline.context import AppContext
 from deskline.directory.models import User
+from dev.seed.administrator import seed_administrator
 from dev.seed.directory import seed_directory
 
-SEED_STEPS = ()
+SEED_STEPS = (seed_administrator,)
 
 
 async def seed_demo_company(context: AppContext) -> None:
