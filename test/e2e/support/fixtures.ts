@@ -9,7 +9,7 @@ import { shouldSkipWithout } from "./programs";
 import { ServerProcess } from "./server-process";
 
 /** Inside the telephone band, apart from each other, and from the simulated parties' tones. */
-const PHONE_TONES_HZ = [1450, 1750, 3150, 1150];
+const PHONE_TONES_HZ = [1450, 1750, 1150, 950];
 const SERVER_START_TIMEOUT_MS = 120_000;
 
 export interface WorkerOptions {

@@ -45,7 +45,7 @@ export class Phone implements ToneSource {
     await this.page.getByLabel("Password", { exact: true }).fill(this.user.password);
     await this.tapButton("Sign in");
     await this.tapButton("Continue");
-    await expect(this.page.getByRole("heading", { name: "Calls" })).toBeVisible();
+    await expect(this.page.getByRole("heading", { name: "Calls", exact: true })).toBeVisible();
   }
 
   /** Goes from the Calls tab to the Dialer and enters `number`. */
