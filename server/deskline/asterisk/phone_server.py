@@ -87,7 +87,10 @@ class AsteriskPhoneServer:
     async def dial_number(
         self, channel_id: str, number: str, *, caller_id: CallerId, bridge_id: str | None = None
     ) -> None:
-        arguments.check_number(number)
+        # Asterisk gives no cause when the dialplan lacks the number.
+        if not await self.has_dialplan_number(number):
+            self._connection.publisher.publish(ChannelEnded(channel_id, HangUpCause.UNKNOWN_NUMBER))
+            return
         endpoint = f"Local/{number}@{self._outbound_context}/n"
         await self._create_channel(channel_id, endpoint, caller_id)
         try:

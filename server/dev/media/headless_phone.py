@@ -3,6 +3,7 @@ from collections import deque
 
 import av
 import numpy as np
+from av.video.frame import PictureType
 
 from dev.media.frame_clock import iterate_ticks
 from dev.media.media_peer import MediaPeer
@@ -10,6 +11,7 @@ from dev.media.samples import FRAME_DURATION_SEC, SampleReader, Samples
 
 RECENT_FRAME_COUNT = 10
 AUDIO_FRAMES_PER_VIDEO_FRAME = 5
+AUDIO_FRAMES_PER_KEYFRAME = 50
 VIDEO_SHAPE = (320, 240, 3)
 
 
@@ -51,4 +53,9 @@ def _draw_video_frame(frame_index: int) -> av.VideoFrame:
     """Draws a blue gradient that moves down the frame."""
     levels = np.sin(np.linspace(0, np.pi, VIDEO_SHAPE[0]) - frame_index / 40) * 0.3 + 0.7
     pixels = np.broadcast_to(levels[:, None, None] * (20, 110, 240), VIDEO_SHAPE)
-    return av.VideoFrame.from_ndarray(np.ascontiguousarray(pixels, dtype=np.uint8), "rgb24")
+    frame = av.VideoFrame.from_ndarray(np.ascontiguousarray(pixels, dtype=np.uint8), "rgb24")
+    frame = frame.reformat(format="yuv420p")
+    # A receiver that joins late needs a keyframe, and its request gets lost on the way to aiortc.
+    if frame_index % AUDIO_FRAMES_PER_KEYFRAME == 0:
+        frame.pict_type = PictureType.I
+    return frame

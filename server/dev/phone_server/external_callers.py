@@ -21,6 +21,7 @@ async def simulate_asterisk_caller(
         await ari_client.post(
             "channels",
             endpoint=f"Local/{dialed_number}@deskline-incoming/n",
+            channelId=str(uuid4()),
             otherChannelId=channel_id,
             context=SIMULATED_PARTY_CONTEXT,
             extension="s",

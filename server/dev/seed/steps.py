@@ -3,9 +3,10 @@ from sqlalchemy import exists, select
 from deskline.context import AppContext
 from deskline.directory.models import User
 from dev.seed.administrator import seed_administrator
+from dev.seed.call_history import seed_call_history
 from dev.seed.directory import seed_directory
 
-SEED_STEPS = (seed_administrator,)
+SEED_STEPS = (seed_administrator, seed_call_history)
 
 
 async def seed_demo_company(context: AppContext) -> None:
