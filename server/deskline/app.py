@@ -39,6 +39,10 @@ from deskline.queues.router import router as queues_router
 from deskline.realtime.dispatch import ClientEventHandlers
 from deskline.realtime.router import create_realtime_router
 from deskline.settings import Settings
+from deskline.voicemail.greeting_audio import router as greeting_audio_router
+from deskline.voicemail.greetings_router import router as greetings_router
+from deskline.voicemail.jobs import run_voicemail_jobs
+from deskline.voicemail.router import router as voicemail_router
 
 # A route that takes more sets its own max_body_size.
 MAX_BODY_BYTES = 128 * 1024
@@ -76,6 +80,9 @@ def create_api() -> FastAPI:
     app.include_router(create_files_router(FILE_ACCESS_RULES))
     app.include_router(messages_router)
     app.include_router(kannel_router)
+    app.include_router(voicemail_router)
+    app.include_router(greetings_router)
+    app.include_router(greeting_audio_router)
     app.include_router(push_router)
     app.webhooks.include_router(push_webhook_router)
     return app
@@ -110,5 +117,6 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         context.scheduler.start()
         stack.callback(context.scheduler.shutdown)
         QueueMonitor(context).start()
+        await stack.enter_async_context(run_voicemail_jobs(context))
         await stack.enter_async_context(run_call_control(context))
         yield

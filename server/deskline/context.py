@@ -20,6 +20,7 @@ from deskline.push.service import PushService
 from deskline.realtime.hub import RealtimeHub
 from deskline.settings import Settings
 from deskline.sms.gateway import SmsGateway
+from deskline.voicemail.transcription.transcriber import Transcriber
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -30,6 +31,7 @@ class Gateways:
     push_sender: PushSender
     sms_gateway: SmsGateway | None
     mailer: Mailer | None
+    transcriber: Transcriber
 
 
 class AppContext:

@@ -15,6 +15,8 @@ from deskline.push.settings import PushSettings
 from deskline.settings import Settings, load_settings
 from deskline.sms.kannel import create_sms_gateway
 from deskline.sms.settings import KannelSettings
+from deskline.voicemail.transcription.factory import create_transcriber
+from deskline.voicemail.transcription.settings import SpeechServerSettings
 
 
 def run_server() -> None:
@@ -26,6 +28,7 @@ def run_server() -> None:
         push_sender=create_push_sender(load_settings(PushSettings), clock),
         sms_gateway=create_sms_gateway(load_settings(KannelSettings), settings.public_url),
         mailer=create_mailer(load_settings(SmtpSettings)),
+        transcriber=create_transcriber(load_settings(SpeechServerSettings)),
     )
     configure_logging()
     upgrade_database(settings.database_url)

@@ -26,6 +26,8 @@ class DatabaseSettings(EnvironmentSettings):
 
 class Settings(DatabaseSettings):
     public_url: str
+    # Where Asterisk fetches greetings from this server. The default is public_url.
+    internal_url: str | None = Field(default=None, pattern=r"^https?://\S+$")
     secret_key: SecretStr = Field(min_length=32)
     data_directory: Path = Path("data")
     host: str = "127.0.0.1"

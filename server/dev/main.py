@@ -18,6 +18,8 @@ from deskline.http_server import create_http_server
 from deskline.logs import configure_logging
 from deskline.migrations import upgrade_database
 from deskline.phone_server.protocol import PhoneServer
+from deskline.voicemail.transcription.factory import create_transcriber
+from deskline.voicemail.transcription.settings import SpeechServerSettings
 from dev.database_setup import DatabaseSetupError, create_database_if_missing
 from dev.fake_mailer import FakeMailer
 from dev.fake_push_sender import FakePushSender
@@ -61,6 +63,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
         push_sender=push_sender,
         sms_gateway=FakeSmsGateway(),
         mailer=FakeMailer(),
+        transcriber=create_transcriber(SpeechServerSettings()),
     )
     dev_router = APIRouter(lifespan=run_demo_company)
     dev_router.include_router(create_page_router(settings))

@@ -1,6 +1,7 @@
 from pathlib import Path
+from typing import Self
 
-from pydantic import SecretStr
+from pydantic import SecretStr, model_validator
 
 from deskline.settings import Settings
 
@@ -18,6 +19,11 @@ class DevSettings(Settings):
     log_level: str = "WARNING"
     seed_demo_company: bool = True
     simulated_answer_delay_sec: float = 3
+
+    @model_validator(mode="after")
+    def set_internal_url(self) -> Self:
+        self.internal_url = self.internal_url or f"http://127.0.0.1:{self.port}"
+        return self
 
     @property
     def local_url(self) -> str:

@@ -15,6 +15,8 @@ from tests.support.clock import FakeClock, advance_time_and_run_jobs
 from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory
 from tests.support.phone_server_stub import PhoneServerStub
+from tests.support.programs import find_free_port
+from tests.support.transcriber_stub import TranscriberStub
 
 pytest_plugins = ["tests.support.asterisk_fixtures"]
 
@@ -38,6 +40,8 @@ def settings(database_url, tmp_path):
         database_url=database_url,
         database_pool_size=2,
         public_url="https://phone.example.com",
+        # A real phone server fetches greetings here. Tests that play one serve the app on it.
+        internal_url=f"http://127.0.0.1:{find_free_port()}",
         secret_key="test-secret-key-of-at-least-32-characters",
         data_directory=tmp_path / "data",
         # Tests advance the clock by hours, and their devices do not refresh.
@@ -71,9 +75,18 @@ def mailer():
 
 
 @pytest.fixture
-def gateways(mailer, phone_server, push_sender, sms_gateway):
+def transcriber():
+    return TranscriberStub()
+
+
+@pytest.fixture
+def gateways(mailer, phone_server, push_sender, sms_gateway, transcriber):
     return Gateways(
-        phone_server=phone_server, push_sender=push_sender, sms_gateway=sms_gateway, mailer=mailer
+        phone_server=phone_server,
+        push_sender=push_sender,
+        sms_gateway=sms_gateway,
+        mailer=mailer,
+        transcriber=transcriber,
     )
 
 

@@ -2,13 +2,15 @@ import ssl
 from typing import Annotated
 
 from pydantic import AnyHttpUrl, Field, FilePath, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
+
+from deskline.settings import EnvironmentSettings
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
 
 
-class AsteriskSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="ASTERISK_", hide_input_in_errors=True)
+class AsteriskSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="ASTERISK_")
 
     url: AnyHttpUrl = AnyHttpUrl("http://127.0.0.1:8088")
     ari_password: SecretStr

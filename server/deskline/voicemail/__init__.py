@@ -1,0 +1,1 @@
+"""Voicemail, greetings and transcripts."""

@@ -1,0 +1,1 @@
+"""Turns voicemail into text."""
