@@ -36,7 +36,7 @@ class FileService:
         content: bytes | AsyncIterable[bytes],
         *,
         purpose: FilePurpose,
-        owner_id: UUID,
+        owner_id: UUID | None,
         name: str,
         mime: str,
     ) -> StoredFile:

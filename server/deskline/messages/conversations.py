@@ -45,7 +45,7 @@ async def lock_thread(
 
 async def find_or_create_chat(
     context: AppContext, session: DatabaseSession, user_id: UUID, colleague_id: UUID
-) -> Conversation:
+) -> StoredConversation:
     if colleague_id == user_id:
         raise RecipientUnavailableError("userId is the signed-in user", field="userId")
     await check_users_active(session, [colleague_id], field="userId")
@@ -53,7 +53,7 @@ async def find_or_create_chat(
     thread_key = f"chat:{user_ids[0]}:{user_ids[1]}"
     conversation = await lock_thread(context, session, ConversationKind.CHAT, thread_key)
     await add_members(session, conversation, user_ids)
-    return await load_conversation(session, conversation.id, user_id)
+    return conversation
 
 
 async def load_conversation(

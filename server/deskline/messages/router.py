@@ -40,7 +40,8 @@ async def open_chat(
     user: CurrentUser,
 ) -> schemas.Conversation:
     """Returns the user's one chat with a colleague, creating it if needed."""
-    return await conversations.find_or_create_chat(context, session, user.id, request.user_id)
+    chat = await conversations.find_or_create_chat(context, session, user.id, request.user_id)
+    return await conversations.load_conversation(session, chat.id, user.id)
 
 
 @router.post("/sms")

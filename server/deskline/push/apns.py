@@ -5,7 +5,6 @@ from typing import Any
 
 import httpx
 import jwt
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from pydantic import BaseModel, ValidationError
 
 from deskline.clock import Clock
@@ -17,6 +16,7 @@ APNS_URLS = {
     ApnsEnvironment.PRODUCTION: "https://api.push.apple.com",
     ApnsEnvironment.SANDBOX: "https://api.sandbox.push.apple.com",
 }
+SIGNING_ALGORITHM = "ES256"
 # APNs refuses a provider token that is renewed within 20 minutes or is older than 60.
 PROVIDER_TOKEN_LIFETIME = timedelta(minutes=40)
 ALERT_TTL = timedelta(days=1)
@@ -26,7 +26,7 @@ WIDGET_SCREENS = {"calls", "voicemail"}
 
 @dataclass(frozen=True)
 class ApnsCredentials:
-    private_key: EllipticCurvePrivateKey
+    private_key: jwt.Key
     key_id: str
     team_id: str
     bundle_id: str
@@ -85,7 +85,7 @@ class ApnsSender:
         self._provider_token = jwt.encode(
             {"iss": self._credentials.team_id, "iat": now},
             self._credentials.private_key,
-            algorithm="ES256",
+            algorithm=SIGNING_ALGORITHM,
             headers={"kid": self._credentials.key_id},
         )
         self._renewal_time = now + PROVIDER_TOKEN_LIFETIME

@@ -2,13 +2,12 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
+import jwt
 from google.oauth2.service_account import Credentials
 
 from deskline.clock import Clock
 from deskline.gateway_health import GatewayHealth
-from deskline.push.apns import APNS_URLS, ApnsCredentials, ApnsSender
+from deskline.push.apns import APNS_URLS, SIGNING_ALGORITHM, ApnsCredentials, ApnsSender
 from deskline.push.fcm import FCM_SCOPE, FCM_URL, FcmSender
 from deskline.push.http_client import create_http2_client
 from deskline.push.schemas import PushMessage, PushTarget, PushTokenKind
@@ -90,15 +89,11 @@ def create_push_sender(settings: PushSettings, clock: Clock) -> PlatformPushSend
     return PlatformPushSender(client, apns, fcm)
 
 
-def load_apns_key(path: Path) -> EllipticCurvePrivateKey:
-    description = f"APNS_KEY_FILE '{path}' is not a .p8 file with an elliptic curve key"
+def load_apns_key(path: Path) -> jwt.Key:
     try:
-        private_key = load_pem_private_key(path.read_bytes(), password=None)
-    except ValueError as error:
-        raise ValueError(description) from error
-    if not isinstance(private_key, EllipticCurvePrivateKey):
-        raise ValueError(description)
-    return private_key
+        return jwt.Key.load(path.read_bytes(), SIGNING_ALGORITHM)
+    except (ValueError, TypeError, jwt.InvalidKeyError) as error:
+        raise ValueError(f"APNS_KEY_FILE '{path}' is not a .p8 file with a P-256 key") from error
 
 
 def load_fcm_credentials(path: Path) -> Credentials:

@@ -1,4 +1,5 @@
 import secrets
+from base64 import b64encode
 
 import httpx
 
@@ -83,8 +84,10 @@ class KannelGateway:
             "Check the URL, and the username and password of its sendsms-user group.",
         )
 
-    def is_callback_secret(self, password: str) -> bool:
-        return secrets.compare_digest(password.encode(), self._callback_secret.encode())
+    def is_authorized(self, authorization: str | None) -> bool:
+        """Checks the Authorization header of a callback."""
+        credentials = b64encode(f"{CALLBACK_USERNAME}:{self._callback_secret}".encode())
+        return secrets.compare_digest((authorization or "").encode(), b"Basic " + credentials)
 
     async def close(self) -> None:
         await self._client.aclose()

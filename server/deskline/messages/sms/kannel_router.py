@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Request, Response
-from fastapi.security import HTTPBasic, HTTPBasicCredentials
+from fastapi.security import APIKeyHeader
 
 from deskline.dependencies import ContextDependency, SessionDependency
 from deskline.messages.errors import InvalidGatewayCredentialsError
@@ -21,17 +21,20 @@ DELIVERY_STATUSES = {
     kannel.REPORT_REJECTED: DeliveryStatus.REJECTED,
 }
 
-BasicCredentials = Annotated[HTTPBasicCredentials | None, Depends(HTTPBasic(auto_error=False))]
+AUTHORIZATION_HEADER = APIKeyHeader(
+    name="Authorization",
+    scheme_name="KannelCallback",
+    description="Basic credentials: the user `kannel` and KANNEL_CALLBACK_SECRET.",
+    auto_error=False,
+)
 
 
-async def authenticate_kannel(context: ContextDependency, credentials: BasicCredentials) -> None:
+async def authenticate_kannel(
+    context: ContextDependency, authorization: Annotated[str | None, Depends(AUTHORIZATION_HEADER)]
+) -> None:
     gateway = context.gateways.sms_gateway
-    if not (
-        credentials
-        and isinstance(gateway, kannel.KannelGateway)
-        and gateway.is_callback_secret(credentials.password)
-    ):
-        raise InvalidGatewayCredentialsError("the Basic password is not KANNEL_CALLBACK_SECRET")
+    if not (isinstance(gateway, kannel.KannelGateway) and gateway.is_authorized(authorization)):
+        raise InvalidGatewayCredentialsError("Authorization does not match KANNEL_CALLBACK_SECRET")
 
 
 # The responses are empty, because Kannel can send a response's body back as an SMS.
