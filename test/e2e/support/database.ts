@@ -3,7 +3,8 @@ import { userInfo } from "node:os";
 
 import pg from "pg";
 
-const DEVELOPMENT_DATABASE_URL = process.env.DATABASE_URL ?? "postgresql://localhost/deskline";
+export const DEVELOPMENT_DATABASE_URL =
+  process.env.DATABASE_URL ?? "postgresql://localhost/deskline";
 
 // libpq's default, which the server uses. pg would read the USER variable, which can be unset.
 pg.defaults.user = userInfo().username;

@@ -14,6 +14,8 @@ const SERVER_START_TIMEOUT_MS = 120_000;
 
 export interface WorkerOptions {
   phoneServer: "fake" | "asterisk";
+  /** Arguments for the Asterisk launcher. */
+  asteriskArgs: string[];
   /** Extra server settings. Each distinct value costs one more server start. */
   serverEnvironment: Record<string, string>;
 }
@@ -34,13 +36,14 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, WorkerFixtures & WorkerOptions>({
   phoneServer: ["fake", { scope: "worker", option: true }],
+  asteriskArgs: [[], { scope: "worker", option: true }],
   serverEnvironment: [{}, { scope: "worker", option: true }],
 
   asterisk: [
-    async ({ phoneServer }, provide) => {
+    async ({ phoneServer, asteriskArgs }, provide) => {
       if (phoneServer === "fake") return provide(undefined);
       base.skip(shouldSkipWithout("asterisk"), "asterisk is not on PATH");
-      const asterisk = await startAsterisk();
+      const asterisk = await startAsterisk(asteriskArgs);
       await provide(asterisk);
       await asterisk.stop();
     },
