@@ -31,6 +31,7 @@ from dev.seed.steps import seed_demo_company
 from dev.settings import DevSettings
 from dev.simulation.routes import router as simulation_router
 from dev.simulation.simulator import Simulator
+from dev.sms_routes import router as sms_router
 from dev.user_routes import router as user_router
 
 LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -69,6 +70,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     dev_router.include_router(create_page_router(settings))
     dev_router.include_router(create_push_router(push_sender))
     dev_router.include_router(user_router, prefix="/dev/api")
+    dev_router.include_router(sms_router, prefix="/dev/api")
     dev_router.include_router(simulation_router, prefix="/dev/api")
     app = create_app(settings, gateways, SystemClock())
     app.include_router(dev_router)

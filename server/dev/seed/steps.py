@@ -4,9 +4,10 @@ from deskline.context import AppContext
 from deskline.directory.models import User
 from dev.seed.administrator import seed_administrator
 from dev.seed.call_history import seed_call_history
+from dev.seed.conversations import seed_conversations
 from dev.seed.directory import seed_directory
 
-SEED_STEPS = (seed_administrator, seed_call_history)
+SEED_STEPS = (seed_administrator, seed_call_history, seed_conversations)
 
 
 async def seed_demo_company(context: AppContext) -> None:
