@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { TextInput } from "@/components/ui/text-input";
 import { useRegionCode } from "@/hooks/use-region-code";
@@ -19,7 +19,7 @@ interface DialDisplayProps {
 /** An input without the system keyboard, which gives the Dialer the system's paste menu. */
 export function DialDisplay({ dialText, onChange }: DialDisplayProps) {
   const value = formatDialInput(dialText, useRegionCode());
-  const textWidth = useWindowDimensions().width - 2 * HORIZONTAL_PADDING;
+  const textWidth = useSafeAreaFrame().width - 2 * HORIZONTAL_PADDING;
   const fittedFontSize = Math.min(MAX_FONT_SIZE, textWidth / (value.length * DIGIT_WIDTH_RATIO));
 
   return (

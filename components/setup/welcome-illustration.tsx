@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import type { ColorToken } from "@/hooks/use-colors";
@@ -18,7 +19,7 @@ const FEATURE_ICONS: { icon: IconName; color: ColorToken; angle: number; ringSca
 
 /** The logo in rings, with an icon for each thing that the app does. */
 export function WelcomeIllustration() {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useSafeAreaFrame();
   const size = Math.min(width - 72, height * 0.36);
 
   return (

@@ -57,7 +57,7 @@ export function ForwardingForm({ me, draft, onChangeDraft }: ForwardingFormProps
       },
       onError(error) {
         const description = getErrorText(error, FORWARDING_ERROR_TEXTS);
-        if (error instanceof ApiError && error.field === "target")
+        if (error instanceof ApiError && error.code in FORWARDING_ERROR_TEXTS)
           setErrors({ target: description });
         else toast.error("Couldn’t save forwarding", { description });
       },

@@ -1,0 +1,143 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import dayjs from "dayjs";
+
+import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
+import { FakeApiError } from "@/dev/fake-backend/router";
+
+import { renderApp } from "../support/render-app";
+import { openTab, pressButton } from "../support/user-actions";
+
+const createMissedRecord = () => createCallRecord({ remoteName: "Dana Reyes", result: "missed" });
+
+function renderCalls(records, arrange?) {
+  return renderApp({
+    arrange(phone) {
+      phone.backend.callHistory.records = records;
+      arrange?.(phone);
+    },
+  });
+}
+
+describe("Calls", () => {
+  it("says that there are no calls yet", async () => {
+    await renderCalls([]);
+
+    expect(await screen.findByText("No calls yet")).toBeOnTheScreen();
+  });
+
+  it("groups the records by day", async () => {
+    const startedAt = dayjs().subtract(1, "day").toISOString();
+    await renderCalls([createCallRecord(), createCallRecord(), createCallRecord({ startedAt })]);
+
+    const headings = await screen.findAllByRole("heading", { name: /Today|Yesterday/ });
+
+    expect(headings.map(({ props }) => props.children)).toEqual(["Today", "Yesterday"]);
+  });
+
+  it("lists only missed incoming calls under Missed", async () => {
+    const unansweredRecord = createCallRecord({ direction: "out", result: "missed" });
+    await renderCalls([createMissedRecord(), unansweredRecord]);
+    await screen.findByText("No answer");
+
+    fireEvent.press(screen.getByRole("tab", { name: "Missed" }));
+
+    await screen.findByText("Dana Reyes");
+    expect(screen.queryByText("No answer")).toBeNull();
+  });
+
+  it("calls back on a tap", async () => {
+    const { backend } = await renderCalls([createMissedRecord()]);
+
+    await pressButton(/^Dana Reyes, Missed/);
+
+    await waitFor(() =>
+      expect(backend.router.getRequests("post", "/calls")).toMatchObject([
+        { body: { target: "+12025550143" } },
+      ]),
+    );
+  });
+
+  it("opens the details on a long press", async () => {
+    await renderCalls([createMissedRecord()]);
+
+    fireEvent(await screen.findByRole("button", { name: /^Dana Reyes/ }), "longPress");
+
+    expect(await screen.findByText("(202) 555-0143")).toBeOnTheScreen();
+  });
+
+  it("offers no call back to a withheld number", async () => {
+    await renderCalls([createCallRecord({ remoteNumber: null })]);
+
+    await pressButton(/^Unknown caller/);
+
+    await screen.findByText("The caller withheld their number.");
+    expect(screen.queryByRole("button", { name: "Call" })).toBeNull();
+  });
+
+  it("names a caller from the device contacts", async () => {
+    await renderCalls([createMissedRecord()], ({ adapters }) => {
+      adapters.contacts.contacts = [{ localId: "1", name: "Mom", numbers: ["202.555.0143"] }];
+    });
+
+    expect(await screen.findByText("Mom")).toBeOnTheScreen();
+  });
+
+  it("shows a record that the socket announces", async () => {
+    const { backend } = await renderCalls([]);
+    await screen.findByText("No calls yet");
+
+    backend.callHistory.addRecord(createMissedRecord());
+
+    expect(await screen.findByText("Dana Reyes")).toBeOnTheScreen();
+  });
+
+  it("loads the next page at the end of the list", async () => {
+    const olderRecord = createCallRecord({ remoteName: "Older caller" });
+    await renderCalls([createMissedRecord(), olderRecord], ({ backend }) => {
+      backend.callHistory.pageSize = 1;
+    });
+
+    expect(await screen.findByText("Older caller")).toBeOnTheScreen();
+  });
+
+  it("counts a missed call on the tab", async () => {
+    const { backend } = await renderCalls([]);
+
+    backend.callHistory.addRecord(createMissedRecord());
+
+    expect(await screen.findByLabelText("Calls, 1 new")).toBeOnTheScreen();
+  });
+
+  it("clears the badge when the user leaves the tab", async () => {
+    await renderCalls([], ({ backend }) => (backend.callHistory.unseenMissedCount = 2));
+    await screen.findByLabelText("Calls, 2 new");
+
+    await openTab("Settings");
+
+    expect(await screen.findByLabelText("Calls")).toBeOnTheScreen();
+  });
+
+  it("stays readable offline, with calling disabled", async () => {
+    const { setOnline } = await renderCalls([createMissedRecord()]);
+    await screen.findByText("Dana Reyes");
+
+    act(() => setOnline(false));
+
+    expect(await screen.findByText("No connection")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Dana Reyes/ })).toBeDisabled();
+  });
+
+  it("loads on Retry after a failure", async () => {
+    const { backend } = await renderCalls([], ({ backend }) => {
+      backend.router.handle("get", "/call-records", () => {
+        throw new FakeApiError(400, "invalid_request");
+      });
+    });
+    await screen.findByText("Couldn’t load this");
+    backend.router.handle("get", "/call-records", () => ({ items: [], nextCursor: null }));
+
+    await pressButton("Retry");
+
+    expect(await screen.findByText("No calls yet")).toBeOnTheScreen();
+  });
+});
