@@ -102,7 +102,7 @@ def check_number_allowed(e164_number: str, company: Company, *, field: str | Non
 
 
 def check_short_number_allowed(digits: str, company: Company, *, field: str | None = None) -> None:
-    """Raises if a trunk would charge a premium for `digits`, such as 118118 in Great Britain.
+    """Raises if `digits` is a known premium-rate short number, such as 118218 in France.
 
     For internal numbers that go to the company's dialplan because Deskline does not own them.
     """

@@ -2,11 +2,14 @@ from contextlib import AsyncExitStack
 from itertools import count
 
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import select
 
 from deskline.auth.device_sessions import start_device_session
 from deskline.company.service import get_company
 from deskline.directory.models import User
 from tests.support.socket_client import SocketClient
+
+PASSWORD = "correct horse battery"
 
 
 class DeviceClient(AsyncClient):
@@ -36,6 +39,10 @@ class Factory:
         async with self._context.database.open_session() as session:
             session.add(row)
         return row
+
+    async def load_rows(self, model, **columns):
+        async with self._context.database.open_session() as session:
+            return (await session.scalars(select(model).filter_by(**columns))).all()
 
     async def create_user(self, **columns):
         number = next(self._user_numbers)

@@ -1,0 +1,129 @@
+import json
+import re
+import ssl
+from datetime import UTC, datetime, timedelta
+from urllib.parse import unquote
+
+import pytest
+from aiosmtpd.smtp import AuthResult
+from cryptography import x509
+from cryptography.hazmat.primitives import hashes, serialization
+from cryptography.hazmat.primitives.asymmetric import ec
+
+from deskline.administration.invitations import mail_setup_code, mail_setup_codes
+from deskline.auth.models import SetupToken
+from deskline.mail.settings import SmtpSettings
+from deskline.mail.smtp_mailer import create_mailer
+from tests.support.smtp_server import REJECTED_ADDRESS, run_smtp_server
+
+SMTP_PASSWORD = "smtp-password"
+
+
+@pytest.fixture
+def certificate_path(tmp_path):
+    """A PEM file with a self-signed certificate for localhost and its key."""
+    key = ec.generate_private_key(ec.SECP256R1())
+    name = x509.Name.from_rfc4514_string("CN=localhost")
+    now = datetime.now(UTC)
+    certificate = (
+        x509.CertificateBuilder(name, name, key.public_key(), 1, now, now + timedelta(days=1))
+        .add_extension(x509.SubjectAlternativeName([x509.DNSName("localhost")]), critical=False)
+        .sign(key, hashes.SHA256())
+    )
+    pem = serialization.Encoding.PEM
+    key_pem = key.private_bytes(
+        pem, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    )
+    path = tmp_path / "localhost.pem"
+    path.write_bytes(certificate.public_bytes(pem) + key_pem)
+    return path
+
+
+@pytest.fixture
+async def smtp_server(certificate_path):
+    tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    tls_context.load_cert_chain(certificate_path)
+
+    def authenticate(server, session, envelope, mechanism, credentials):
+        return AuthResult(success=credentials.password == SMTP_PASSWORD.encode(), handled=False)
+
+    async with run_smtp_server(
+        tls_context=tls_context, auth_required=True, authenticator=authenticate
+    ) as server:
+        yield server
+
+
+@pytest.fixture
+def create_smtp_mailer(smtp_server, certificate_path):
+    values = {
+        "smtp_host": "localhost",
+        "smtp_port": smtp_server[0],
+        "smtp_username": "deskline",
+        "smtp_password": SMTP_PASSWORD,
+        "smtp_from": "deskline@example.com",
+        "smtp_ca_file": certificate_path,
+    }
+    return lambda **overrides: create_mailer(SmtpSettings(**values | overrides))
+
+
+@pytest.fixture
+def receive_invitation(context, factory, smtp_server, create_smtp_mailer):
+    async def receive(**user_columns):
+        user = await factory.create_user(**user_columns)
+        await mail_setup_code(context, create_smtp_mailer(), user.id)
+        return smtp_server[1].get_nowait()
+
+    return receive
+
+
+async def test_mailed_link_holds_valid_setup_code(client, receive_invitation):
+    text = (await receive_invitation(username="ana")).get_body(["plain"]).get_content()
+
+    code = json.loads(unquote(re.search(r"https://phone.example.com/setup#code=(\S+)", text)[1]))
+    response = await client.post("/auth/setup", json={"token": code["token"]})
+
+    assert response.json()["username"] == "ana"
+
+
+async def test_html_part_shows_attached_qr_code(receive_invitation):
+    message = await receive_invitation()
+
+    [image] = [part for part in message.walk() if part.get_content_type() == "image/png"]
+
+    assert f'src="cid:{image["Content-ID"][1:-1]}"' in message.get_body(["html"]).get_content()
+
+
+@pytest.mark.parametrize("name", ['Eve "x" <eve@example.org>, Bob', "Zoë <b>Müller</b>"])
+async def test_name_stays_text_in_header_and_html(receive_invitation, name):
+    message = await receive_invitation(name=name, email="ana@example.com")
+
+    [recipient] = message["To"].addresses
+    assert (recipient.display_name, recipient.addr_spec) == (name, "ana@example.com")
+    assert name not in message.get_body(["html"]).get_content()
+
+
+async def test_refused_mail_is_recorded_and_others_are_sent(
+    context, factory, smtp_server, create_smtp_mailer
+):
+    users = [await factory.create_user(email=REJECTED_ADDRESS), await factory.create_user()]
+
+    await mail_setup_codes(context, create_smtp_mailer(), [user.id for user in users])
+
+    [token] = await factory.load_rows(SetupToken, user_id=users[0].id)
+    assert "No such mailbox" in token.mail_error
+    assert users[1].email in smtp_server[1].get_nowait()["To"]
+
+
+async def test_health_passes_with_correct_settings(create_smtp_mailer):
+    assert (await create_smtp_mailer().check_health()).is_healthy
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_cause"),
+    [({"smtp_password": "wrong"}, "credentials invalid"), ({"smtp_ca_file": None}, "certificate")],
+)
+async def test_health_names_cause_of_failure(create_smtp_mailer, overrides, expected_cause):
+    health = await create_smtp_mailer(**overrides).check_health()
+
+    assert not health.is_healthy
+    assert expected_cause in health.detail
