@@ -11,7 +11,9 @@ const colors = Object.fromEntries(
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: ["app", "components"].map((directory) => path.join(__dirname, directory, "**/*.tsx")),
+  content: ["app", "components"].map((directory) =>
+    path.join(__dirname, directory, "**/*.{ts,tsx}"),
+  ),
   presets: [require("nativewind/preset")],
   theme: {
     colors: { ...colors, transparent: "transparent" },

@@ -55,6 +55,18 @@ const palettes = { light: lightColors, dark: darkColors };
 const TINT_OPACITY = 0.125;
 
 /**
+ * A tint of these dark text colors looks gray, so it is made from a brighter color of the same hue.
+ * @type {Record<string, string>}
+ */
+const tintBaseColors = {
+  [lightColors.success]: lightColors.mint,
+  [lightColors.warning]: lightColors.amber,
+  [lightColors.teal]: "#00B4D8",
+  [lightColors.pink]: "#F0388F",
+  [lightColors.danger]: "#FF3B30",
+};
+
+/**
  * Converts a token such as `primaryFill` to its name in class names, `primary-fill`.
  * @param {string} token
  */
@@ -62,4 +74,4 @@ function getTokenClassName(token) {
   return token.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 }
 
-module.exports = { palettes, TINT_OPACITY, getTokenClassName };
+module.exports = { palettes, TINT_OPACITY, tintBaseColors, getTokenClassName };

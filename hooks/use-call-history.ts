@@ -27,10 +27,11 @@ export function useCallHistory(filter: CallRecordFilter) {
   return { query, items };
 }
 
-/** Returns the latest version of `record`, whose recording can arrive after the call. */
-export function useLatestCallRecord(record: CallRecord): CallRecord {
-  const { data } = useInfiniteQuery(useServices().callHistory.getRecordsQuery("all"));
-  return data?.pages.flatMap((page) => page.items).find(({ id }) => id === record.id) ?? record;
+/** The records of the pages that Calls has loaded, newest first. */
+export function useLoadedCallRecords(): CallRecord[] {
+  const query = useServices().callHistory.getRecordsQuery("all");
+  const { data } = useInfiniteQuery({ ...query, refetchOnMount: false });
+  return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
 export function useUnseenMissedCallCount(): number {

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 
-import { palettes, TINT_OPACITY } from "@/theme.config";
+import { palettes, TINT_OPACITY, tintBaseColors } from "@/theme.config";
 
 export type ColorScheme = keyof typeof palettes;
 export type Palette = (typeof palettes)[ColorScheme];
@@ -15,5 +15,5 @@ export function useColors(): Palette {
 
 /** Returns the translucent background that goes behind text or an icon of `hexColor`. */
 export function getTint(hexColor: string): string {
-  return hexColor + Math.round(TINT_OPACITY * 255).toString(16);
+  return (tintBaseColors[hexColor] ?? hexColor) + Math.round(TINT_OPACITY * 255).toString(16);
 }

@@ -1,4 +1,5 @@
 import { CallOutcomeIcon } from "@/components/call-history/call-outcome-icon";
+import { RecentCalls } from "@/components/call-history/recent-calls";
 import { RecordingPlayer } from "@/components/call/recording-player";
 import { ActionTiles } from "@/components/directory/action-tiles";
 import { ProfileHeader } from "@/components/directory/profile-header";
@@ -6,7 +7,7 @@ import { CallBlockedBanner } from "@/components/permissions/call-blocked-banner"
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { ScrollScreen } from "@/components/ui/screen";
-import { useLatestCallRecord } from "@/hooks/use-call-history";
+import { useLoadedCallRecords } from "@/hooks/use-call-history";
 import { useRegionCode } from "@/hooks/use-region-code";
 import { useRemoteParty } from "@/hooks/use-remote-party";
 import { getOutcomeLabel, getRemoteIdentity, isMissedCall } from "@/lib/call-history/call-record";
@@ -17,7 +18,9 @@ import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
 import type { RootScreenProps } from "../navigation/routes";
 
 export function CallDetailsScreen({ route }: RootScreenProps<"CallDetails">) {
-  const record = useLatestCallRecord(route.params.record);
+  // The cached record is newer if its recording arrived after this screen opened.
+  const record =
+    useLoadedCallRecords().find(({ id }) => id === route.params.record.id) ?? route.params.record;
   const party = useRemoteParty(getRemoteIdentity(record));
   const regionCode = useRegionCode();
   const { remoteNumber, callerIdUsed, queueName } = record;
@@ -50,6 +53,12 @@ export function CallDetailsScreen({ route }: RootScreenProps<"CallDetails">) {
         )}
       </CardGroup>
       {record.recordingId && <RecordingPlayer fileKey={record.recordingId} />}
+      {remoteNumber && (
+        <RecentCalls
+          title="Other calls"
+          isIncluded={(other) => other.remoteNumber === remoteNumber && other.id !== record.id}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { ForwardingForm } from "@/components/status/forwarding-form";
 import { StatusForm } from "@/components/status/status-form";
@@ -13,9 +14,18 @@ export function StatusScreen() {
   const { data: me, isFetching, refetch } = useMe();
   const [noteDraft, setNoteDraft] = useState<string | null>(null);
   const [forwardingDraft, setForwardingDraft] = useState<ForwardingDraft | null>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const draftMode = forwardingDraft?.mode;
+
+  // Choosing a mode adds fields and the Save button below the visible part of the screen.
+  useEffect(() => {
+    if (!draftMode) return;
+    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [draftMode]);
 
   return (
-    <ScrollScreen>
+    <ScrollScreen scrollRef={scrollRef}>
       <OfflineBanner message="Changes need a connection." className="" />
       {me ? (
         <>

@@ -23,10 +23,7 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
 
   return (
     <ScrollScreen edges={["top", "bottom"]} className="gap-6 p-gutter pt-10">
-      <SetupHeading
-        title="Get ready for calls"
-        message="Deskline needs your permission to work like a phone."
-      />
+      <SetupHeading title="Get ready for calls" message="Let Deskline work like a phone." />
       <CardGroup title="For calls">
         <PermissionRow
           name="microphone"
@@ -52,7 +49,7 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
           />
         )}
       </CardGroup>
-      <CardGroup title="Optional" footer="Your contacts stay on this phone and are never uploaded.">
+      <CardGroup title="Optional" footer="Your contacts never leave this phone.">
         <PermissionRow
           name="contacts"
           title="Contacts"

@@ -59,7 +59,7 @@ export function ScanCodeScreen({ navigation }: RootScreenProps<"ScanCode">) {
             </View>
           </View>
           <Text color="muted" className="text-center">
-            Point the camera at the QR code from your administrator.
+            Point the camera at your setup QR code.
           </Text>
         </>
       )}

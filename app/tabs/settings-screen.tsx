@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { PermissionBanners } from "@/components/permissions/permission-banners";
 import { AccountCard } from "@/components/settings/account-card";
@@ -9,7 +9,7 @@ import { RingtoneRow, SystemRecentsRow } from "@/components/settings/system-call
 import { OfflineBanner } from "@/components/ui/banner";
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
-import { ScrollContent, TabScreen } from "@/components/ui/screen";
+import { TabScreen } from "@/components/ui/screen";
 import { useMe } from "@/hooks/use-me";
 import { useAdapters } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
   return (
     <TabScreen title="Settings">
       <OfflineBanner />
-      <ScrollContent className="">
+      <ScrollView>
         <PermissionBanners />
         <View className="gap-6 px-4 pb-6 pt-1">
           {me && <AccountCard me={me} />}
@@ -68,7 +68,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
             <SignOutRow />
           </CardGroup>
         </View>
-      </ScrollContent>
+      </ScrollView>
     </TabScreen>
   );
 }

@@ -63,7 +63,7 @@ export function TeamScreen() {
             ? {
                 icon: "search",
                 title: "No matches",
-                message: "Check the spelling, or try part of the number.",
+                message: "Try another name or number.",
                 action: { label: "Show everyone", onPress: () => setSearchText("") },
               }
             : {

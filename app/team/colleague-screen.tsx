@@ -1,3 +1,4 @@
+import { RecentCalls } from "@/components/call-history/recent-calls";
 import { ActionTiles } from "@/components/directory/action-tiles";
 import { ProfileHeader } from "@/components/directory/profile-header";
 import { getContactTarget } from "@/components/directory/use-contact-actions";
@@ -7,7 +8,6 @@ import { CardRow } from "@/components/ui/card-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollScreen } from "@/components/ui/screen";
 import { useColleague, usePresence } from "@/hooks/use-directory";
-import { useMe } from "@/hooks/use-me";
 import { useToggleFavorite } from "@/hooks/use-toggle-favorite";
 import type { DirectoryEntry } from "@/lib/directory/directory-entry";
 
@@ -35,7 +35,6 @@ export function ColleagueScreen({ navigation, route }: RootScreenProps<"Colleagu
 function ColleagueDetails({ colleague }: { colleague: DirectoryEntry }) {
   const { id, name, numbers, isFavorite } = colleague;
   const { presence, statusNote } = usePresence(id) ?? {};
-  const companyName = useMe().data?.companySettings.name;
   const { label, toggleFavorite } = useToggleFavorite(colleague);
 
   return (
@@ -51,9 +50,6 @@ function ColleagueDetails({ colleague }: { colleague: DirectoryEntry }) {
       <ActionTiles {...getContactTarget(colleague)} />
       <CardGroup>
         <CardRow icon="keypad" title="Extension" value={numbers[0]} />
-        <CardRow icon="company" iconColor="teal" title="Company" value={companyName} />
-      </CardGroup>
-      <CardGroup>
         <CardRow
           icon={isFavorite ? "star" : "starOutline"}
           iconColor="warning"
@@ -62,6 +58,7 @@ function ColleagueDetails({ colleague }: { colleague: DirectoryEntry }) {
           onPress={toggleFavorite}
         />
       </CardGroup>
+      <RecentCalls title="Recent calls" isIncluded={(record) => record.remoteUserId === id} />
     </>
   );
 }

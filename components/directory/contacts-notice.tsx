@@ -14,7 +14,7 @@ function useNotice(): ComponentProps<typeof Banner> | null {
   const permissionAction = usePermissionAction("contacts");
 
   if (permissionAction) {
-    const message = "They stay on this phone and are never uploaded.";
+    const message = "They never leave this phone.";
     return {
       icon: "contacts",
       title: "Call your own contacts too",

@@ -33,7 +33,7 @@ export function useContactActions({ number, name, colleagueId }: ContactTarget) 
   const video: SheetAction = {
     title: "Video",
     icon: "video",
-    iconColor: "primary",
+    iconColor: "dnd",
     disabled,
     onPress: () => void startCall({ ...callRequest, isVideo: true }),
   };
@@ -41,7 +41,7 @@ export function useContactActions({ number, name, colleagueId }: ContactTarget) 
     ? {
         title: "Message",
         icon: "message",
-        iconColor: "dnd",
+        iconColor: "primary",
         isPending: isOpeningChat,
         onPress: () => openChat(colleagueId),
       }

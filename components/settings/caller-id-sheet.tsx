@@ -16,7 +16,7 @@ export function CallerIdSheet({ selectedCallerId, onSelect, ...sheetProps }: Cal
 
   return (
     <Sheet {...sheetProps}>
-      <CardGroup footer="People outside your company see this number when you call.">
+      <CardGroup footer="People outside your company see this number.">
         {extension?.callerIds.map((callerId) => (
           <RadioRow
             key={callerId}

@@ -53,7 +53,7 @@ export function StatusForm({ me, noteDraft, onChangeNoteDraft }: StatusFormProps
       </CardGroup>
       <TextField
         label="Note"
-        placeholder="In a workshop until 3"
+        placeholder="Add a note, such as “Back at 3”"
         hint="Colleagues see this on your profile."
         error={noteError}
         value={noteDraft ?? savedNote ?? ""}

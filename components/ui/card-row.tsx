@@ -3,7 +3,6 @@ import { Switch, View } from "react-native";
 
 import { useColors, type ColorToken } from "@/hooks/use-colors";
 
-import { playHaptic } from "./haptics";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Pressable } from "./pressable";
@@ -91,22 +90,28 @@ interface SwitchRowProps extends RowContentProps {
   onValueChange: (value: boolean) => void;
 }
 
+/** The whole row is the switch, since the control alone is a small touch target. */
 export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowProps) {
   const colors = useColors();
   return (
-    <View className={ROW_CLASSES}>
+    <Pressable
+      role="switch"
+      aria-label={contentProps.title}
+      aria-checked={value}
+      haptic="medium"
+      feedback="highlight"
+      className={ROW_CLASSES}
+      onPress={() => onValueChange(!value)}
+    >
       <RowContent {...contentProps} />
-      <Switch
-        aria-label={contentProps.title}
-        value={value}
-        trackColor={{ true: colors.primaryFill, false: colors.outline }}
-        thumbColor={colors.onFill}
-        onValueChange={(nextValue) => {
-          playHaptic("medium");
-          onValueChange(nextValue);
-        }}
-      />
-    </View>
+      <View aria-hidden pointerEvents="none">
+        <Switch
+          value={value}
+          trackColor={{ true: colors.primaryFill, false: colors.outline }}
+          thumbColor={colors.onFill}
+        />
+      </View>
+    </Pressable>
   );
 }
 

@@ -1,6 +1,9 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "./text";
@@ -30,24 +33,30 @@ export function Screen({ edges = ["bottom"], className = "", children }: ScreenP
   );
 }
 
-/** Scrolls its children and keeps the focused input above the keyboard. */
-export function ScrollContent({ className = "gap-6 p-4", children }: Omit<ScreenProps, "edges">) {
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
-      <View className={`grow ${className}`}>{children}</View>
-    </KeyboardAwareScrollView>
-  );
+interface ScrollScreenProps extends ScreenProps {
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-/** A screen of cards or a form. */
-export function ScrollScreen({ edges, ...contentProps }: ScreenProps) {
+/** A screen of cards or a form. It keeps the focused input above the keyboard. */
+export function ScrollScreen({
+  edges = ["bottom"],
+  className = "gap-6 p-4",
+  scrollRef,
+  children,
+}: ScrollScreenProps) {
+  const insets = useSafeAreaInsets();
+  // The bottom inset is inside the content, so that the content scrolls under the home indicator.
+  const paddingBottom = edges.includes("bottom") ? insets.bottom : 0;
   return (
-    <Screen edges={edges}>
-      <ScrollContent {...contentProps} />
+    <Screen edges={edges.filter((edge) => edge === "top")}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+      >
+        <View className={`grow ${className}`}>{children}</View>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

@@ -13,6 +13,10 @@ const PAGE_CSS = `
   }
   * { scrollbar-width: none; }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
+  div:has(> input[role="switch"]) > div:nth-of-type(2) {
+    background-color: white !important;
+  }
   [data-vaul-overlay] { background: none !important; }
   [data-vaul-drawer] {
     outline: none;

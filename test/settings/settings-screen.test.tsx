@@ -91,7 +91,7 @@ describe("Settings on iOS", () => {
   it("hides calls from the system's recents", async () => {
     const { adapters } = await openSettings();
 
-    fireEvent(await screen.findByLabelText("Show in phone’s recents"), "valueChange", false);
+    fireEvent.press(await screen.findByRole("switch", { name: "Show in phone’s recents" }));
 
     await waitFor(() => expect(adapters.systemCallUi.preferences.isShownInRecents).toBe(false));
   });

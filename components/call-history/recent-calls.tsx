@@ -1,0 +1,36 @@
+import { CardGroup } from "@/components/ui/card";
+import { CardRow } from "@/components/ui/card-row";
+import { useLoadedCallRecords } from "@/hooks/use-call-history";
+import { getOutcomeLabel, isMissedCall, type CallRecord } from "@/lib/call-history/call-record";
+import { formatDateTime } from "@/lib/format/date-time";
+import { formatDurationInWords } from "@/lib/format/duration";
+
+import { CallOutcomeIcon } from "./call-outcome-icon";
+
+const MAX_RECORD_COUNT = 3;
+
+interface RecentCallsProps {
+  title: string;
+  isIncluded: (record: CallRecord) => boolean;
+}
+
+/** The latest matching calls among the loaded history. Renders nothing if there are none. */
+export function RecentCalls({ title, isIncluded }: RecentCallsProps) {
+  const records = useLoadedCallRecords().filter(isIncluded).slice(0, MAX_RECORD_COUNT);
+  if (records.length === 0) return null;
+
+  return (
+    <CardGroup title={title}>
+      {records.map((record) => (
+        <CardRow
+          key={record.id}
+          leading={<CallOutcomeIcon record={record} size={20} />}
+          title={getOutcomeLabel(record)}
+          titleColor={isMissedCall(record) ? "danger" : "foreground"}
+          subtitle={formatDateTime(record.startedAt)}
+          value={record.durationSec > 0 ? formatDurationInWords(record.durationSec) : undefined}
+        />
+      ))}
+    </CardGroup>
+  );
+}
