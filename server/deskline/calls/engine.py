@@ -33,10 +33,11 @@ async def _complete_transaction(transaction: CallTransaction) -> None:
     for party in list(transaction.parties.values()):
         await _exchange_peer_flags(transaction, party)
 
-    _schedule_media_change(transaction)
     notifications.announce_calls(transaction)
     await notifications.announce_presence(transaction)
     await notifications.announce_parked_calls(transaction)
+    # It comes last, since loading a party adds to the initial plan.
+    _schedule_media_change(transaction)
     if changed_parties := transaction.list_changed_parties():
         notify_listeners = transaction.context.calls.notify_listeners
         transaction.session.run_after_commit(notify_listeners, changed_parties)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from deskline.calls.media.driver import MediaAction
-from deskline.calls.media.plan import MediaPlan
+from deskline.calls.media.plan import ChannelPlan, MediaPlan
 from deskline.calls.models import Party
 from deskline.calls.schemas import Call
 from deskline.calls.states import PartyState
@@ -41,6 +41,9 @@ class CallTransaction:
     def add_party(self, party: Party) -> Party:
         self.session.add(party)
         self.parties[party.id] = party
+        # The channel exists already, and must be hung up even if the party ends at once.
+        if party.channel_id:
+            self.initial_plan.channels[party.channel_id] = ChannelPlan()
         return party
 
     async def get_party(self, party_id: UUID | None) -> Party | None:
