@@ -1,5 +1,7 @@
 import asyncio
 
+from deskline.gateway_health import GatewayHealth
+
 
 class TranscriberStub:
     """Returns or raises `result`, once `may_finish` is set."""
@@ -18,3 +20,6 @@ class TranscriberStub:
         if isinstance(self.result, Exception):
             raise self.result
         return self.result
+
+    async def check_health(self):
+        return GatewayHealth("Transcriber", True, f"Uses {self.engine_name}.")

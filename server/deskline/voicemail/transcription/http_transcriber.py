@@ -3,9 +3,10 @@ import asyncio
 import httpx
 from pydantic import Field, ValidationError
 
+from deskline.gateway_health import GatewayHealth
 from deskline.schemas import ApiModel
 from deskline.voicemail.transcription.settings import SpeechServerSettings
-from deskline.voicemail.transcription.transcriber import TranscriptionError
+from deskline.voicemail.transcription.transcriber import GATEWAY_NAME, TranscriptionError
 
 # Five minutes of fast speech hold about 6,000 characters.
 MAX_TRANSCRIPT_LENGTH = 20_000
@@ -44,3 +45,13 @@ class HttpTranscriber:
             return _Reply.model_validate_json(response.raise_for_status().content).text
         except (TimeoutError, httpx.HTTPError, ValidationError) as error:
             raise TranscriptionError(f"{self.engine_name} failed: {error!r}") from error
+
+    async def check_health(self) -> GatewayHealth:
+        """Speech servers share no health route, so any HTTP response counts."""
+        try:
+            async with httpx.AsyncClient(trust_env=False) as http_client:
+                await http_client.head(self._url)
+        except httpx.TransportError:
+            detail = f"Cannot reach {self.engine_name}. Check that it runs, and SPEECH_SERVER_URL."
+            return GatewayHealth(GATEWAY_NAME, False, detail)
+        return GatewayHealth(GATEWAY_NAME, True, f"Uses {self.engine_name}.")

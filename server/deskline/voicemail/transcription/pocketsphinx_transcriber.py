@@ -2,7 +2,8 @@ import asyncio
 import sys
 from asyncio.subprocess import PIPE
 
-from deskline.voicemail.transcription.transcriber import TranscriptionError
+from deskline.gateway_health import GatewayHealth
+from deskline.voicemail.transcription.transcriber import GATEWAY_NAME, TranscriptionError
 
 WORKER_MODULE = "deskline.voicemail.transcription.pocketsphinx_worker"
 
@@ -25,3 +26,6 @@ class PocketSphinxTranscriber:
             message = error_output.decode(errors="replace")[-500:]
             raise TranscriptionError(f"PocketSphinx exited with {process.returncode}: {message}")
         return output.decode().strip()
+
+    async def check_health(self) -> GatewayHealth:
+        return GatewayHealth(GATEWAY_NAME, True, f"Uses {self.engine_name}.")

@@ -1,5 +1,9 @@
 from typing import Protocol
 
+from deskline.gateway_health import GatewayHealth
+
+GATEWAY_NAME = "Transcriber"
+
 
 class TranscriptionError(Exception):
     pass
@@ -12,3 +16,5 @@ class Transcriber(Protocol):
 
     async def transcribe_audio(self, wav: bytes) -> str:
         """Returns the words in a 16 kHz mono WAV file, or raises `TranscriptionError`."""
+
+    async def check_health(self) -> GatewayHealth: ...
