@@ -51,13 +51,13 @@ export function WatchPreview({ watchLink }: { watchLink: FakeWatchLink }) {
       </View>
       <Button
         label={isReachable ? "Move out of range" : "Move into range"}
-        variant="secondary"
+        variant="neutral"
         size="small"
         onPress={() => setIsReachable(!isReachable)}
       />
       <Button
         label="Answer an ended call"
-        variant="secondary"
+        variant="neutral"
         size="small"
         onPress={() => sendCommand({ type: "answer", callId: crypto.randomUUID() })}
       />
