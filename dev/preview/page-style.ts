@@ -7,7 +7,7 @@ export const MAX_PHONE_WIDTH = 430;
 const PAGE_CSS = `
   html { background: dimgray; }
   body { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; transform: translateZ(0); }
-  body :not([style*="font-family"]), body [style*="system-ui"] {
+  :is(body, aside) :is(:not([style*="font-family"]), [style*="system-ui"]) {
     font-family: Inter, sans-serif !important;
     letter-spacing: -0.011em;
   }
