@@ -7,11 +7,14 @@ import { Text } from "@/components/ui/text";
 import { getTint, useColors } from "@/hooks/use-colors";
 
 import { useContactActions, type ContactTarget } from "./use-contact-actions";
+import { useSmsAction } from "./use-sms-action";
 
 /** The row of call, video and message tiles on a details screen. */
 export function ActionTiles(target: ContactTarget) {
   const colors = useColors();
-  const actions = Object.values(useContactActions(target)).filter((action) => action !== null);
+  const { call, video, message } = useContactActions(target);
+  const sms = useSmsAction(target.number);
+  const actions = [call, video, message, sms].filter((action) => action !== null);
 
   return (
     <View className="flex-row gap-2.5">
