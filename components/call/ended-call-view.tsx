@@ -32,7 +32,7 @@ export function EndedCallView({ call, onClose }: EndedCallViewProps) {
   }, [message, onClose]);
 
   return (
-    <VoiceCallLayout>
+    <VoiceCallLayout call={call}>
       <CallIdentity call={call}>
         <Text
           role="alert"

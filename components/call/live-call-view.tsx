@@ -33,7 +33,7 @@ export function LiveCallView({ call, onHide, onOpenTransfer }: LiveCallViewProps
 
   if (isKeypadVisible && !call.isHeld) {
     return (
-      <VoiceCallLayout topBar={topBar}>
+      <VoiceCallLayout call={call} topBar={topBar}>
         <DtmfKeypad call={call} onHide={() => setIsKeypadVisible(false)} />
       </VoiceCallLayout>
     );
@@ -45,7 +45,7 @@ export function LiveCallView({ call, onHide, onOpenTransfer }: LiveCallViewProps
   }
 
   return (
-    <VoiceCallLayout topBar={topBar}>
+    <VoiceCallLayout call={call} topBar={topBar}>
       {heldCalls.map((heldCall) => (
         <HeldCallCard key={heldCall.id} call={heldCall} />
       ))}

@@ -17,22 +17,22 @@ export function TransferActions({ callId, target }: TransferActionsProps) {
   const consultation = useCallCommand(() => calls.startConsultation(callId, target));
 
   return (
-    <View className="gap-3 border-t border-border bg-surface p-4">
+    <View className="gap-3 border-t border-border p-3">
       <Text variant="secondary" numberOfLines={1} className="text-center">
         To {target.title}
       </Text>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Consult first"
           variant="secondary"
-          className="flex-1"
+          className="grow"
           isPending={consultation.isPending}
           disabled={transfer.isPending}
           onPress={() => consultation.runCommand()}
         />
         <Button
           label="Transfer now"
-          className="flex-1"
+          className="grow"
           isPending={transfer.isPending}
           disabled={consultation.isPending}
           onPress={() => transfer.runCommand()}

@@ -59,7 +59,7 @@ export function TransferPicker({ call, onClose }: { call: ActiveCall; onClose():
             Transfer call
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            {title} stays on the line while you choose
+            From your call with {title}
           </Text>
         </View>
         <IconButton icon="close" label="Close" variant="neutral" onPress={onClose} />

@@ -52,7 +52,7 @@ export function VideoCallView({ call, media, topBar, onShowMore }: VideoCallView
         </View>
       </View>
 
-      <View className="flex-1 items-end justify-end p-3">
+      <View className="flex-1 items-end p-3">
         {cameraTrack && (
           <View
             accessible

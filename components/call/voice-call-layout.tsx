@@ -1,27 +1,32 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Badge } from "@/components/ui/badge";
-import { Screen } from "@/components/ui/screen";
 import { useCallParty } from "@/hooks/use-calls";
 import type { ActiveCall } from "@/lib/calls/active-call";
 
+import { CallBackdrop } from "./call-backdrop";
 import { CallPartyHeader } from "./call-party-header";
 
 interface VoiceCallLayoutProps {
+  call: ActiveCall;
   topBar?: ReactNode;
   children: ReactNode;
 }
 
 /** Scrolls only when a large font size makes the content taller than the screen. */
-export function VoiceCallLayout({ topBar, children }: VoiceCallLayoutProps) {
+export function VoiceCallLayout({ call, topBar, children }: VoiceCallLayoutProps) {
+  const { avatarId } = useCallParty(call);
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Screen edges={["top", "bottom"]}>
+    <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <CallBackdrop avatarId={avatarId} />
       {topBar}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }}>
         <View className="grow gap-2 pb-4">{children}</View>
       </ScrollView>
-    </Screen>
+    </View>
   );
 }
 

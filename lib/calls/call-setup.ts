@@ -60,11 +60,8 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     });
   }
 
-  /** Yields first, so that rendering the screen does not delay the request that carries the offer. */
   function openCallScreen() {
-    setTimeout(() => {
-      if (session.store.getState().status === "signed_in") navigation.openRoute("ActiveCall");
-    });
+    if (session.store.getState().status === "signed_in") navigation.openRoute("ActiveCall");
   }
 
   function isBeingDialed(number: string): boolean {
@@ -129,7 +126,8 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     const call = callStore.getCall(callId);
     if (!call || isInProgress(call)) return;
     callStore.updateCall(callId, { isAnswered: true });
-    void session.waitUntilRestored().then(openCallScreen);
+    // The timer lets the answer request leave before the screen renders.
+    void session.waitUntilRestored().then(() => setTimeout(openCallScreen));
     try {
       await Promise.all([session.waitUntilRestored(), requirePermission(core, "microphone")]);
       await connectMedia(callId, (sdpOffer) =>

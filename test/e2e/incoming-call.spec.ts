@@ -1,0 +1,46 @@
+import { expect, test } from "./support/fixtures";
+
+test("a push starts the closed app, which answers the call @acceptance-03 @asterisk", async ({
+  openPhone,
+  devApi,
+  server,
+}) => {
+  const [caller, callee] = await Promise.all([openPhone(), openPhone()]);
+  const listPushTokens = () =>
+    server.database.query("SELECT FROM push_tokens WHERE user_id = $1", [callee.user.id]);
+  const listPushes = () =>
+    devApi.sendRequest<{ payload: object }[]>("GET", `/pushes?userId=${callee.user.id}`);
+  await expect.poll(listPushTokens).toMatchObject({ rowCount: 1 });
+  await callee.killApp();
+
+  await caller.dialNumber(callee.user.extension);
+  await expect.poll(listPushes).toHaveLength(1);
+  const [push] = await listPushes();
+  await callee.launchApp({ push: JSON.stringify(push.payload) });
+  const systemScreen = callee.page.getByRole("dialog", { name: "Incoming call" });
+  await expect(systemScreen).toContainText(caller.user.name);
+  expect(await callee.page.evaluate(() => window.mediaProbe.isMicrophoneOpen())).toBe(false);
+  await callee.tapButton("Answer");
+
+  await caller.expectTwoWayAudio(callee);
+  await callee.tapButton("End call");
+  await expect(callee.getButton(new RegExp(`^${caller.user.name}, Incoming`))).toBeVisible();
+});
+
+test("a second call holds the first, and the two can be swapped", async ({ openPhone }) => {
+  const [user, firstCaller, secondCaller] = await Promise.all([
+    openPhone(),
+    openPhone(),
+    openPhone(),
+  ]);
+  await firstCaller.connectCall(user);
+
+  await secondCaller.dialNumber(user.user.extension);
+  await user.tapButton("Hold and answer");
+  await user.expectTwoWayAudio(secondCaller);
+  await Promise.all([user.expectNoTone(firstCaller), firstCaller.expectNoTone(user)]);
+
+  await user.tapButton("Swap");
+  await user.expectTwoWayAudio(firstCaller);
+  await Promise.all([user.expectNoTone(secondCaller), secondCaller.expectNoTone(user)]);
+});
