@@ -56,7 +56,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
       <FlatList
         ref={listRef}
         inverted
-        aria-label="Messages"
+        aria-label="Conversation"
         data={rows}
         renderItem={({ item: { key, ...row } }) => (
           <MessageRow

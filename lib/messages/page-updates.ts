@@ -4,8 +4,8 @@ import type { Schemas } from "@/lib/api/types";
 
 import type { Conversation, Message } from "./types";
 
-export type MessagePages = InfiniteData<Schemas["MessagePage"]>;
-export type ConversationPages = InfiniteData<Schemas["ConversationPage"]>;
+export type MessagePages = InfiniteData<Schemas["MessagePage"], string | null>;
+export type ConversationPages = InfiniteData<Schemas["ConversationPage"], string | null>;
 
 const PAGE_SIZE = 50;
 

@@ -17,8 +17,10 @@ export function syncRecentConversations(core: CoreServices, cache: MessageCache)
 
   async function prefetchMessages({ id, lastMessage }: Conversation) {
     const query = messageListQuery(api, id);
-    const newestMessage = queryClient.getQueryData(query.queryKey)?.pages[0]?.items[0];
-    if (newestMessage?.id === lastMessage?.id) return;
+    const messages = queryClient.getQueryData(query.queryKey)?.pages[0]?.items ?? [];
+    const lastSequence = lastMessage?.sequence ?? 0;
+    const isComplete = messages.every(({ sequence }, index) => sequence === lastSequence - index);
+    if (!lastMessage || (messages.length > 0 && isComplete)) return;
     await queryClient.prefetchInfiniteQuery(query);
   }
 

@@ -54,6 +54,9 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
 }
 
-export function keepFirstPage<Page>({ pages, pageParams }: InfiniteData<Page>): InfiniteData<Page> {
+export function keepFirstPage<Page, Cursor>({
+  pages,
+  pageParams,
+}: InfiniteData<Page, Cursor>): InfiniteData<Page, Cursor> {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }

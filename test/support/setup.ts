@@ -5,6 +5,11 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Services update their stores from sockets and timers, outside act(). Tests wait for the result.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
   useReducedMotion: () => false,

@@ -26,9 +26,15 @@ export interface TestAppOptions {
   arrange?(phone: TestPhone): void;
 }
 
-const runningApps = new Set<TestApp>();
+const startedApps: TestApp[] = [];
 
-afterEach(() => runningApps.forEach(stopApp));
+// The socket's heartbeat and the cache's eviction timers would keep jest from exiting.
+afterEach(() => {
+  for (const { services } of startedApps.splice(0)) {
+    services.realtime.stop();
+    services.queryClient.clear();
+  }
+});
 
 function createTestPhone(backend: FakeBackend): TestPhone {
   const socket = new WebSocketStub(backend);
@@ -46,13 +52,8 @@ function createTestPhone(backend: FakeBackend): TestPhone {
 
 function startApp(phone: TestPhone): TestApp {
   const app = { ...phone, services: createServices(phone.adapters) };
-  runningApps.add(app);
+  startedApps.push(app);
   return app;
-}
-
-function stopApp(app: TestApp) {
-  app.services.realtime.stop();
-  runningApps.delete(app);
 }
 
 /** Starts the app's services, without React, on fake adapters and the fake backend. */
@@ -79,7 +80,7 @@ export function restartTestApp(app: TestApp, arrange?: TestAppOptions["arrange"]
   const phone = createTestPhone(app.backend);
   phone.adapters.secureStorage = app.adapters.secureStorage.clone();
   phone.adapters.keyValueStorage = app.adapters.keyValueStorage.clone();
-  stopApp(app);
+  app.services.realtime.stop();
   arrange?.(phone);
   return startApp(phone);
 }
