@@ -30,7 +30,9 @@ group = smsbox
 bearerbox-host = 127.0.0.1
 sendsms-interface = 127.0.0.1
 sendsms-port = {sendsms_port}
+http-request-retry = 30
 
+include = "{example_path}"
 """
 
 
@@ -57,7 +59,9 @@ def run_kannel(directory, server_port):
         .replace("https://", "http://")
     )
     config_path = directory / "kannel.conf"
-    config_path.write_text(BASE_CONFIG.format(**ports) + example_config)
+    example_path = directory / "deskline.conf"
+    example_path.write_text(example_config)
+    config_path.write_text(BASE_CONFIG.format(example_path=example_path, **ports))
     with (
         run_program(["bearerbox", config_path], directory / "bearerbox.log", "Start-up done"),
         run_program(["smsbox", config_path], directory / "smsbox.log", "Connected to bearerbox"),
