@@ -1,25 +1,21 @@
-"""The `deskline` command."""
+"""The `deskline` command.
+
+Each command imports the modules that only it needs, because loading the server takes seconds.
+"""
 
 import asyncio
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated, NoReturn
 
 import typer
 from sqlalchemy.exc import OperationalError
 
-from deskline.administration import administrators
-from deskline.administration.company import check_region_code
-from deskline.administration.forms import FieldError
+from deskline.administration.forms import FieldError, check_region_code
 from deskline.administration.user_csv import MAX_FILE_BYTES, UserFileError
-from deskline.administration.user_import import UserFile, import_user_file, parse_user_file
-from deskline.background_tasks import BackgroundTasks
-from deskline.company.service import get_company
-from deskline.database import Database, DatabaseSession
-from deskline.main import run_server
-from deskline.migrations import upgrade_database
-from deskline.settings import DatabaseSettings, SettingsError, load_settings
+from deskline.administration.user_file import UserFile, parse_user_file
+from deskline.settings import SettingsError
 
 DEFAULT_REGION_CODE = "US"
 
@@ -42,6 +38,13 @@ def exit_with_error(message: str) -> NoReturn:
     raise typer.Exit(1)
 
 
+def parse_region_code(text: str) -> str:
+    try:
+        return check_region_code(text.upper())
+    except ValueError:
+        raise typer.BadParameter(f"{text} is not a two-letter country code, such as GB") from None
+
+
 @contextmanager
 def report_errors() -> Iterator[None]:
     try:
@@ -52,21 +55,11 @@ def report_errors() -> Iterator[None]:
         exit_with_error(f"Cannot use the database at DATABASE_URL: {error.orig}")
 
 
-@asynccontextmanager
-async def open_migrated_session() -> AsyncIterator[DatabaseSession]:
-    settings = load_settings(DatabaseSettings)
-    upgrade_database(settings.database_url)
-    database = Database(settings, BackgroundTasks())
-    try:
-        async with database.open_session() as session:
-            yield session
-    finally:
-        await database.engine.dispose()
-
-
 @app.command()
 def serve() -> None:
     """Migrate the database and run the server."""
+    from deskline.main import run_server
+
     with report_errors():
         run_server()
 
@@ -74,29 +67,20 @@ def serve() -> None:
 @app.command()
 def create_admin(username: str, password: PasswordOption) -> None:
     """Create an administrator of the console."""
-
-    async def create_account() -> None:
-        async with open_migrated_session() as session:
-            await administrators.create_administrator(session, username, password)
+    from deskline.administration.commands import add_administrator
 
     with report_errors():
-        asyncio.run(create_account())
+        asyncio.run(add_administrator(username, password))
     typer.echo(f"Created the administrator {username}. Sign in at /admin.")
 
 
 @app.command()
 def reset_admin_password(username: str, password: PasswordOption) -> None:
     """Set a new password for an administrator."""
-
-    async def set_password() -> None:
-        async with open_migrated_session() as session:
-            administrator = await administrators.find_administrator(session, username)
-            if administrator is None:
-                exit_with_error(f"There is no administrator {username}.")
-            await administrators.set_administrator_password(administrator, password)
+    from deskline.administration.commands import reset_administrator_password
 
     with report_errors():
-        asyncio.run(set_password())
+        asyncio.run(reset_administrator_password(username, password))
     typer.echo(f"Changed the password of {username}.")
 
 
@@ -110,7 +94,7 @@ def import_users(
         str | None,
         typer.Option(
             help="Country of national phone numbers. Default: the company's, or US in a dry run.",
-            parser=lambda text: check_region_code(text.upper()),
+            parser=parse_region_code,
             metavar="CODE",
         ),
     ] = None,
@@ -122,18 +106,14 @@ def import_users(
     with file.open("rb") as stream:
         content = stream.read(MAX_FILE_BYTES + 1)
 
-    async def import_content() -> UserFile:
-        async with open_migrated_session() as session:
-            user_file = parse_user_file(content, region or (await get_company(session)).region_code)
-            await import_user_file(session, user_file)
-        return user_file
-
     with report_errors():
         if dry_run:
             user_file = parse_user_file(content, region or DEFAULT_REGION_CODE)
             print_users(user_file)
         else:
-            user_file = asyncio.run(import_content())
+            from deskline.administration.commands import import_file_content
+
+            user_file = asyncio.run(import_file_content(content, region))
             typer.echo(f"Users imported: {len(user_file.forms_by_row):,}")
     if user_file.ignored_headings:
         typer.echo(f"Ignored columns: {', '.join(user_file.ignored_headings)}", err=True)

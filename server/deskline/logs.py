@@ -33,6 +33,8 @@ def configure_logging() -> None:
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
     for name in VERBOSE_LOGGER_NAMES:
         logging.getLogger(name).setLevel(logging.WARNING)
+    # Its warnings quote whatever was typed as a username, which is sometimes the password.
+    logging.getLogger("starlette_admin").setLevel(logging.ERROR)
 
 
 class RequestLogMiddleware:

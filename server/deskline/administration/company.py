@@ -1,11 +1,17 @@
 from collections.abc import Mapping
 from typing import Annotated, Any
 
-import phonenumbers
 from pydantic import AfterValidator
 from sqlalchemy import select
 
-from deskline.administration.forms import FieldError, Form, Label, Name, PhoneNumber
+from deskline.administration.forms import (
+    FieldError,
+    Form,
+    Label,
+    Name,
+    PhoneNumber,
+    check_region_code,
+)
 from deskline.administration.numbering_plan import load_number_owners
 from deskline.company.models import CompanyNumber
 from deskline.company.service import lock_company
@@ -15,12 +21,6 @@ from deskline.directory.events import MeChangedEvent
 from deskline.phone_numbers import EXTENSION_PATTERN, is_emergency_number
 
 MAX_PARK_SLOT_COUNT = 100
-
-
-def check_region_code(region_code: str) -> str:
-    if region_code not in phonenumbers.SUPPORTED_REGIONS:
-        raise ValueError("Choose a country from the list.")
-    return region_code
 
 
 def check_park_slot(slot: int) -> int:

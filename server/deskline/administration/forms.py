@@ -8,6 +8,7 @@ import unicodedata
 from collections.abc import Mapping
 from typing import Annotated, Any, Self
 
+import phonenumbers
 from pydantic import AfterValidator, BaseModel, ConfigDict, ValidationError, ValidationInfo
 
 from deskline.phone_numbers import (
@@ -94,6 +95,12 @@ def parse_extension(text: str, info: ValidationInfo) -> str:
     if is_emergency_number(extension, get_region_code(info)):
         raise ValueError(f"{extension} is an emergency number. Choose another.")
     return extension
+
+
+def check_region_code(region_code: str) -> str:
+    if region_code not in phonenumbers.SUPPORTED_REGIONS:
+        raise ValueError("Choose a country from the list.")
+    return region_code
 
 
 def parse_phone_number(text: str, info: ValidationInfo) -> str:

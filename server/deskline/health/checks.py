@@ -16,14 +16,15 @@ MIN_ASTERISK_VERSION = 22
 
 async def create_health_report(context: AppContext) -> HealthReport:
     gateways = context.gateways
-    database, phone_server, mail, sms, push_healths = await asyncio.gather(
+    database, phone_server, mail, sms, transcriber, push_healths = await asyncio.gather(
         _limit_time("Database", _check_database(context)),
         _limit_time("Phone server", _check_phone_server(gateways.phone_server)),
         _limit_time("Mail", _check_mail(context)),
         _limit_time("SMS gateway", _check_sms(context)),
+        _limit_time("Transcriber", _check_transcriber(context)),
         gateways.push_sender.check_health(),
     )
-    checks = [database, phone_server, *map(_convert_health, push_healths), mail, sms]
+    checks = [database, phone_server, *map(_convert_health, push_healths), mail, sms, transcriber]
     if CheckStatus.FAILING in (database.status, phone_server.status):
         status = ServerStatus.DOWN
     elif any(check.status is CheckStatus.FAILING for check in checks):
@@ -93,3 +94,13 @@ async def _check_sms(context: AppContext) -> tuple[CheckStatus, str]:
         company = await get_company(session)
     status = CheckStatus.FAILING if company.sms_enabled else CheckStatus.OFF
     return status, "Set the KANNEL_ settings to send and receive SMS."
+
+
+async def _check_transcriber(context: AppContext) -> tuple[CheckStatus, str]:
+    transcriber = context.gateways.transcriber
+    async with context.database.open_session() as session:
+        company = await get_company(session)
+    if not company.transcription_enabled:
+        return CheckStatus.OFF, f"Turn it on under Company to use {transcriber.engine_name}."
+    health = await transcriber.check_health()
+    return _get_status(health), health.detail

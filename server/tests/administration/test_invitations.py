@@ -1,19 +1,16 @@
 import json
 import re
 import ssl
-from datetime import UTC, datetime, timedelta
 from urllib.parse import unquote
 
 import pytest
 from aiosmtpd.smtp import AuthResult
-from cryptography import x509
-from cryptography.hazmat.primitives import hashes, serialization
-from cryptography.hazmat.primitives.asymmetric import ec
 
 from deskline.administration.invitations import mail_setup_code, mail_setup_codes
 from deskline.auth.models import SetupToken
 from deskline.mail.settings import SmtpSettings
 from deskline.mail.smtp_mailer import create_mailer
+from tests.support.programs import write_loopback_certificate
 from tests.support.smtp_server import REJECTED_ADDRESS, run_smtp_server
 
 SMTP_PASSWORD = "smtp-password"
@@ -21,28 +18,15 @@ SMTP_PASSWORD = "smtp-password"
 
 @pytest.fixture
 def certificate_path(tmp_path):
-    """A PEM file with a self-signed certificate for localhost and its key."""
-    key = ec.generate_private_key(ec.SECP256R1())
-    name = x509.Name.from_rfc4514_string("CN=localhost")
-    now = datetime.now(UTC)
-    certificate = (
-        x509.CertificateBuilder(name, name, key.public_key(), 1, now, now + timedelta(days=1))
-        .add_extension(x509.SubjectAlternativeName([x509.DNSName("localhost")]), critical=False)
-        .sign(key, hashes.SHA256())
-    )
-    pem = serialization.Encoding.PEM
-    key_pem = key.private_bytes(
-        pem, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    path = tmp_path / "localhost.pem"
-    path.write_bytes(certificate.public_bytes(pem) + key_pem)
+    path = tmp_path / "certificate.pem"
+    write_loopback_certificate(path, path.with_suffix(".key"))
     return path
 
 
 @pytest.fixture
 async def smtp_server(certificate_path):
     tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-    tls_context.load_cert_chain(certificate_path)
+    tls_context.load_cert_chain(certificate_path, certificate_path.with_suffix(".key"))
 
     def authenticate(server, session, envelope, mechanism, credentials):
         return AuthResult(success=credentials.password == SMTP_PASSWORD.encode(), handled=False)
@@ -56,7 +40,7 @@ async def smtp_server(certificate_path):
 @pytest.fixture
 def create_smtp_mailer(smtp_server, certificate_path):
     values = {
-        "smtp_host": "localhost",
+        "smtp_host": "127.0.0.1",
         "smtp_port": smtp_server[0],
         "smtp_username": "deskline",
         "smtp_password": SMTP_PASSWORD,

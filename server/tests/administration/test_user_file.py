@@ -1,7 +1,7 @@
 import pytest
 
 from deskline.administration.user_csv import MAX_FILE_BYTES, MAX_ROW_COUNT, UserFileError
-from deskline.administration.user_import import parse_user_file
+from deskline.administration.user_file import parse_user_file
 
 HEADER = "name,username,email,extension,role,caller IDs\n"
 ROW = "Zoë Müller,zoe,zoe@example.com,0101,supervisor,+12025550143\n"

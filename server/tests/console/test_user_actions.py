@@ -14,7 +14,7 @@ async def device(factory):
     return await factory.create_device(extension="101", password_hash="hash")
 
 
-@pytest.mark.parametrize("action_name", ["disable", "reset_password", "remove"])
+@pytest.mark.parametrize("action_name", ["disable", "reset_password", "delete"])
 async def test_action_signs_user_out_at_once(factory, console, device, action_name):
     socket = await factory.open_socket(device)
 
@@ -24,7 +24,7 @@ async def test_action_signs_user_out_at_once(factory, console, device, action_na
     assert (await device.get("/me")).status_code == 401
 
 
-@pytest.mark.parametrize("action_name", ["disable", "remove"])
+@pytest.mark.parametrize("action_name", ["disable", "delete"])
 async def test_action_ends_call_in_progress(app, factory, console, action_name):
     harness = StubCallHarness(app, factory)
     caller, callee = await harness.create_phone(), await harness.create_phone()
@@ -55,7 +55,7 @@ async def test_removal_clears_routes_to_extension(factory, console, device):
     await factory.save_row(CompanyNumber(number="+12025550100", route_extension="101"))
     await factory.create_user(forwarding_mode=ForwardingMode.ALWAYS, forwarding_target="101")
 
-    await console.run_row_action("users", "remove", device.user)
+    await console.run_row_action("users", "delete", device.user)
 
     [remaining_user] = await factory.load_rows(User)
     assert remaining_user.forwarding_mode is ForwardingMode.OFF

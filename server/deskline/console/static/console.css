@@ -2,7 +2,7 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 20px;
+  padding: 20px clamp(8px, 2vw, 20px);
   color: var(--foreground);
   font-size: 20px;
   font-weight: 700;
@@ -39,6 +39,14 @@
   gap: 12px;
   padding: 16px 20px;
   border-top: 1px solid var(--border);
+}
+
+.page-wrapper .container-xl {
+  padding-inline: clamp(16px, 3vw, 32px);
+}
+
+.page-body form[action] .mb-3 {
+  margin-bottom: 4px !important;
 }
 
 .page-header {

@@ -57,10 +57,50 @@ pre {
 }
 
 .form-control:not(.is-invalid, :focus),
+.form-check-input:not(:checked),
+.input-group > .btn,
 .select2-container--default .select2-selection--multiple {
   border-color: var(--outline);
 }
 
 .form-hint {
   margin-top: 4px;
+}
+
+.form-check-input[type="checkbox"]:not(.field-boolean) {
+  border-radius: 5px;
+}
+
+.form-control.is-invalid {
+  background-image: none;
+}
+
+/* An error message takes the place of the hint. */
+.is-invalid > .form-hint {
+  display: none;
+}
+
+.field-boolean + .form-check-label {
+  color: var(--muted);
+}
+
+body .select2-dropdown {
+  border-color: var(--outline);
+  background: var(--surface);
+}
+
+body .select2-container--default .select2-results__option {
+  padding: 8px 12px;
+}
+
+body .select2-container--default .select2-results__option--selected {
+  background: var(--control);
+}
+
+body .select2-container--default .select2-results__option--highlighted.select2-results__option {
+  background: var(--primary-fill);
+}
+
+.btn-ghost-primary {
+  --tblr-btn-color: var(--primary);
 }

@@ -46,3 +46,11 @@
 </div>
 {% include "_sa_templates.html" %}
 {% endblock %}
+{% block script %}
+<script>
+  // The default placeholders are made from field names, such as "Select member_ids".
+  for (const select of document.querySelectorAll("select[multiple]")) {
+    select.dataset.placeholder = "Type to search";
+  }
+</script>
+{% endblock %}

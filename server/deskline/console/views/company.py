@@ -72,7 +72,8 @@ class CompanyView(TableView[Company]):
             BooleanField(
                 "transcription_enabled",
                 label="Voicemail transcription",
-                help_text="Voicemail gets an automatic transcript.",
+                help_text="Voicemail gets an automatic transcript from "
+                f"{context.gateways.transcriber.engine_name}.",
             ),
         ]
         super().__init__(context)

@@ -27,6 +27,7 @@ class QueueView(TableView[Queue]):
     searchable_fields = ("name", "number")
     sortable_fields = ("name", "number", "kind", "member_count")
     fields_default_sort = ("name",)
+    form_layout = (("name", "number"), "kind", "member_ids", ("max_wait_sec", "overflow_target"))
     exclude_fields_from_list = ("member_ids",)
     exclude_fields_from_create = exclude_fields_from_edit = ("member_count",)
     fields = (

@@ -1,5 +1,6 @@
 from typing import Any
 
+from markupsafe import Markup
 from sqlalchemy import Row
 from starlette.exceptions import HTTPException
 from starlette.requests import Request
@@ -20,6 +21,11 @@ from deskline.mail.mailer import MailError
 DANGER_BUTTON_CLASS = "action.modal_confirm_button_delete"
 
 
+def render_user_name(request: Request, user: Row[*tuple[Any, ...]]) -> str:
+    """Names the user in a confirmation dialog."""
+    return Markup('<p class="fw-bold mt-3 mb-0">{} · {}</p>').format(user.name, user.extension)
+
+
 class UserActions(TableView[User]):
     actions = ("mail_codes",)
     row_actions = (
@@ -29,19 +35,20 @@ class UserActions(TableView[User]):
         "reset_password",
         "disable",
         "enable",
-        "remove",
+        "delete",
     )
 
     async def is_row_action_allowed_for_obj(
         self, request: Request, name: str, obj: Row[*tuple[Any, ...]]
     ) -> bool:
-        return name in ("edit", "enable", "remove") if obj.is_disabled else name != "enable"
+        return name in ("edit", "enable", "delete") if obj.is_disabled else name != "enable"
 
     @row_action(
         name="show_code",
         text="Show setup code",
         icon_class="fa-solid fa-qrcode",
         confirmation="This creates a setup code. Any earlier code of this user stops working.",
+        form=render_user_name,
         submit_btn_text="Create code",
         custom_response=True,
     )
@@ -56,6 +63,7 @@ class UserActions(TableView[User]):
         text="Mail setup code",
         icon_class="fa-solid fa-envelope",
         confirmation="This mails a setup code. Any earlier code of this user stops working.",
+        form=render_user_name,
         submit_btn_text="Send mail",
     )
     async def mail_code(self, request: Request, pk: str) -> None:
@@ -77,6 +85,7 @@ class UserActions(TableView[User]):
         icon_class="fa-solid fa-key",
         confirmation="This signs the user out everywhere, and creates a setup code for choosing "
         "a new password.",
+        form=render_user_name,
         submit_btn_text="Reset password",
         submit_btn_class=DANGER_BUTTON_CLASS,
         custom_response=True,
@@ -94,6 +103,7 @@ class UserActions(TableView[User]):
         icon_class="fa-solid fa-ban",
         confirmation="This signs the user out everywhere and hides them from the directory. "
         "Their extension and data stay.",
+        form=render_user_name,
         submit_btn_text="Disable user",
         submit_btn_class=DANGER_BUTTON_CLASS,
     )
@@ -111,15 +121,17 @@ class UserActions(TableView[User]):
         flash(request, f"{user.name} can sign in again.", "success")
 
     @row_action(
-        name="remove",
+        name="delete",
         text="Remove",
         icon_class="fa-solid fa-trash",
         confirmation="This permanently deletes the user with their call history and voicemail, "
         "and frees their extension.",
+        form=render_user_name,
         submit_btn_text="Remove user",
         submit_btn_class=DANGER_BUTTON_CLASS,
     )
-    async def remove_user(self, request: Request, pk: str) -> None:
+    async def row_action_3_delete(self, request: Request, pk: str) -> None:
+        """Overrides the built-in action, after which the detail page returns to the list."""
         async with self.context.database.open_session() as session:
             user = await self._load_user(session, pk)
             await self.delete_instance(session, user)

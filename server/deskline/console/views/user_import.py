@@ -11,12 +11,8 @@ from deskline.administration.user_csv import (
     MAX_ROW_COUNT,
     UserFileError,
 )
-from deskline.administration.user_import import (
-    UserFile,
-    check_user_file,
-    import_user_file,
-    parse_user_file,
-)
+from deskline.administration.user_file import UserFile, parse_user_file
+from deskline.administration.user_import import check_user_file, import_user_file
 from deskline.company.service import get_company
 from deskline.console.views.rendering import render_page
 from deskline.context import AppContext

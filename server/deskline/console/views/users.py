@@ -35,6 +35,7 @@ class UserView(UserActions):
     searchable_fields = ("name", "username", "email", "extension")
     sortable_fields = ("name", "username", "email", "extension", "role")
     fields_default_sort = ("name",)
+    form_layout = (("name", "extension"), ("username", "email"), ("role", "desk_phone"))
     exclude_fields_from_list = ("caller_ids", "desk_phone", "devices")
     exclude_fields_from_create = exclude_fields_from_edit = ("setup_state", "devices")
 
