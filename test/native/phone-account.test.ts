@@ -4,7 +4,10 @@ import { phoneAccount } from "@/native/calls/phone-account";
 
 import { callKeepStub } from "./support/callkeep-stub";
 
-jest.mock("react-native-callkeep", () => require("./support/callkeep-stub").callKeepModule);
+jest.mock(
+  "react-native-callkeep",
+  () => jest.requireActual("./support/callkeep-stub").callKeepModule,
+);
 
 async function requestPhoneAccount(permissionResult) {
   jest.clearAllMocks();

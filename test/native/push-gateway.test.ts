@@ -6,7 +6,7 @@ import { createPushGateway } from "@/native/push-gateway";
 
 import { DesklineNative, emitNativeEvent } from "./support/deskline-native-stub";
 
-jest.mock("@/modules/deskline-native", () => require("./support/deskline-native-stub"));
+jest.mock("@/modules/deskline-native", () => jest.requireActual("./support/deskline-native-stub"));
 jest.mock("expo-application", () => ({ getIosPushNotificationServiceEnvironmentAsync: jest.fn() }));
 jest.mock("expo-notifications", () => ({
   addPushTokenListener: jest.fn(),

@@ -6,8 +6,11 @@ import { createSystemCallUi } from "@/native/calls/system-call-ui";
 import { callKeepStub, emitCallKeepEvent } from "./support/callkeep-stub";
 import { DesklineNative } from "./support/deskline-native-stub";
 
-jest.mock("react-native-callkeep", () => require("./support/callkeep-stub").callKeepModule);
-jest.mock("@/modules/deskline-native", () => require("./support/deskline-native-stub"));
+jest.mock(
+  "react-native-callkeep",
+  () => jest.requireActual("./support/callkeep-stub").callKeepModule,
+);
+jest.mock("@/modules/deskline-native", () => jest.requireActual("./support/deskline-native-stub"));
 jest.mock("react-native-webrtc", () => ({
   RTCAudioSession: { audioSessionDidActivate: jest.fn(), audioSessionDidDeactivate: jest.fn() },
 }));

@@ -9,9 +9,9 @@ import { palettes, TINT_OPACITY } from "@/theme.config";
 
 import { createWidgetData } from "../widgets/widget-data";
 
-jest.mock("@/modules/deskline-native", () => require("./support/deskline-native-stub"));
+jest.mock("@/modules/deskline-native", () => jest.requireActual("./support/deskline-native-stub"));
 jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
 const snapshot = buildWidgetSnapshot(createWidgetData());
@@ -51,14 +51,14 @@ describe("Android", () => {
   async function drawWidget(source, widgetName) {
     let trees;
     await jest.isolateModulesAsync(async () => {
-      const { AppRegistry, NativeModules, Platform } = require("react-native");
+      const { AppRegistry, NativeModules, Platform } = jest.requireActual("react-native");
       Platform.OS = "android";
       NativeModules.AndroidWidget = {
         getWidgetInfo: async () => [],
         drawWidgetById: (drawnTrees) => (trees = drawnTrees),
       };
       const registerTask = jest.spyOn(AppRegistry, "registerHeadlessTask");
-      const { createWidgets } = require("@/native/widgets/create-widgets.android");
+      const { createWidgets } = jest.requireActual("@/native/widgets/create-widgets.android");
       await createWidgets().publishSnapshot(source);
       await registerTask.mock.lastCall[1]()({ widgetName, widgetAction: "WIDGET_ADDED" });
     });

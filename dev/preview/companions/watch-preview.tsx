@@ -9,6 +9,10 @@ import type { WatchReply } from "@/lib/watch/protocol";
 import type { FakeWatchLink } from "../../fakes/fake-watch-link";
 import { WatchCallScreen, WatchHome, WatchMessage } from "./watch-screens";
 
+function createCommand(fields: object) {
+  return { requestId: crypto.randomUUID(), sentAt: Date.now(), ...fields };
+}
+
 /** Acts as the watch apps do: it knows the phone only through the protocol's messages. */
 export function WatchPreview({ watchLink }: { watchLink: FakeWatchLink }) {
   const state = useStore(watchLink.store, (store) => store.state);
@@ -17,8 +21,7 @@ export function WatchPreview({ watchLink }: { watchLink: FakeWatchLink }) {
   const [exchange, setExchange] = useState("");
 
   async function sendCommand(fields: object) {
-    const command = { requestId: crypto.randomUUID(), sentAt: Date.now(), ...fields };
-    const reply = await watchLink.sendCommand(command);
+    const reply = await watchLink.sendCommand(createCommand(fields));
     setError(reply.error);
     setExchange(`${JSON.stringify(fields)} → ${reply.error?.code ?? "accepted"}`);
   }
