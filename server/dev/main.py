@@ -27,6 +27,7 @@ from dev.fake_sms_gateway import FakeSmsGateway
 from dev.page.routes import create_page_router
 from dev.phone_server.fake_phone_server import FakePhoneServer
 from dev.push_routes import create_push_router
+from dev.queue_routes import router as queue_router
 from dev.seed.steps import seed_demo_company
 from dev.settings import DevSettings
 from dev.simulation.routes import router as simulation_router
@@ -72,6 +73,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     dev_router.include_router(user_router, prefix="/dev/api")
     dev_router.include_router(sms_router, prefix="/dev/api")
     dev_router.include_router(simulation_router, prefix="/dev/api")
+    dev_router.include_router(queue_router, prefix="/dev/api")
     app = create_app(settings, gateways, SystemClock())
     app.include_router(dev_router)
     return app

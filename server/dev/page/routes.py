@@ -13,6 +13,7 @@ from deskline.company.models import CompanyNumber
 from deskline.company.service import get_company
 from deskline.dependencies import ContextDependency, SessionDependency
 from deskline.directory.models import User
+from deskline.queues.models import Queue
 from dev.phone_server import simulated_numbers
 from dev.seed import people
 from dev.settings import DevSettings
@@ -46,6 +47,7 @@ def create_page_router(settings: DevSettings) -> APIRouter:
             "section_names": sorted(path.name for path in TEMPLATE_DIRECTORY.glob("sections/*")),
             "company": await get_company(session),
             "company_numbers": list(company_numbers),
+            "queues": list(await session.scalars(select(Queue).order_by(Queue.number))),
             "test_users": [user for user in users if user.username in test_usernames],
             "simulated_users": [user for user in users if user.id in simulator.phones],
             "people": people,

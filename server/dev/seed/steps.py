@@ -6,9 +6,16 @@ from dev.seed.administrator import seed_administrator
 from dev.seed.call_history import seed_call_history
 from dev.seed.conversations import seed_conversations
 from dev.seed.directory import seed_directory
+from dev.seed.queues import seed_queues
 from dev.seed.voicemails import seed_voicemails
 
-SEED_STEPS = (seed_administrator, seed_call_history, seed_conversations, seed_voicemails)
+SEED_STEPS = (
+    seed_administrator,
+    seed_call_history,
+    seed_queues,
+    seed_conversations,
+    seed_voicemails,
+)
 
 
 async def seed_demo_company(context: AppContext) -> None:

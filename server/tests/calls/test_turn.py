@@ -79,5 +79,5 @@ async def test_there_are_no_ice_servers_by_default(alice):
 
 
 def test_turn_urls_require_a_secret(settings):
-    with pytest.raises(ValidationError, match="turn_secret"):
+    with pytest.raises(ValidationError, match="TURN_SECRET"):
         Settings(**settings.model_dump() | {"turn_urls": ["turn:turn.example.com"]})
