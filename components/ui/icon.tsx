@@ -1,5 +1,6 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { SymbolView } from "expo-symbols";
+import { memo } from "react";
 import { Platform } from "react-native";
 
 import { useColors, type ColorToken } from "@/hooks/use-colors";
@@ -15,7 +16,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that contains it carries the accessibility label. */
-export function Icon({ name, size = 22, color = "foreground" }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = "foreground" }: IconProps) {
   const tintColor = useColors()[color];
   const { ios, material } = ICONS[name];
   return Platform.OS === "ios" ? (
@@ -23,4 +24,4 @@ export function Icon({ name, size = 22, color = "foreground" }: IconProps) {
   ) : (
     <MaterialIcons aria-hidden name={material} size={size} color={tintColor} />
   );
-}
+});

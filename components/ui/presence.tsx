@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import type { ColorToken } from "@/hooks/use-colors";
@@ -21,7 +22,13 @@ const DOT_CLASSES: Record<Presence, string> = {
   offline: "border-2 border-outline bg-background",
 };
 
-export function PresenceDot({ presence, size = 13 }: { presence: Presence; size?: number }) {
+export const PresenceDot = memo(function PresenceDot({
+  presence,
+  size = 13,
+}: {
+  presence: Presence;
+  size?: number;
+}) {
   return (
     <View
       className={`items-center justify-center rounded-full ${DOT_CLASSES[presence]}`}
@@ -30,7 +37,7 @@ export function PresenceDot({ presence, size = 13 }: { presence: Presence; size?
       {presence === "dnd" && <View className="h-[16%] w-[56%] rounded-full bg-background" />}
     </View>
   );
-}
+});
 
 /** The presence as a colored word. It can be nested in another Text. */
 export function PresenceText({ presence, ...textProps }: { presence: Presence } & TextProps) {
