@@ -7,6 +7,7 @@ import type { SystemCallEvent, SystemCallUi } from "@/lib/adapters/system-call-u
 import { createAndroidPlatform, createIosPlatform, getCallHandle } from "./call-platform";
 import type { ServiceCall } from "./call-service";
 import { CALLKEEP_EVENT_NAMES, type CallKeepEvent, convertCallKeepEvent } from "./callkeep-events";
+import { updateScreenBehavior } from "./screen-behavior";
 
 const AUDIO_ROUTE_TIMEOUT_MS = 2000;
 const NO_MERGE_OPTIONS = { ios: { supportsGrouping: false, supportsUngrouping: false } };
@@ -29,12 +30,19 @@ export function createSystemCallUi(): SystemCallUi {
   };
   let lastAudioOutput: string | null = null;
 
+  const updateScreen = () => updateScreenBehavior([...calls.values()], lastAudioOutput);
+
+  function handleCallsChange() {
+    platform.handleCallsChange();
+    updateScreen();
+  }
+
   /** Returns `false` if the system already knows `callId`. */
   function trackCall(callId: string, call: ServiceCall): boolean {
     if (reportedCallIds.has(callId)) return false;
     reportedCallIds.add(callId);
     calls.set(callId, { ...call, isConnected: false });
-    platform.handleCallsChange();
+    handleCallsChange();
     return true;
   }
 
@@ -42,11 +50,11 @@ export function createSystemCallUi(): SystemCallUi {
     const call = calls.get(callId);
     if (!call) return;
     calls.set(callId, { ...call, ...changes });
-    platform.handleCallsChange();
+    handleCallsChange();
   }
 
   function removeCall(callId: string) {
-    if (calls.delete(callId)) platform.handleCallsChange();
+    if (calls.delete(callId)) handleCallsChange();
   }
 
   /** Updates the adapter's own state, and returns the events for the app. */
@@ -54,7 +62,10 @@ export function createSystemCallUi(): SystemCallUi {
     const { name, data } = nativeEvent;
     if (name === "RNCallKeepDidActivateAudioSession") RTCAudioSession.audioSessionDidActivate();
     if (name === "RNCallKeepDidDeactivateAudioSession") RTCAudioSession.audioSessionDidDeactivate();
-    if (name === "RNCallKeepDidChangeAudioRoute") lastAudioOutput = data.output;
+    if (name === "RNCallKeepDidChangeAudioRoute") {
+      lastAudioOutput = data.output;
+      updateScreen();
+    }
     if (name === "RNCallKeepDidDisplayIncomingCall") {
       trackCall(data.callUUID, { isRinging: true, isVideo: data.hasVideo === "1" });
     }

@@ -85,6 +85,36 @@ describe("events", () => {
   });
 });
 
+describe("the screen", () => {
+  function getScreenBehavior() {
+    const [usesProximitySensor, keepsScreenOn] = DesklineNative.setScreenBehavior.mock.lastCall;
+    return { usesProximitySensor, keepsScreenOn };
+  }
+
+  it.each([
+    ["Receiver", true],
+    ["EARPIECE", true],
+    ["Speaker", false],
+    ["BLUETOOTH", false],
+  ])("on the output %s uses the proximity sensor: %s", (output, usesProximitySensor) => {
+    startCallUi("ios").callUi.reportOutgoingCall(call);
+    emitCallKeepEvent("didChangeAudioRoute", { output });
+    expect(getScreenBehavior()).toEqual({ usesProximitySensor, keepsScreenOn: false });
+  });
+
+  it("stays on during video", () => {
+    startCallUi("ios").callUi.reportOutgoingCall({ ...call, isVideo: true });
+    expect(getScreenBehavior()).toEqual({ usesProximitySensor: false, keepsScreenOn: true });
+  });
+
+  it("returns to normal when the call ends", () => {
+    const { callUi } = startCallUi("ios");
+    callUi.reportOutgoingCall(call);
+    callUi.endCall(callId, "remote");
+    expect(getScreenBehavior()).toEqual({ usesProximitySensor: false, keepsScreenOn: false });
+  });
+});
+
 describe("on iOS", () => {
   it("hands WebRTC an audio session that was activated before JavaScript loaded", () => {
     startCallUi("ios");

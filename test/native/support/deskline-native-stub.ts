@@ -6,6 +6,7 @@ export const DesklineNative = {
     listenersByName.set(name, listener);
     return { remove: () => listenersByName.delete(name) };
   },
+  setScreenBehavior: jest.fn(),
   setVoipPushEnabled: jest.fn(),
   setCallPreferences: jest.fn(),
   startCallService: jest.fn(),
