@@ -45,7 +45,7 @@ export function ConversationScreen({ route, navigation }: RootScreenProps<"Conve
   return (
     <KeyboardScreen key={conversation.id} edges={EDGES}>
       <ConversationHeader conversation={conversation} />
-      <OfflineBanner message="Messages will send when you’re back online." className="mx-3 mt-2" />
+      <OfflineBanner message="Messages will send when you’re back online." className="mx-3 my-2" />
       <MessageList conversation={conversation} />
       <Composer conversation={conversation} />
     </KeyboardScreen>

@@ -3,11 +3,11 @@ import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { GroupNameField } from "@/components/messages/group-name-field";
-import { KeyboardScreen } from "@/components/messages/keyboard-screen";
 import { MemberPicker } from "@/components/messages/member-picker";
 import { Button } from "@/components/ui/button";
 import { DiscardDialog } from "@/components/ui/discard-dialog";
 import { FieldError } from "@/components/ui/field-error";
+import { Screen } from "@/components/ui/screen";
 import { showMessageError } from "@/hooks/use-open-chat";
 import { useServices } from "@/hooks/use-services";
 
@@ -35,8 +35,9 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
     if (hasName && hasMembers) createGroup.mutate({ name: name.trim(), memberIds });
   }
 
+  // The button stays under the keyboard: above it, a small phone would have no room for the list.
   return (
-    <KeyboardScreen>
+    <Screen>
       <View className="px-4 pb-3 pt-2">
         <GroupNameField value={name} isSubmitted={isSubmitted} onChangeText={setName} />
       </View>
@@ -46,6 +47,6 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
         <Button label="Create group" isPending={createGroup.isPending} onPress={submitGroup} />
       </View>
       <DiscardDialog hasUnsavedInput={(hasName || hasMembers) && !createdId} />
-    </KeyboardScreen>
+    </Screen>
   );
 }

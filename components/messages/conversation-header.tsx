@@ -10,9 +10,11 @@ import { Text } from "@/components/ui/text";
 import { useConversationParty } from "@/hooks/use-conversations";
 import { useColleague, usePresence } from "@/hooks/use-directory";
 import { useMe } from "@/hooks/use-me";
+import { useRegionCode } from "@/hooks/use-region-code";
 import { useStartCall } from "@/hooks/use-start-call";
 import { formatMemberCount } from "@/lib/messages/format-member-count";
 import type { Conversation } from "@/lib/messages/types";
+import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
 
 import { ConversationAvatar } from "./conversation-avatar";
 
@@ -22,7 +24,12 @@ export function HeaderBar({ children }: { children?: ReactNode }) {
   return (
     <View>
       <View className="min-h-14 flex-row items-center pl-1 pr-2">
-        <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />
+        <IconButton
+          icon="back"
+          label="Back"
+          color="foreground"
+          onPress={() => navigation.goBack()}
+        />
         {children}
       </View>
       <Divider />
@@ -31,7 +38,7 @@ export function HeaderBar({ children }: { children?: ReactNode }) {
 }
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }) {
-  const { id, kind, memberIds, externalNumber } = conversation;
+  const { id, kind, memberIds, externalNumber, companyNumber } = conversation;
   const navigation = useNavigation();
   const { title, name, formattedNumber, colleagueId } = useConversationParty(conversation);
   const presence = usePresence(colleagueId);
@@ -39,6 +46,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const isVideoEnabled = useMe().data?.companySettings.videoEnabled;
   const { startCall, blockedReason } = useStartCall();
   const number = extension ?? (externalNumber?.startsWith("+") ? externalNumber : undefined);
+  const senderNumber = formatPhoneNumber(companyNumber ?? "", useRegionCode());
   const isOffline = blockedReason === "offline";
 
   function openDetails() {
@@ -61,7 +69,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
           </Text>
           <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {kind === "group" && formatMemberCount(memberIds.length)}
-            {kind === "sms" && (name ? `SMS · ${formattedNumber}` : "SMS")}
+            {kind === "sms" && (name ? `SMS · ${formattedNumber}` : `SMS via ${senderNumber}`)}
             {presence && <PresenceText presence={presence.presence} maxFontSizeMultiplier={1.4} />}
             {presence?.statusNote && ` · ${presence.statusNote}`}
           </Text>

@@ -66,7 +66,7 @@ export function MediaAttachment({ messageId, attachment, kind }: MediaAttachment
     <Pressable
       aria-label={`${kind === "image" ? "Photo" : "Video"}: ${name}`}
       disabled={!fileKey}
-      className="h-44 w-60 max-w-full items-center justify-center gap-1 bg-control"
+      className="h-44 items-center justify-center gap-1 bg-control"
       onPress={() => fileKey && navigation.navigate("Media", { fileKey, name, mime })}
     >
       {kind === "image" ? (

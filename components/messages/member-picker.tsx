@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 
 import { DirectoryRow } from "@/components/directory/directory-row";
 import { Icon } from "@/components/ui/icon";
@@ -50,6 +50,7 @@ export function MemberPicker({ selectedIds, excludedIds = [], onChange }: Member
     const otherIds = selectedIds.filter((id) => id !== userId);
     onChange(selectedIds.includes(userId) ? otherIds : [userId, ...otherIds]);
     setSearchText("");
+    Keyboard.dismiss();
   }
 
   return (

@@ -22,17 +22,18 @@ function getCornerStyle({ isOwn, isFirstInGroup, isLastInGroup }: BubbleRow) {
 export function MessageBubble({ row }: { row: BubbleRow }) {
   const { id, body, attachment, isOwn } = row;
   const kind = attachment && getAttachmentKind(attachment.mime);
-  const isMediaOnly = kind !== undefined && kind !== "file" && body === "";
+  const hasMedia = kind === "image" || kind === "video";
+  const isMediaOnly = hasMedia && body === "";
   const fillClassName =
     isOwn && !isMediaOnly ? "bg-primary-fill" : "border border-border bg-surface";
 
   return (
     <View
-      className={`shrink overflow-hidden rounded-bubble ${fillClassName}`}
+      className={`shrink overflow-hidden rounded-bubble ${fillClassName} ${hasMedia ? "w-60" : ""}`}
       style={getCornerStyle(row)}
     >
       {attachment &&
-        (kind === "image" || kind === "video" ? (
+        (hasMedia ? (
           <MediaAttachment messageId={id} attachment={attachment} kind={kind} />
         ) : (
           <FileAttachment attachment={attachment} isOnFill={isOwn} />

@@ -20,13 +20,20 @@ interface MessageRowProps extends BubbleRow {
   onDelete(clientMessageId: string): void;
 }
 
-function TimelineDivider({ label, color }: { label: string; color: "muted" | "primary" }) {
-  const lineClassName = color === "primary" ? "flex-1 !bg-primary/40" : "flex-1";
+function TimelineDivider({ row: { isFirstOfDay, isFirstUnread, sentAt } }: { row: BubbleRow }) {
+  const labels = [isFirstOfDay && formatDay(sentAt), isFirstUnread && "New messages"];
+  const lineClassName = isFirstUnread ? "flex-1 !bg-primary/40" : "flex-1";
   return (
     <View className="flex-row items-center gap-3 px-1 pb-1 pt-4">
       <Divider className={lineClassName} />
-      <Text role="heading" variant="caption" weight="semibold" color={color}>
-        {label}
+      <Text
+        role="heading"
+        variant="caption"
+        weight="semibold"
+        color={isFirstUnread ? "primary" : "muted"}
+        className="shrink"
+      >
+        {labels.filter(Boolean).join(" · ")}
       </Text>
       <Divider className={lineClassName} />
     </View>
@@ -45,8 +52,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
 
   return (
     <View className="px-3">
-      {row.isFirstOfDay && <TimelineDivider label={formatDay(row.sentAt)} color="muted" />}
-      {row.isFirstUnread && <TimelineDivider label="New messages" color="primary" />}
+      {(row.isFirstOfDay || row.isFirstUnread) && <TimelineDivider row={row} />}
       <View
         className={`max-w-[84%] ${isOwn ? "items-end self-end" : "items-start self-start"} ${isFirstInGroup ? "pt-2.5" : "pt-0.5"}`}
       >
@@ -76,7 +82,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
             />
           )}
           {retryMessage ? (
-            <Pressable className="shrink" onPress={retryMessage}>
+            <Pressable role="none" accessible={false} className="shrink" onPress={retryMessage}>
               <View pointerEvents="none">
                 <MessageBubble row={row} />
               </View>

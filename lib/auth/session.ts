@@ -6,6 +6,7 @@ import { ApiError, hasErrorCode } from "@/lib/api/api-error";
 import { createListeners } from "@/lib/listeners";
 import type { QueryCache } from "@/lib/query/query-cache";
 
+import { getDeviceName } from "./device-name";
 import { createLogoutQueue } from "./logout-queue";
 import { meQuery } from "./me-query";
 import { parseSetupCode } from "./parse-setup-code";
@@ -121,11 +122,13 @@ export function createSession(adapters: Adapters, queryCache: QueryCache): Sessi
 
   async function requestTokens(serverUrl: string, { username, password }: Credentials) {
     const anonymousApi = createAnonymousApi(serverUrl);
-    const logIn = () => anonymousApi.post("/auth/login", { body: { username, password } });
+    const deviceName = getDeviceName();
+    const logIn = () =>
+      anonymousApi.post("/auth/login", { body: { username, password, deviceName } });
     if (!store.getState().needsPassword) return logIn();
 
     const passwordGrant = (await secureStorage.getItem(PASSWORD_GRANT_KEY)) ?? "";
-    const body = { passwordGrant, password };
+    const body = { passwordGrant, password, deviceName };
     const response = await anonymousApi.post("/auth/choose-password", { body }).catch((error) => {
       // An earlier attempt whose response was lost has spent the grant and set this password.
       if (!hasErrorCode(error, "password_grant_invalid")) throw error;

@@ -14,8 +14,8 @@ export function signedUrlQuery({ api, session, adapters }: CoreServices, fileKey
       const { path } = await api.get("/files/{key}/signed-url", { path: { key: fileKey } });
       return adapters.transport.resolveUrl(serverUrl + path);
     },
-    // A refetch changes the URL, which would restart a player.
-    staleTime: "static",
+    // "static" ignores the invalidation on a reconnect, whose new URL would restart a player.
+    staleTime: ({ state }) => (Date.now() - state.dataUpdatedAt < REUSE_DURATION_MS ? "static" : 0),
     gcTime: REUSE_DURATION_MS,
     meta: { isPersisted: false },
   });

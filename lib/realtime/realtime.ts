@@ -82,9 +82,16 @@ export function createRealtime(adapters: Adapters, session: Session): Realtime {
     });
   }
 
+  /** Earlier failures say nothing about a new network, or about an app that was suspended. */
+  function connectWithoutBackoff() {
+    failureCount = 0;
+    store.setState({ isUnreachable: false });
+    connect();
+  }
+
   function checkConnection() {
     if (connection) connection.checkLiveness();
-    else connect();
+    else connectWithoutBackoff();
   }
 
   function stop() {
@@ -106,8 +113,7 @@ export function createRealtime(adapters: Adapters, session: Session): Realtime {
     network = state;
     if (!hasChanged || (isFirstReport && state.isConnected)) return;
     // A socket that is bound to the previous interface would stay silent instead of closing.
-    failureCount = 0;
-    connect();
+    connectWithoutBackoff();
   });
 
   return {
