@@ -48,7 +48,7 @@ export function DialerScreen({ navigation, route }: RootScreenProps<"Dialer">) {
   }
 
   return (
-    <Screen className="pb-4">
+    <Screen className="pb-3">
       {isBlocked ? (
         <CallBlockedBanner className="mx-4" />
       ) : (
@@ -97,7 +97,7 @@ export function DialerScreen({ navigation, route }: RootScreenProps<"Dialer">) {
                 label="Delete digit"
                 accessibilityHint="Long press to clear the number"
                 color="muted"
-                size={56}
+                size={52}
                 haptic="light"
                 onPress={() => setDialText((text) => text.slice(0, -1))}
                 onLongPress={() => setDialText("")}

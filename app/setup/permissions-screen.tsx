@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
-import { Platform, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 
 import { PermissionRow } from "@/components/permissions/permission-row";
 import { SetupHeading } from "@/components/setup/setup-heading";
 import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
-import { ScrollScreen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
 import { useServices } from "@/hooks/use-services";
 import { CALL_PERMISSION_NAMES } from "@/lib/permissions/call-permissions";
 
@@ -22,49 +22,51 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
   });
 
   return (
-    <ScrollScreen edges={["top", "bottom"]} className="gap-6 p-gutter pt-10">
-      <SetupHeading title="Get ready for calls" message="Let Deskline work like a phone." />
-      <CardGroup title="For calls">
-        <PermissionRow
-          name="microphone"
-          title="Microphone"
-          reason="So that people can hear you."
-          icon="microphone"
-          color="primary"
-        />
-        <PermissionRow
-          name="notifications"
-          title="Notifications"
-          reason="So that you don’t miss calls or messages."
-          icon="bell"
-          color="warning"
-        />
-        {Platform.OS === "android" && (
+    <Screen edges={["top", "bottom"]}>
+      <ScrollView contentContainerClassName="gap-6 p-gutter">
+        <SetupHeading title="Get ready for calls" message="Let Deskline work like a phone." />
+        <CardGroup title="For calls">
           <PermissionRow
-            name="phoneAccount"
-            title="Calling account"
-            reason="Turn on Deskline in the list, so that calls ring."
-            icon="call"
-            color="success"
+            name="microphone"
+            title="Microphone"
+            reason="So that people can hear you."
+            icon="microphone"
+            color="primary"
           />
-        )}
-      </CardGroup>
-      <CardGroup title="Optional" footer="Your contacts never leave this phone.">
-        <PermissionRow
-          name="contacts"
-          title="Contacts"
-          reason="To see who’s calling, and to call them."
-          icon="contacts"
-          color="dnd"
-        />
-      </CardGroup>
-      <View className="grow justify-end">
+          <PermissionRow
+            name="notifications"
+            title="Notifications"
+            reason="So that you don’t miss calls or messages."
+            icon="bell"
+            color="warning"
+          />
+          {Platform.OS === "android" && (
+            <PermissionRow
+              name="phoneAccount"
+              title="Calling account"
+              reason="Turn on Deskline in the list, so that calls ring."
+              icon="call"
+              color="success"
+            />
+          )}
+        </CardGroup>
+        <CardGroup title="Optional" footer="Your contacts never leave this phone.">
+          <PermissionRow
+            name="contacts"
+            title="Contacts"
+            reason="To see who’s calling, and to call them."
+            icon="contacts"
+            color="dnd"
+          />
+        </CardGroup>
+      </ScrollView>
+      <View className="px-gutter pb-gutter pt-2">
         <Button
           label="Continue"
           isPending={finishStep.isPending}
           onPress={() => finishStep.mutate()}
         />
       </View>
-    </ScrollScreen>
+    </Screen>
   );
 }

@@ -43,7 +43,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   }
 
   return (
-    <ScrollScreen edges={["top", "bottom"]} className="gap-6 p-gutter pt-8">
+    <ScrollScreen edges={["top", "bottom"]} className="gap-5 p-gutter">
       <AppLogo size={56} />
       <SetupHeading
         title={needsPassword ? "Choose a password" : "Sign in"}

@@ -63,7 +63,7 @@ export function CallsScreen({ navigation }: TabScreenProps<"Calls">) {
             <ParkedCallsSection />
           </>
         }
-        offlineMessage="You can call again once you’re back online."
+        offlineMessage="Calling is paused until you’re online."
         emptyState={
           filter === "all"
             ? {

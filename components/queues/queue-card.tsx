@@ -35,8 +35,13 @@ export function QueueCard({ stat, isStale, onPress }: QueueCardProps) {
             <Text variant="secondary">
               {isQueue ? "Queue" : "Ring group"} · Ext. {stat.number}
             </Text>
+            {isStale && (
+              <View className="mt-1 flex-row">
+                <Badge label="Out of date" color="warning" icon="clock" />
+              </View>
+            )}
           </View>
-          {isStale && <Badge label="Out of date" color="muted" />}
+
           <Icon name="chevronRight" size={18} color="outline" />
         </View>
         <Divider />

@@ -13,7 +13,7 @@ interface QueueFiguresProps {
   isStale: boolean;
 }
 
-/** The four figures of a queue. Stale ones are gray, and their wait stands still. */
+/** The four figures of a queue. Stale ones are gray, and their wait is unknown. */
 export function QueueFigures({ stat, isStale }: QueueFiguresProps) {
   return stat.waiting > 0 && !isStale ? (
     <TickingFigureRow stat={stat} />
@@ -34,7 +34,7 @@ function FigureRow({ stat, isStale, waitSec }: QueueFiguresProps & { waitSec: nu
     { label: "Waiting", value: stat.waiting, color: hasCallers ? "warning" : "foreground" },
     {
       label: "Longest wait",
-      value: formatDuration(waitSec),
+      value: isStale && hasCallers ? "–" : formatDuration(waitSec),
       color: waitSec >= LONG_WAIT_SEC ? "danger" : "foreground",
     },
     {

@@ -23,14 +23,14 @@ export function AccountCard({ me }: { me: Schemas["Me"] }) {
           {getInitials(displayName)}
         </Text>
       </View>
-      <View className="flex-1 items-start gap-0.5">
+      <View className="flex-1 gap-0.5">
         <Text variant="heading" weight="bold" color="onFill">
           {displayName}
         </Text>
         <Text variant="secondary" color="onFill">
           Ext. {number} · {me.companySettings.name}
         </Text>
-        <View className="mt-1.5 flex-row items-center gap-1.5 rounded-full bg-surface px-2.5 py-1">
+        <View className="mt-1.5 flex-row items-center gap-1.5 self-start rounded-full bg-surface px-2.5 py-1">
           <PresenceDot presence={presence} size={10} />
           <Text variant="caption" weight="semibold" color="foreground">
             {PRESENCE_LABELS[presence]}

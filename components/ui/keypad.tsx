@@ -25,7 +25,7 @@ export function useKeypadLayout(): { keySize: number; rowGap: number; columnGap:
   const { height } = useWindowDimensions();
   if (height >= 800) return { keySize: 80, rowGap: 12, columnGap: 20 };
   if (height >= 660) return { keySize: 66, rowGap: 10, columnGap: 22 };
-  return { keySize: 56, rowGap: 8, columnGap: 24 };
+  return { keySize: 52, rowGap: 7, columnGap: 28 };
 }
 
 interface KeypadProps {

@@ -17,6 +17,7 @@ const PAGE_CSS = `
   div:has(> input[role="switch"]) > div:nth-of-type(2) {
     background-color: white !important;
   }
+  h1[aria-level="1"] { max-width: calc(min(100vw, ${MAX_PHONE_WIDTH}px) - 112px); }
   [data-vaul-overlay] { background: none !important; }
   [data-vaul-drawer] {
     outline: none;

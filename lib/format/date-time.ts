@@ -36,7 +36,7 @@ export function formatDay(timestamp: Timestamp, now: Timestamp = Date.now()): st
 
 /** "Yesterday, 2:15 PM". */
 export function formatDateTime(timestamp: Timestamp, now: Timestamp = Date.now()): string {
-  return `${formatDay(timestamp, now)}, ${formatTime(timestamp)}`;
+  return `${formatRelativeDay(timestamp, now, "short")}, ${formatTime(timestamp)}`;
 }
 
 /** "2:15 PM" today, then "Yesterday", "Tue" or "Mar 20": the timestamp at the end of a row. */
