@@ -3,13 +3,14 @@ import { View } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { useColors } from "@/hooks/use-colors";
+import type { RemoteParty } from "@/lib/directory/remote-party";
 import { getAvatarColor } from "@/lib/format/avatar-color";
 
 const GLOW_OPACITY = 0.16;
 
 /** A glow in the other party's avatar color, which tells two calls apart at a glance. */
-export function CallBackdrop({ avatarId }: { avatarId: string }) {
-  const color = useColors()[getAvatarColor(avatarId)];
+export function CallBackdrop({ avatarId, name }: Pick<RemoteParty, "avatarId" | "name">) {
+  const color = useColors()[name ? getAvatarColor(avatarId) : "muted"];
   const gradientId = useId();
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">

@@ -24,10 +24,19 @@ interface ControlGridProps {
   onOpenTransfer(): void;
 }
 
+const ROW_COUNT = 3;
+const LABEL_HEIGHT = 24;
+
+export function useControlGridLayout(): { rowGap: number; height: number } {
+  const buttonSize = useCallButtonSize();
+  const rowGap = Math.round(buttonSize / 4);
+  return { rowGap, height: ROW_COUNT * (buttonSize + LABEL_HEIGHT + rowGap) - rowGap };
+}
+
 export function ControlGrid(props: ControlGridProps) {
   const { call, transferredCall, onOpenKeypad, onOpenTransfer } = props;
   const settings = useMe().data?.companySettings;
-  const rowGap = Math.round(useCallButtonSize() / 4);
+  const { rowGap } = useControlGridLayout();
   // A feature that the company turns off during a call can still be stopped.
   const hasRecordButton = settings?.recordingAllowed || call.isRecording;
   const hasCameraButton = settings?.videoEnabled || call.isCameraEnabled;
@@ -36,12 +45,16 @@ export function ControlGrid(props: ControlGridProps) {
     <View style={{ gap: rowGap }}>
       <ControlRow>
         <MuteButton call={call} />
-        <CallButton
-          icon="keypad"
-          label="Keypad"
-          disabled={call.state !== "connected"}
-          onPress={onOpenKeypad}
-        />
+        {transferredCall && call.isHeld ? (
+          <HoldButton call={call} />
+        ) : (
+          <CallButton
+            icon="keypad"
+            label="Keypad"
+            disabled={call.isHeld || call.state !== "connected"}
+            onPress={onOpenKeypad}
+          />
+        )}
         <AudioRouteButton callId={call.id} />
       </ControlRow>
       {transferredCall ? (
@@ -69,6 +82,6 @@ export function ControlGrid(props: ControlGridProps) {
   );
 }
 
-export function ControlRow({ children }: { children: ReactNode }) {
+function ControlRow({ children }: { children: ReactNode }) {
   return <View className="w-full max-w-[360px] flex-row self-center px-4">{children}</View>;
 }

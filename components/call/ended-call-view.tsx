@@ -11,6 +11,7 @@ import type { EndedCall } from "@/lib/calls/active-call";
 import { findDeniedPermission } from "@/lib/calls/call-errors";
 import { getCallOutcome } from "@/lib/calls/call-texts";
 
+import { useControlGridLayout } from "./control-grid";
 import { CallIdentity, VoiceCallLayout } from "./voice-call-layout";
 
 const AUTO_CLOSE_DELAY_MS = 1_200;
@@ -24,6 +25,8 @@ interface EndedCallViewProps {
 export function EndedCallView({ call, onClose }: EndedCallViewProps) {
   const { title, message } = getCallOutcome(call);
   const isParked = call.endReason === "parked";
+  // The name stays where it was during the call.
+  const gridHeight = useControlGridLayout().height;
 
   useEffect(() => {
     if (message) return;
@@ -32,7 +35,7 @@ export function EndedCallView({ call, onClose }: EndedCallViewProps) {
   }, [message, onClose]);
 
   return (
-    <VoiceCallLayout call={call}>
+    <VoiceCallLayout call={call} topBar={<View className="h-touch" />}>
       <CallIdentity call={call}>
         <Text
           role="alert"
@@ -63,7 +66,7 @@ export function EndedCallView({ call, onClose }: EndedCallViewProps) {
           </Text>
         )}
       </CallIdentity>
-      <View className="min-h-[116px] justify-end gap-3 px-gutter">
+      <View className="justify-end gap-3 px-gutter" style={{ minHeight: message ? 0 : gridHeight }}>
         {message && !isParked && <RecoveryButton call={call} />}
         {message && (
           <Button label={isParked ? "Done" : "Close"} variant="neutral" onPress={onClose} />

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { AudioScrubber } from "@/components/ui/audio-scrubber";
@@ -13,18 +14,34 @@ export function RecordingPlayer({ fileKey }: { fileKey: string }) {
   const services = useServices();
   const urlQuery = signedUrlQuery(services, fileKey);
   const { data: url, isError } = useQuery(urlQuery);
+  const [attemptIndex, setAttemptIndex] = useState(0);
+
+  /** The signed URL may have expired, so a retry starts from a new one. */
+  function retryLoading() {
+    void services.queryClient.resetQueries({ queryKey: urlQuery.queryKey });
+    setAttemptIndex(attemptIndex + 1);
+  }
+
+  return <Player key={attemptIndex} url={url} hasUrlError={isError} onRetry={retryLoading} />;
+}
+
+interface PlayerProps {
+  url?: string;
+  hasUrlError: boolean;
+  onRetry(): void;
+}
+
+function Player({ url, hasUrlError, onRetry }: PlayerProps) {
   const { status, play, pause, seekTo } = useAudioPlayer(url ? { url } : null);
   const isPlaying = status.state === "playing";
 
-  if (isError || status.state === "failed") {
-    // The signed URL may have expired, so a retry starts from a new one.
-    const onPress = () => services.queryClient.resetQueries({ queryKey: urlQuery.queryKey });
+  if (hasUrlError || status.state === "failed") {
     return (
       <Banner
         icon="warning"
         title="Couldn’t load the recording"
         className=""
-        action={{ label: "Retry", onPress }}
+        action={{ label: "Retry", onPress: onRetry }}
       />
     );
   }

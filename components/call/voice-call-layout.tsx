@@ -17,11 +17,11 @@ interface VoiceCallLayoutProps {
 
 /** Scrolls only when a large font size makes the content taller than the screen. */
 export function VoiceCallLayout({ call, topBar, children }: VoiceCallLayoutProps) {
-  const { avatarId } = useCallParty(call);
+  const { avatarId, name } = useCallParty(call);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <CallBackdrop avatarId={avatarId} />
+      <CallBackdrop avatarId={avatarId} name={name} />
       {topBar}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }}>
         <View className="grow gap-2 pb-4">{children}</View>

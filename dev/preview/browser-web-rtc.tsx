@@ -5,7 +5,7 @@ import type { MediaTrack, VideoViewProps, WebRtcAdapter } from "@/lib/adapters/w
 export function createBrowserWebRtc(): WebRtcAdapter {
   return {
     createPeerConnection(iceServers) {
-      const connection = new RTCPeerConnection({ iceServers, bundlePolicy: "max-bundle" });
+      const connection = new RTCPeerConnection({ iceServers });
       // A phone plays received audio by itself. A browser needs an element for it.
       const speaker = Object.assign(new Audio(), { autoplay: true });
       connection.addEventListener("track", ({ track }) => {

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { CallBackdrop } from "@/components/call/call-backdrop";
 import { CallButton } from "@/components/call/call-button";
 import { CallPartyHeader } from "@/components/call/call-party-header";
 import { Screen } from "@/components/ui/screen";
@@ -19,6 +20,7 @@ export function IncomingCallScreen({ systemCallUi }: { systemCallUi: FakeSystemC
   if (!call) return null;
   const { callId, number, displayName, isVideo } = call;
   const formattedNumber = number && formatPhoneNumber(number, DEMO_REGION_CODE);
+  const name = number && formattedNumber !== displayName ? displayName : null;
   const hasOtherCall = calls.some(({ state }) => state !== "ringing");
 
   return (
@@ -28,9 +30,9 @@ export function IncomingCallScreen({ systemCallUi }: { systemCallUi: FakeSystemC
           <View className="flex-1 justify-center">
             <CallPartyHeader
               avatarId={number ?? callId}
-              name={formattedNumber === displayName || !number ? null : displayName}
+              name={name}
               title={displayName}
-              subtitle={formattedNumber === displayName ? null : formattedNumber}
+              subtitle={name && formattedNumber}
             >
               <Text variant="heading" weight="medium" color="success">
                 {isVideo ? "Deskline video call" : "Deskline call"}
@@ -52,6 +54,7 @@ export function IncomingCallScreen({ systemCallUi }: { systemCallUi: FakeSystemC
             />
           </View>
         </Screen>
+        <CallBackdrop avatarId={number ?? callId} name={name} />
       </ThemeProvider>
     </View>
   );

@@ -19,11 +19,14 @@ export function createPreviewSystemCallUi(audioPlayback: AudioPlayback): FakeSys
   const systemCallUi = new FakeSystemCallUi();
   const container = document.body.appendChild(document.createElement("div"));
   container.style.cssText = "display: none; position: fixed; inset: 0; z-index: 10000";
-  AppRegistry.registerComponent(ROOT_NAME, () => () => (
-    <PhoneFrame>
-      <IncomingCallScreen systemCallUi={systemCallUi} />
-    </PhoneFrame>
-  ));
+  function SystemCallRoot() {
+    return (
+      <PhoneFrame>
+        <IncomingCallScreen systemCallUi={systemCallUi} />
+      </PhoneFrame>
+    );
+  }
+  AppRegistry.registerComponent(ROOT_NAME, () => SystemCallRoot);
   AppRegistry.runApplication(ROOT_NAME, { rootTag: container });
 
   let ringer: AudioPlayer | undefined;

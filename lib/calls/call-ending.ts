@@ -36,7 +36,9 @@ export function createCallEnding({ api, session }: CoreServices, callStore: Call
 
   return {
     hangUpCall,
-    refuseCall: (callId) => void endCall(callId, "busy"),
+    refuseCall(callId) {
+      if (!callStore.getCall(callId)?.isAnswered) void endCall(callId, "busy");
+    },
     failCall: (callId, error) => void endCall(callId, error ? "failed" : "media_timeout", error),
   };
 }

@@ -64,7 +64,7 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     if (session.store.getState().status === "signed_in") navigation.openRoute("ActiveCall");
   }
 
-  function isBeingDialed(number: string): boolean {
+  function hasOutgoingCallTo(number: string): boolean {
     const isSameAttempt = (call: ActiveCall) =>
       call.direction === "out" && call.remoteNumber === number && call.state !== "held";
     return callStore.store.getState().calls.some(isSameAttempt);
@@ -80,6 +80,7 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     await session.waitUntilRestored();
     const { kind, number } = parseCallTarget(core, options.number);
     if (kind === "emergency") {
+      // Ends the call that the system has created for a call back from its recents, if any.
       callStore.endCall(callId, "hung_up");
       return adapters.links.openDialer(number);
     }
@@ -89,10 +90,13 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     await requirePermission(core, "microphone");
     if (isVideo) await requirePermission(core, "camera");
     // A double tap must not dial twice.
-    if (isBeingDialed(number)) return callStore.endCall(callId, "hung_up");
+    if (hasOutgoingCallTo(number)) {
+      callStore.endCall(callId, "hung_up");
+      return openCallScreen();
+    }
 
     const party = { remoteNumber: number, remoteName: name ?? null };
-    const video = { isVideo, isCameraEnabled: isVideo };
+    const video = { isVideo, isCameraOn: isVideo, isCameraEnabled: isVideo };
     callStore.addCall(createActiveCall({ id: callId, direction: "out", ...party, ...video }));
     openCallScreen();
     connectMedia(callId, (sdpOffer) =>

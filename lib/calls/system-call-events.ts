@@ -25,6 +25,8 @@ export function subscribeToSystemCallEvents(dependencies: SystemCallEventDepende
 
   /** Native code rings from the push, so an action can come before the app knows the call. */
   function addRingingCall(callId: string) {
+    if (callStore.getCall(callId) || callStore.getEndReason(callId)) return;
+    reporter.recordSystemCall(callId);
     callStore.addCall(createActiveCall({ id: callId, direction: "in" }));
   }
 

@@ -8,6 +8,8 @@ import type { CallStore } from "./call-store";
 type SharedState = Pick<ActiveCall, "isAnswered" | "isMuted" | "isHeld">;
 
 export interface SystemCallReporter {
+  /** Records a call that native code has shown. Reporting it could ring again after it has ended. */
+  recordSystemCall(callId: string): void;
   /**
    * Records a change that the system has made, so that it is not reported back. Returns false if
    * the system already had that value, which marks the event as the echo of a report.
@@ -48,7 +50,12 @@ export function createSystemCallReporter(
     return true;
   }
 
+  function recordSystemCall(callId: string) {
+    systemStates.set(callId, { isAnswered: false, isMuted: false, isHeld: false });
+  }
+
   function reportNewCall(call: ActiveCall) {
+    if (systemStates.has(call.id)) return;
     const { isAnswered, isMuted, isHeld } = call;
     systemStates.set(call.id, { isAnswered, isMuted, isHeld });
     if (call.direction === "in") systemCallUi.reportIncomingCall(describeCall(call));
@@ -77,7 +84,7 @@ export function createSystemCallReporter(
     systemCallUi.endCall(callId, SYSTEM_END_REASONS[endReason] ?? "remote");
   });
 
-  return { recordSystemChange };
+  return { recordSystemCall, recordSystemChange };
 }
 
 function isConnecting({ state }: ActiveCall): boolean {

@@ -46,6 +46,12 @@ describe("a start by a push", () => {
 
     expect(app.backend.calls.getCall(app.callId).endReason).toBe("declined");
   });
+
+  it("does not ring again for a call that the user has declined", async () => {
+    const app = await startByPush(["end"]);
+
+    expect(app.adapters.systemCallUi.endReasons.has(app.callId)).toBe(false);
+  });
 });
 
 describe("a call back from the system's recents", () => {

@@ -69,6 +69,23 @@ test.describe("two phones @asterisk", () => {
   });
 });
 
+test("a call that starts as a video call shows the caller's picture", async ({
+  openPhone,
+  devApi,
+}) => {
+  await devApi.updateCompany({ videoEnabled: true });
+  const [caller, callee] = await Promise.all([openPhone(), openPhone()]);
+  await caller.openTab("Team");
+  await caller.page.getByRole("searchbox").fill(callee.user.extension);
+  await caller.tapButton(new RegExp(`^${callee.user.name},`));
+
+  await caller.tapButton("Video");
+  await callee.tapButton("Answer");
+
+  await expectMovingPicture(callee);
+  await caller.expectTwoWayAudio(callee);
+});
+
 test("there is no record button when recording is off @acceptance-06", async ({
   openPhone,
   devApi,

@@ -43,4 +43,8 @@ test("a second call holds the first, and the two can be swapped", async ({ openP
   await user.tapButton("Swap");
   await user.expectTwoWayAudio(firstCaller);
   await Promise.all([user.expectNoTone(secondCaller), secondCaller.expectNoTone(user)]);
+
+  await user.tapButton("End call");
+  await user.tapButton("Resume");
+  await user.expectTwoWayAudio(secondCaller);
 });

@@ -1,0 +1,163 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { createMe } from "@/dev/fake-backend/factories";
+import { FakeApiError } from "@/dev/fake-backend/router";
+
+import { renderApp } from "../support/render-app";
+import { pressButton, pressRadio } from "../support/user-actions";
+import { answerOnSystemScreen, renderActiveCall } from "./screen-support";
+
+const findButton = (name) => screen.findByRole("button", { name });
+
+describe("the call screen", () => {
+  it("opens with the caller's name when the user answers on the system's screen", async () => {
+    await renderActiveCall();
+
+    expect(screen.getByRole("heading", { name: "Leo Park" })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["recordingAllowed", "Record"],
+    ["videoEnabled", "Add video"],
+  ])("without %s has no %s button", async (setting, name) => {
+    await renderActiveCall({
+      arrange: ({ backend }) =>
+        (backend.auth.me = createMe({ companySettings: { [setting]: false } })),
+    });
+
+    expect(screen.queryByRole("button", { name })).toBeNull();
+  });
+
+  it.each([
+    [{ isHeldByRemote: true }, "You’re on hold"],
+    [{ isRemoteRecording: true }, "Being recorded"],
+    [{ isWaitingInQueue: true }, "Waiting for an agent…"],
+    [{ queueName: "Support" }, "Support"],
+  ])("shows %j as %s", async (changes, text) => {
+    const { backend, callId } = await renderActiveCall();
+
+    act(() => void backend.calls.updateCall(callId, changes));
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it("says that the call is reconnecting", async () => {
+    const { adapters } = await renderActiveCall();
+    adapters.webRtc.canConnect = false;
+
+    await act(async () => adapters.networkStatus.setState({ type: "cellular" }));
+
+    expect(screen.getByText("Reconnecting…")).toBeOnTheScreen();
+  });
+
+  it("offers Resume when a cellular call holds the call", async () => {
+    const { adapters, backend, callId } = await renderActiveCall();
+    backend.router.failNext("post", "/calls/{call_id}/hold", "network");
+
+    await act(async () => adapters.systemCallUi.emit({ type: "hold", callId, isHeld: true }));
+
+    expect(await findButton("Resume")).toBeEnabled();
+  });
+
+  it("says why a command failed, and keeps the call", async () => {
+    const { backend } = await renderActiveCall();
+    const error = new FakeApiError(409, "parking_lot_full");
+    backend.router.failNext("post", "/calls/{call_id}/park", error);
+
+    await pressButton("Park");
+
+    expect(await screen.findByText(/All parking slots are taken/)).toBeOnTheScreen();
+    expect(await findButton("End call")).toBeOnTheScreen();
+  });
+
+  it("swaps two calls", async () => {
+    const app = await renderActiveCall();
+    await answerOnSystemScreen(app, { remoteNumber: "103", remoteName: "Priya Nair" });
+
+    await pressButton("Swap");
+
+    expect(await screen.findByRole("heading", { name: "Leo Park" })).toBeOnTheScreen();
+  });
+
+  it("comes back from the return-to-call bar", async () => {
+    await renderActiveCall();
+    await pressButton("Hide call");
+
+    await pressButton("Return to call with Leo Park");
+
+    expect(await findButton("End call")).toBeOnTheScreen();
+  });
+});
+
+describe("the audio button", () => {
+  it("toggles the speaker when there is no accessory", async () => {
+    await renderActiveCall();
+
+    await pressButton("Turn speaker on");
+
+    expect(await findButton("Turn speaker off")).toBeOnTheScreen();
+  });
+
+  it("follows a Bluetooth device, and offers the other routes", async () => {
+    const { adapters } = await renderActiveCall();
+    await act(async () => adapters.systemCallUi.connectBluetoothDevice("Jabra Evolve"));
+
+    await pressButton("Audio: Jabra Evolve");
+    await pressRadio("Speaker");
+
+    expect(await findButton("Audio: Speaker")).toBeOnTheScreen();
+  });
+});
+
+describe("an ended call", () => {
+  it("closes the screen by itself after a hang-up", async () => {
+    await renderActiveCall();
+
+    await pressButton("End call");
+
+    expect(screen.getByText("Call ended")).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText("Call ended")).toBeNull());
+  });
+
+  it("shows the slot after Park", async () => {
+    await renderActiveCall();
+
+    await pressButton("Park");
+
+    expect(await screen.findByText("701")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["busy", "Line busy"],
+    ["rejected", "Call declined"],
+    ["unknown_number", "Number not in service"],
+    ["media_timeout", "Call failed"],
+  ] as const)("shows %s as %s", async (endReason, text) => {
+    const { backend, callId } = await renderActiveCall();
+
+    act(() => void backend.calls.endCall(callId, endReason));
+
+    expect(screen.getByRole("alert", { name: text })).toBeOnTheScreen();
+  });
+
+  it("offers no call back to a withheld number", async () => {
+    const app = await renderApp();
+    const callId = await answerOnSystemScreen(app, { remoteNumber: null, remoteName: null });
+    await screen.findByRole("heading", { name: "Unknown caller" });
+
+    act(() => void app.backend.calls.endCall(callId, "failed"));
+
+    expect(screen.queryByRole("button", { name: "Call back" })).toBeNull();
+  });
+
+  it("links to the system's settings when the microphone is denied", async () => {
+    const app = await renderApp({
+      arrange: ({ adapters }) => (adapters.permissions.statuses.microphone = "denied"),
+    });
+    await answerOnSystemScreen(app);
+
+    await pressButton("Open Settings");
+
+    expect(app.adapters.permissions.openedSettings).toEqual(["microphone"]);
+  });
+});
