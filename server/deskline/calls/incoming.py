@@ -43,6 +43,8 @@ async def accept_incoming_channel(transaction: CallTransaction, event: IncomingC
         _refuse_channel(transaction, event, HangUpCause.UNKNOWN_NUMBER)
         return
     user = await _find_desk_phone_user(transaction, event.endpoint_name)
+    # A queue that overflows to an external number presents it, since carriers refuse foreign ones.
+    dialed_company_number = dialed_number if dialed_number.startswith("+") else None
     party = Party(
         state=PartyState.DIALING,
         direction=CallDirection.OUT,
@@ -50,8 +52,7 @@ async def accept_incoming_channel(transaction: CallTransaction, event: IncomingC
         identity=Identity.from_user(user) if user else _identify_caller(event, company.region_code),
         remote=destination.identity,
         logged_remote=destination.identity,
-        # The company number that was dialed, which an overflow to an external number presents.
-        caller_id=dialed_number if dialed_number.startswith("+") else None,
+        caller_id=user.default_caller_id if user else dialed_company_number,
         started_at=transaction.now,
         channel_id=event.channel_id,
         bridge_id=str(uuid4()),

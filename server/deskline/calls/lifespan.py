@@ -8,6 +8,7 @@ from functools import partial
 from uuid import UUID
 
 import structlog
+from sqlalchemy.exc import OperationalError
 
 from deskline.calls.channel_events import apply_channel_event
 from deskline.calls.deadlines import delete_ended_parties, fire_deadline, list_deadlines
@@ -18,6 +19,7 @@ from deskline.calls.reconciliation import reconcile_calls
 from deskline.calls.recording.storage import store_recordings
 from deskline.context import AppContext
 from deskline.phone_server import events
+from deskline.phone_server.errors import PhoneServerUnavailableError
 
 logger = structlog.get_logger()
 
@@ -126,6 +128,9 @@ class CallJobs:
     async def _run_job(self, job: Job) -> None:
         try:
             await job()
+        except (PhoneServerUnavailableError, OperationalError) as error:
+            logger.warning("call_job_postponed", error=type(error).__name__)
+            self.schedule_recovery()
         except Exception:
             logger.exception("call_job_failed")
             self.schedule_recovery()

@@ -1,7 +1,48 @@
+from contextlib import AsyncExitStack, asynccontextmanager
+
 import pytest
 from structlog.testing import capture_logs
 
+from deskline.app import create_app
+from deskline.context import AppContext
 from tests.support.call_harness import StubCallHarness
+
+
+@pytest.fixture
+async def lifespan_stack():
+    async with AsyncExitStack() as stack:
+        yield stack
+
+
+@pytest.fixture
+async def app(settings, gateways, clock, lifespan_stack):
+    app = create_app(settings, gateways, clock)
+    await start_server(app, lifespan_stack)
+    yield app
+    await lifespan_stack.aclose()
+
+
+@pytest.fixture
+def stop_server(app, harness, lifespan_stack):
+    """Inside the block the server is down, and gets none of the phone server's events."""
+
+    @asynccontextmanager
+    async def stop_server(gateways=None):
+        context = app.state.context
+        await lifespan_stack.aclose()
+        yield
+        app.state.context = AppContext(
+            context.settings, gateways or context.gateways, context.clock
+        )
+        await start_server(app, lifespan_stack)
+        await harness.wait_until_idle()
+
+    return stop_server
+
+
+async def start_server(app, lifespan_stack):
+    await lifespan_stack.enter_async_context(app.router.lifespan_context(app))
+    app.state.context.scheduler.pause()
 
 
 @pytest.fixture

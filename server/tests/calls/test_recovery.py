@@ -1,46 +1,12 @@
-from contextlib import AsyncExitStack, asynccontextmanager
+from sqlalchemy import text
 
-import pytest
-
-from deskline.app import create_app
-from deskline.context import AppContext
 from deskline.directory.models import ManualStatus
 from deskline.phone_server.events import ConnectionEstablished
 
 
-@pytest.fixture
-async def lifespan_stack():
-    async with AsyncExitStack() as stack:
-        yield stack
-
-
-@pytest.fixture
-async def app(settings, gateways, clock, lifespan_stack):
-    app = create_app(settings, gateways, clock)
-    await start_server(app, lifespan_stack)
-    yield app
-    await lifespan_stack.aclose()
-
-
-@pytest.fixture
-def stop_server(app, harness, lifespan_stack):
-    """Inside the block the server is down, and gets none of the phone server's events."""
-
-    @asynccontextmanager
-    async def stop_server():
-        context = app.state.context
-        await lifespan_stack.aclose()
-        yield
-        app.state.context = AppContext(context.settings, context.gateways, context.clock)
-        await start_server(app, lifespan_stack)
-        await harness.wait_until_idle()
-
-    return stop_server
-
-
-async def start_server(app, lifespan_stack):
-    await lifespan_stack.enter_async_context(app.router.lifespan_context(app))
-    app.state.context.scheduler.pause()
+async def rename_table(context, old_name, new_name):
+    async with context.database.open_session() as session:
+        await session.execute(text(f"ALTER TABLE {old_name} RENAME TO {new_name}"))
 
 
 def get_presence(harness, phone):
@@ -193,3 +159,16 @@ async def test_call_of_a_removed_user_can_still_be_ended(harness, context, alice
     await alice_call.hang_up()
 
     assert await harness.list_live_parties() == []
+
+
+async def test_hang_up_during_a_database_failure_is_applied_later(harness, context, alice, logs):
+    channel = await harness.receive_external_call("101")
+    call = await alice.answer_call()
+    await rename_table(context, "call_parties", "unreachable")
+    await harness.end_channel(channel)
+    await rename_table(context, "unreachable", "call_parties")
+    logs.clear()
+
+    await harness.advance_time(2)
+
+    assert await call.get_fields("endReason") == "remote_hung_up"

@@ -18,11 +18,14 @@ class CallHarness:
     def __init__(self, app, factory):
         self._app = app
         self._factory = factory
-        self.phone_server = app.state.context.gateways.phone_server
 
     @property
     def context(self):
         return self._app.state.context
+
+    @property
+    def phone_server(self):
+        return self.context.gateways.phone_server
 
     async def create_phone(self, user=None, **user_columns):
         return PhoneClient(self, await self._factory.create_device(user, **user_columns))
