@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
 import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
+import { createMe } from "@/dev/fake-backend/factories";
 import { FakeApiError } from "@/dev/fake-backend/router";
 
 import { renderApp } from "../support/render-app";
@@ -42,7 +43,7 @@ describe("Calls", () => {
     fireEvent.press(screen.getByRole("tab", { name: "Missed" }));
 
     await screen.findByText("Dana Reyes");
-    expect(screen.queryByText("No answer")).toBeNull();
+    expect(screen.queryByText("No answer")).not.toBeOnTheScreen();
   });
 
   it("calls back on a tap", async () => {
@@ -71,7 +72,30 @@ describe("Calls", () => {
     await pressButton(/^Unknown caller/);
 
     await screen.findByText("The caller withheld their number.");
-    expect(screen.queryByRole("button", { name: "Call" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Call" })).not.toBeOnTheScreen();
+  });
+
+  it("offers an SMS to an outside number only while the company allows it", async () => {
+    const { backend } = await renderCalls([createMissedRecord()]);
+    await pressButton("Details for Dana Reyes");
+    await screen.findByRole("button", { name: "SMS" });
+
+    backend.auth.updateMe(createMe({ companySettings: { smsEnabled: false } }));
+
+    await waitFor(() =>
+      expect(screen.queryByRole("button", { name: "SMS" })).not.toBeOnTheScreen(),
+    );
+  });
+
+  it("lists the other calls with the same number in the details", async () => {
+    await renderCalls([
+      createMissedRecord(),
+      createCallRecord({ direction: "out", durationSec: 90 }),
+    ]);
+
+    await pressButton("Details for Dana Reyes");
+
+    expect(await screen.findByRole("heading", { name: "Other calls" })).toBeOnTheScreen();
   });
 
   it("names a caller from the device contacts", async () => {

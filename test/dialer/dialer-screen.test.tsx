@@ -77,6 +77,20 @@ describe("Dialer", () => {
     );
   });
 
+  it("closes below the call screen once the call has started", async () => {
+    const { services } = await openDialer();
+    await pressKeys("102");
+
+    await pressButton("Call");
+
+    await waitFor(() =>
+      expect(services.navigation.ref.getRootState().routes).toMatchObject([
+        { name: "Tabs" },
+        { name: "ActiveCall" },
+      ]),
+    );
+  });
+
   it("disables the call button offline", async () => {
     const { setOnline } = await openDialer();
     await pressKeys("102");

@@ -143,6 +143,8 @@ describe("the colleague screen", () => {
       companySettings: { ...backend.auth.me.companySettings, videoEnabled: false },
     });
 
-    await waitFor(() => expect(screen.queryByRole("button", { name: "Video" })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole("button", { name: "Video" })).not.toBeOnTheScreen(),
+    );
   });
 });

@@ -27,6 +27,6 @@ describe.each([
     adapters.permissions.statuses[name] = "granted";
     act(() => adapters.appLifecycle.setForeground(true));
 
-    await waitFor(() => expect(screen.queryByText(title)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
   });
 });

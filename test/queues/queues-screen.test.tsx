@@ -22,14 +22,14 @@ async function openQueues(stat = createQueueStat()) {
 }
 
 const waitUntilTabIsHidden = () =>
-  waitFor(() => expect(screen.queryByLabelText("Queues")).toBeNull());
+  waitFor(() => expect(screen.queryByLabelText("Queues")).not.toBeOnTheScreen());
 
 describe("the Queues tab", () => {
   it("is absent for an employee", async () => {
     await renderApp();
 
     await screen.findByLabelText("Team");
-    expect(screen.queryByLabelText("Queues")).toBeNull();
+    expect(screen.queryByLabelText("Queues")).not.toBeOnTheScreen();
   });
 
   it("appears when the user becomes a supervisor", async () => {
