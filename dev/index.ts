@@ -1,3 +1,2 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would load both entries. */
-if (process.env.EXPO_OS === "web") require("./preview/main");
-else require("./phone/main");
+// Expo starts a browser from this file, and a development build from index.native.ts.
+import "./preview/main";

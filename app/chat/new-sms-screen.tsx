@@ -70,7 +70,7 @@ export function NewSmsScreen({ navigation }: RootScreenProps<"NewSms">) {
         />
         <SmsSenderPicker callerId={callerId} onChange={setCallerId} />
       </View>
-      {contactsAction && (
+      {contactsAction && !typedNumber && (
         <Banner
           icon="contacts"
           color="primary"

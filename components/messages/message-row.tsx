@@ -82,8 +82,13 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
             />
           )}
           {retryMessage ? (
-            <Pressable role="none" accessible={false} className="shrink" onPress={retryMessage}>
-              <View pointerEvents="none">
+            <Pressable
+              role="none"
+              accessible={false}
+              className="shrink flex-row"
+              onPress={retryMessage}
+            >
+              <View className="pointer-events-none shrink flex-row">
                 <MessageBubble row={row} />
               </View>
             </Pressable>
