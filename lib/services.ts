@@ -8,6 +8,7 @@ import { createNavigation } from "./navigation/navigation";
 import { subscribeToAlertTaps } from "./push/alert-taps";
 import { startPushRegistration } from "./push/push-registration";
 import { createQueues } from "./queues/queues";
+import { createVoicemail } from "./voicemail/voicemail";
 import { startWatch } from "./watch/watch";
 import { createWidgets } from "./widgets/widgets";
 
@@ -20,11 +21,22 @@ export function createServices(adapters: Adapters) {
   const queues = createQueues(core);
   const calls = createCalls(core, directory, navigation);
   const messages = createMessages(core);
+  const voicemail = createVoicemail(core);
   subscribeToAlertTaps(core, navigation);
   const widgets = createWidgets(core, { calls, directory, navigation });
   startPushRegistration(core);
   startWatch(core, { calls, colleagues: directory.colleagues, navigation });
-  return { ...core, navigation, directory, callHistory, queues, calls, messages, widgets };
+  return {
+    ...core,
+    navigation,
+    directory,
+    callHistory,
+    queues,
+    calls,
+    messages,
+    voicemail,
+    widgets,
+  };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -5,7 +5,9 @@ import { createTransport } from "@/lib/api/create-transport";
 
 import { appLifecycle } from "./app-lifecycle";
 import { attachmentFiles } from "./attachment-files";
+import { audioCache } from "./audio-cache";
 import { createAudioPlayback } from "./audio-playback";
+import { audioRecorder } from "./audio-recorder";
 import { registerBackgroundTasks } from "./background-tasks";
 import { createSystemCallUi } from "./calls/system-call-ui";
 import { webRtc } from "./calls/web-rtc";
@@ -43,6 +45,8 @@ export function createNativeAdapters(): Adapters {
     pushGateway: createPushGateway(),
     notifications: createNotifications(),
     audioPlayback: createAudioPlayback(systemCallUi),
+    audioRecorder,
+    audioCache,
     filePicker,
     attachmentFiles,
     VideoPlayer: SystemVideoPlayer,

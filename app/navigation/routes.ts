@@ -8,6 +8,7 @@ export type TabParams = {
   Calls: undefined;
   Team: undefined;
   Messages: undefined;
+  Voicemail: undefined;
   Queues: undefined;
   Settings: undefined;
 };
@@ -33,6 +34,9 @@ export type RootStackParams = {
   GroupDetails: { conversationId: string };
   RenameGroup: { conversationId: string; name: string };
   AddMembers: { conversationId: string };
+  VoicemailDetails: { voicemailId: string; shouldPlay?: boolean };
+  Greetings: undefined;
+  RecordGreeting: undefined;
   QueueAgents: { queueId: string; name: string };
   Status: undefined;
   Ringtone: undefined;

@@ -8,6 +8,7 @@ import { RingtoneScreen } from "../settings/ringtone-screen";
 import { StatusScreen } from "../settings/status-screen";
 import { PermissionsScreen } from "../setup/permissions-screen";
 import { ColleagueScreen } from "../team/colleague-screen";
+import { renderVoicemailScreens } from "../voicemail/voicemail-screens";
 import { Stack } from "./stack";
 import { TabNavigator } from "./tab-navigator";
 
@@ -51,6 +52,7 @@ export function renderSignedInScreens(needsPermissionStep: boolean) {
         options={{ title: "Change password" }}
       />
       {renderChatScreens()}
+      {renderVoicemailScreens()}
       {renderCallScreens()}
     </>
   );

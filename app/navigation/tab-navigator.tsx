@@ -12,12 +12,14 @@ import { useUnseenMissedCallCount } from "@/hooks/use-call-history";
 import { useColors } from "@/hooks/use-colors";
 import { useUnreadMessageCounts } from "@/hooks/use-conversations";
 import { useHasQueueAccess } from "@/hooks/use-queues";
+import { useUnreadVoicemailCount } from "@/hooks/use-voicemail";
 
 import { CallsScreen } from "../tabs/calls-screen";
 import { MessagesScreen } from "../tabs/messages-screen";
 import { QueuesScreen } from "../tabs/queues-screen";
 import { SettingsScreen } from "../tabs/settings-screen";
 import { TeamScreen } from "../tabs/team-screen";
+import { VoicemailScreen } from "../tabs/voicemail-screen";
 import type { TabParams } from "./routes";
 
 const TAB_BAR_HEIGHT = 56;
@@ -40,6 +42,7 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
   const missedCallCount = useUnseenMissedCallCount();
   const unreadMessageCount = useUnreadMessageCounts().total;
+  const unreadVoicemailCount = useUnreadVoicemailCount();
   const hasQueueAccess = useHasQueueAccess();
 
   return (
@@ -71,6 +74,11 @@ export function TabNavigator() {
         name="Messages"
         component={MessagesScreen}
         options={getTabOptions("Messages", "messages", unreadMessageCount)}
+      />
+      <Tabs.Screen
+        name="Voicemail"
+        component={VoicemailScreen}
+        options={getTabOptions("Voicemail", "voicemail", unreadVoicemailCount)}
       />
       {hasQueueAccess && (
         <Tabs.Screen

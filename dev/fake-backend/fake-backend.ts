@@ -5,6 +5,7 @@ import { addDirectoryRoutes } from "./directory-routes";
 import { addMessageRoutes } from "./message-routes";
 import { addQueueRoutes } from "./queue-routes";
 import { FakeRouter } from "./router";
+import { addVoicemailRoutes } from "./voicemail-routes";
 
 /** Creates an in-memory server. Each domain adds its routes and exposes its state to tests. */
 export function createFakeBackend() {
@@ -15,6 +16,7 @@ export function createFakeBackend() {
     auth,
     directory: addDirectoryRoutes(router, auth),
     callHistory: addCallHistoryRoutes(router),
+    voicemail: addVoicemailRoutes(router),
     queues: addQueueRoutes(router),
     calls: addCallRoutes(router, auth),
     messages: addMessageRoutes(router, auth),

@@ -2,11 +2,13 @@ import type { Adapters } from "@/lib/adapters/adapters";
 
 import { createWebCryptoRandomSource } from "../fakes/web-crypto-random-source";
 import { createLocalTransport } from "../local-transport";
+import { browserAudioRecorder } from "./browser-audio-recorder";
 import { createBrowserLifecycle, createBrowserNetworkStatus } from "./browser-status";
 import { mountCompanionPanels } from "./companions/companion-panels";
 import { createPreviewCallAdapters } from "./create-preview-call-adapters";
 import type { LaunchOptions } from "./launch-options";
 import { createPreviewAttachmentFiles } from "./preview-attachment-files";
+import { createPreviewAudioCache } from "./preview-audio-cache";
 import { createPreviewContacts } from "./preview-contacts";
 import { createPreviewFilePicker } from "./preview-file-picker";
 import { createPreviewLinks } from "./preview-links";
@@ -30,6 +32,8 @@ export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOpt
     links: createPreviewLinks(link),
     QrScanner: PreviewQrScanner,
     randomSource: createWebCryptoRandomSource(),
+    audioRecorder: browserAudioRecorder,
+    audioCache: createPreviewAudioCache(),
     filePicker: createPreviewFilePicker(),
     attachmentFiles: createPreviewAttachmentFiles(),
     VideoPlayer: PreviewVideoPlayer,

@@ -1,6 +1,8 @@
 import type { AppLifecycle } from "./app-lifecycle";
 import type { AttachmentFiles } from "./attachment-files";
+import type { AudioCache } from "./audio-cache";
 import type { AudioPlayback } from "./audio-playback";
+import type { AudioRecorder } from "./audio-recorder";
 import type { Contacts } from "./contacts";
 import type { FilePicker } from "./file-picker";
 import type { Links } from "./links";
@@ -35,6 +37,8 @@ export interface Adapters {
   pushGateway: PushGateway;
   notifications: Notifications;
   audioPlayback: AudioPlayback;
+  audioRecorder: AudioRecorder;
+  audioCache: AudioCache;
   filePicker: FilePicker;
   attachmentFiles: AttachmentFiles;
   VideoPlayer: VideoPlayer;

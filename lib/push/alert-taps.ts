@@ -14,6 +14,9 @@ export function subscribeToAlertTaps({ adapters, session }: CoreServices, naviga
 
 function openAlertScreen(navigation: Navigation, { screen, targetId }: AlertPush) {
   if (screen === "calls") navigation.openRoute("Tabs", { screen: "Calls" });
+  if (screen === "voicemail" && targetId) {
+    navigation.openRoute("VoicemailDetails", { voicemailId: targetId });
+  }
   if (screen === "conversation" && targetId) {
     navigation.openRoute("Conversation", { conversationId: targetId });
   }

@@ -1,6 +1,7 @@
 import { FakeAppLifecycle } from "@/dev/fakes/fake-app-lifecycle";
 import { FakeAttachmentFiles } from "@/dev/fakes/fake-attachment-files";
 import { FakeAudioPlayback } from "@/dev/fakes/fake-audio-playback";
+import { FakeAudioRecorder } from "@/dev/fakes/fake-audio-recorder";
 import { FakeContacts } from "@/dev/fakes/fake-contacts";
 import { FakeFilePicker } from "@/dev/fakes/fake-file-picker";
 import { FakeLinks } from "@/dev/fakes/fake-links";
@@ -15,6 +16,7 @@ import { FakeVideoPlayer } from "@/dev/fakes/fake-video-player";
 import { FakeWatchLink } from "@/dev/fakes/fake-watch-link";
 import { FakeWebRtc } from "@/dev/fakes/fake-web-rtc";
 import { FakeWidgets } from "@/dev/fakes/fake-widgets";
+import { MemoryAudioCache } from "@/dev/fakes/memory-audio-cache";
 import { createWebCryptoRandomSource } from "@/dev/fakes/web-crypto-random-source";
 import type { Adapters } from "@/lib/adapters/adapters";
 import type { Transport } from "@/lib/adapters/transport";
@@ -36,6 +38,8 @@ export function createFakeAdapters(transport: Transport) {
     pushGateway: new FakePushGateway(),
     notifications: new FakeNotifications(),
     audioPlayback: new FakeAudioPlayback(),
+    audioRecorder: new FakeAudioRecorder(),
+    audioCache: new MemoryAudioCache(),
     filePicker: new FakeFilePicker(),
     attachmentFiles: new FakeAttachmentFiles(),
     VideoPlayer: FakeVideoPlayer,

@@ -1,0 +1,46 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+
+import { audioFileQuery } from "@/lib/voicemail/audio-file-query";
+
+import { useAudioPlayer } from "./use-audio-player";
+import { useCalls } from "./use-calls";
+import { useServices } from "./use-services";
+
+/** Whether a call is ringing or in progress. */
+export function useHasCall(): boolean {
+  return useCalls(({ calls }) => calls.length > 0);
+}
+
+/** A player that pauses for a call. With `shouldAutoplay` it starts as soon as it has a `uri`. */
+export function useCallAwarePlayer(uri: string | undefined, shouldAutoplay = false) {
+  const player = useAudioPlayer(uri ? { url: uri } : null);
+  const hasCall = useHasCall();
+  const pause = useEffectEvent(player.pause);
+  const autoplay = useEffectEvent(() => shouldAutoplay && !hasCall && player.play());
+
+  useEffect(() => {
+    if (hasCall) pause();
+  }, [hasCall]);
+
+  useEffect(() => {
+    if (uri) void autoplay();
+  }, [uri]);
+
+  return { ...player, hasCall, isPlaying: player.status.state === "playing" };
+}
+
+/** Plays a voicemail or a greeting from the audio cache, downloading it if needed. */
+export function useStoredAudioPlayer(fileKey: string, shouldAutoplay: boolean) {
+  const services = useServices();
+  const query = audioFileQuery(services, fileKey);
+  const { data: uri, isError } = useQuery(query);
+  const player = useCallAwarePlayer(uri, shouldAutoplay);
+
+  function retry() {
+    services.adapters.audioCache.deleteFile(fileKey);
+    void services.queryClient.resetQueries({ queryKey: query.queryKey });
+  }
+
+  return { ...player, hasFailed: isError || player.status.state === "failed", retry };
+}
