@@ -17,13 +17,17 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 START_TIMEOUT_SEC = 90
 
 
-def require_program(name):
-    """Skips the test where `name` is not installed, except in CI."""
-    if shutil.which(name):
+def require_condition(is_met, reason):
+    """Skips the test unless `is_met`, except in CI."""
+    if is_met:
         return
     if os.environ.get("CI") == "true":
-        pytest.fail(f"{name} is not on PATH, and CI runs every test")
-    pytest.skip(f"{name} is not on PATH")
+        pytest.fail(f"{reason}, and CI runs every test")
+    pytest.skip(reason)
+
+
+def require_program(name):
+    require_condition(shutil.which(name), f"{name} is not on PATH")
 
 
 def find_free_port():
