@@ -4,7 +4,7 @@ export type FileDescription = Pick<PickedFile, "name" | "mime">;
 
 /** Keeps outgoing attachments across restarts, and hands received ones to the system. */
 export interface AttachmentFiles {
-  /** Stores `file` under `id`, which contains only letters, digits, `-` and `_`. */
+  /** Stores `file` under `id`, which contains only letters, digits, `-`, `_` and an extension. */
   storeFile(id: string, file: PickedFile): Promise<void>;
   /** Do not persist the result: an iOS update moves the app's directories. */
   getUri(id: string): string;

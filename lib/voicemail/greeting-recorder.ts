@@ -6,8 +6,8 @@ import type { Recording, RecordingStatus } from "@/lib/adapters/audio-recorder";
 
 export const MAX_GREETING_SEC = 120;
 export const LEVEL_COUNT = 36;
-/** There is one draft at a time, so one that a killed app leaves behind is replaced by the next. */
-export const DRAFT_FILE_ID = "greeting-draft";
+/** The next draft replaces one that a killed app left behind. iOS needs the extension to play it. */
+export const DRAFT_FILE_ID = "greeting-draft.m4a";
 
 const LEVEL_FLOOR_DB = -55;
 

@@ -3,6 +3,8 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from datetime import timedelta
+from functools import partial
 
 import structlog
 
@@ -19,14 +21,22 @@ from deskline.voicemail.transcription.job import transcribe_due_voicemails
 
 logger = structlog.get_logger()
 
+JOB_INTERVAL = timedelta(minutes=1)
+
 
 @asynccontextmanager
 async def run_voicemail_jobs(context: AppContext) -> AsyncIterator[None]:
     """Enter it before the phone server connects, so that it sees the first connection."""
     jobs = VoicemailJobs(context)
-    context.scheduler.add_job(jobs.retry_unfinished_work, "interval", minutes=1)
-    context.scheduler.add_job(purge_deleted_voicemails, "interval", minutes=1, args=[context])
-    context.scheduler.add_job(delete_abandoned_deposits, "interval", hours=6, args=[context])
+    schedule = partial(
+        context.scheduler.add_job,
+        trigger="interval",
+        seconds=JOB_INTERVAL.total_seconds(),
+        start_date=context.clock.get_time() + JOB_INTERVAL,
+    )
+    schedule(jobs.retry_unfinished_work)
+    schedule(purge_deleted_voicemails, args=[context])
+    schedule(delete_abandoned_deposits, args=[context])
     reader = asyncio.create_task(jobs.read_events(context.gateways.phone_server.subscribe_events()))
     try:
         yield

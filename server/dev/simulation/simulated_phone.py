@@ -59,7 +59,7 @@ class SimulatedPhone:
     async def start_call(self, target: str, *, is_video: bool) -> UUID:
         call_id = uuid4()
         body = {"callId": str(call_id), "target": target, "isVideo": is_video}
-        await self._create_leg(call_id, "/calls", body, is_video=is_video)
+        await self._create_leg(call_id, "/calls", body)
         return call_id
 
     async def hang_up_calls(self) -> None:
@@ -84,13 +84,13 @@ class SimulatedPhone:
         await asyncio.sleep(self._answer_delay_sec)
         call = self._calls.get(call_id)
         if call and call.state is CallState.RINGING:
-            await self._create_leg(call_id, f"/calls/{call_id}/answer", {}, is_video=call.is_video)
+            await self._create_leg(call_id, f"/calls/{call_id}/answer", {})
 
     async def _replace_leg(self, call: Call) -> None:
         await self._create_leg(call.id, f"/calls/{call.id}/media", {}, is_video=call.is_video)
 
     async def _create_leg(
-        self, call_id: UUID, path: str, body: dict[str, object], *, is_video: bool
+        self, call_id: UUID, path: str, body: dict[str, object], *, is_video: bool = False
     ) -> None:
         leg = HeadlessPhone(self._samples, is_video=is_video)
         self._legs.setdefault(call_id, []).append(leg)

@@ -71,3 +71,19 @@ async def test_hang_up_tells_unanswered_caller_the_cause(harness, trunk):
     await harness.server.hang_up_channel(channel_id, HangUpCause.BUSY)
 
     assert (await trunk.receive_event("CALL_CLOSED"))["param"].startswith("486")
+
+
+async def test_call_that_trunk_refuses_ends_as_busy(harness, trunk):
+    await harness.server.dial_number("out-1", TRUNK_NUMBER, caller_id=CALLER_ID)
+    await trunk.receive_event("CALL_INCOMING")
+
+    await trunk.send_command("hangup")
+
+    await harness.wait_for_event(ChannelEnded("out-1", HangUpCause.BUSY))
+
+
+@pytest.mark.usefixtures("trunk")
+async def test_number_that_trunk_does_not_know_ends_as_unknown(harness):
+    await harness.server.dial_number("out-1", f"{TRUNK_NUMBER[:-1]}9", caller_id=CALLER_ID)
+
+    await harness.wait_for_event(ChannelEnded("out-1", HangUpCause.UNKNOWN_NUMBER))

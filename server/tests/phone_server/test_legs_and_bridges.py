@@ -4,7 +4,7 @@ from deskline.phone_server.errors import InvalidSdpOfferError, PhoneResourceNotF
 from deskline.phone_server.events import ChannelEnded, ConnectionEstablished
 from deskline.phone_server.types import BridgeInfo, ChannelInfo
 from dev.media.sounds import HOLD_MUSIC_BASS_HZ, RINGBACK_HZ
-from tests.support.tones import wait_for_tone, wait_for_tone_to_end, wait_until
+from tests.support.tones import wait_for_packets, wait_for_tone, wait_for_tone_to_end, wait_until
 
 
 async def test_connect_publishes_connection_established(harness):
@@ -108,10 +108,9 @@ async def test_destroy_bridge_keeps_its_channels(harness, server, alice):
 async def test_received_packet_count_rises_while_phone_sends(server, alice):
     initial_count = await server.get_received_packet_count(alice.channel_id)
 
-    async def has_count_risen():
-        return await server.get_received_packet_count(alice.channel_id) > initial_count + 5
+    await wait_for_packets(server, alice.channel_id, 5)
 
-    await wait_until(has_count_risen)
+    assert await server.get_received_packet_count(alice.channel_id) >= initial_count + 5
 
 
 async def test_hang_up_channel_publishes_channel_ended(harness, server, alice):

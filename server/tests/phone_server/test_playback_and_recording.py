@@ -9,7 +9,7 @@ from deskline.phone_server.events import PlaybackFinished, RecordingFinished
 from deskline.phone_server.types import AudioUrl, BuiltInSound
 from dev.media.samples import SAMPLE_RATE, create_tone, write_wav
 from dev.media.sounds import BEEP_HZ
-from tests.support.tones import has_tone, wait_for_tone, wait_until
+from tests.support.tones import has_tone, wait_for_packets, wait_for_tone
 
 FILE_TONE_HZ = 2200
 
@@ -33,15 +33,6 @@ def audio_base_url(tmp_path):
         threading.Thread(target=http_server.serve_forever, args=(0.01,)).start()
         yield f"http://127.0.0.1:{http_server.server_port}/{audio_directory.name}"
         http_server.shutdown()
-
-
-async def wait_for_packets(server, phone, packet_count):
-    expected_count = await server.get_received_packet_count(phone.channel_id) + packet_count
-
-    async def has_enough_packets():
-        return await server.get_received_packet_count(phone.channel_id) >= expected_count
-
-    await wait_until(has_enough_packets)
 
 
 async def test_play_audio_plays_url_and_finishes(harness, server, alice, audio_base_url):
@@ -93,7 +84,7 @@ async def test_record_channel_stops_at_max_duration(harness, server, alice, tmp_
 
 async def test_hang_up_finishes_channel_recording(harness, server, alice, tmp_path):
     await server.record_channel(alice.channel_id, "message-1", max_duration_sec=60)
-    await wait_for_packets(server, alice, 60)
+    await wait_for_packets(server, alice.channel_id, 60)
 
     await server.hang_up_channel(alice.channel_id)
 
@@ -107,7 +98,7 @@ async def test_record_bridge_includes_member_that_joins_later(
     bridge_id = await harness.create_bridge(alice)
     await server.record_bridge(bridge_id, "call-1")
     await server.add_to_bridge(bridge_id, bob.channel_id)
-    await wait_for_packets(server, bob, 25)
+    await wait_for_packets(server, bob.channel_id, 25)
 
     await server.stop_recording("call-1")
 
@@ -127,7 +118,7 @@ async def test_stop_recording_right_after_start_finishes_it(harness, server, ali
 async def test_destroy_bridge_finishes_its_recording(harness, server, alice):
     bridge_id = await harness.create_bridge(alice)
     await server.record_bridge(bridge_id, "call-1")
-    await wait_for_packets(server, alice, 10)
+    await wait_for_packets(server, alice.channel_id, 10)
 
     await server.destroy_bridge(bridge_id)
 
@@ -138,7 +129,7 @@ async def test_list_recordings_has_only_finished_undeleted_ones(harness, server,
     bridge_id = await harness.create_bridge(alice)
     for name in ("live", "finished", "deleted"):
         await server.record_bridge(bridge_id, name)
-    await wait_for_packets(server, alice, 10)
+    await wait_for_packets(server, alice.channel_id, 10)
 
     await server.stop_recording("finished")
     await server.stop_recording("deleted")

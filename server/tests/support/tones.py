@@ -48,3 +48,13 @@ async def wait_for_tone_to_end(listener, frequency_hz):
         lambda: not has_tone(listener.get_recent_audio(), frequency_hz),
         f"the tone of {frequency_hz} Hz to end",
     )
+
+
+async def wait_for_packets(phone_server, channel_id, packet_count):
+    """Waits until a leg has sent `packet_count` more packets, of 20 ms each."""
+    expected_count = await phone_server.get_received_packet_count(channel_id) + packet_count
+
+    async def has_enough_packets():
+        return await phone_server.get_received_packet_count(channel_id) >= expected_count
+
+    await wait_until(has_enough_packets, f"{packet_count} packets")
