@@ -4,6 +4,8 @@ export interface MediaProbe {
   isToneReceived(frequencyHz: number): boolean;
   /** Whether any audio above the noise floor is received at this moment. */
   isAudioReceived(): boolean;
+  /** Adds what `element` plays to the received audio. */
+  listenToElement(element: HTMLMediaElement): void;
   isMicrophoneOpen(): boolean;
   countDecodedVideoFrames(): Promise<number>;
   peerConnections: RTCPeerConnection[];
@@ -79,6 +81,11 @@ export function installMediaProbe(toneHz: number): void {
       return levelDb > TONE_THRESHOLD_DB && levelDb > adjacentLevelDb + 15;
     },
     isAudioReceived: () => readSpectrum().some((levelDb) => levelDb > TONE_THRESHOLD_DB - 15),
+    listenToElement(element) {
+      const sourceNode = audioContext.createMediaElementSource(element);
+      sourceNode.connect(analyser);
+      sourceNodes.push(sourceNode);
+    },
     isMicrophoneOpen: () => microphoneTracks.some((track) => track.readyState === "live"),
     async countDecodedVideoFrames() {
       let frameCount = 0;
