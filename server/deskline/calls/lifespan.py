@@ -61,6 +61,9 @@ class CallJobs:
         async for event in phone_events:
             if isinstance(event, events.ConnectionEstablished):
                 self._start_job(self._reconcile)
+            elif isinstance(event, events.IncomingChannel):
+                self._context.calls.unassigned_channel_ids.add(event.channel_id)
+                self._start_job(partial(self._accept_channel, event))
             elif not isinstance(event, events.ConnectionLost | events.DtmfReceived):
                 self._start_job(partial(self._apply_event, event))
 
@@ -92,6 +95,12 @@ class CallJobs:
     async def _apply_event(self, event: events.PhoneEvent) -> None:
         async with open_call_transaction(self._context) as transaction:
             await apply_channel_event(transaction, event)
+
+    async def _accept_channel(self, event: events.IncomingChannel) -> None:
+        try:
+            await self._apply_event(event)
+        finally:
+            self._context.calls.unassigned_channel_ids.discard(event.channel_id)
 
     async def _check_media(self) -> None:
         if await self._watchdog.check_legs():

@@ -29,7 +29,7 @@ class Party(MappedAsDataclass, Base, kw_only=True, eq=False):
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), default=None
     )
-    # Set if the media goes to an app. It outlives a sign-out, until the media times out.
+    # Set if the media goes to an app. It is no foreign key, so that a sign-out cannot hide the leg.
     device_session_id: Mapped[UUID | None] = mapped_column(default=None)
     # The connected party; for a ringing party, its caller.
     peer_id: Mapped[UUID | None] = mapped_column(default=None)

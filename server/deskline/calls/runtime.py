@@ -16,7 +16,7 @@ class CallRuntime:
         self.transaction_lock = asyncio.Lock()
         self.recording_lock = asyncio.Lock()
         self.media = MediaDriver(phone_server, background_tasks)
-        # Legs that exist on the phone server and that no party refers to yet.
+        # New channels that no party refers to yet, which reconciliation must not hang up.
         self.unassigned_channel_ids: set[str] = set()
         # Called after a commit with the parties whose state or deadline it changed.
         self.change_listeners: list[Callable[[list[Party]], None]] = []

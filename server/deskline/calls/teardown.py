@@ -1,9 +1,7 @@
 from deskline.calls.models import Party
 from deskline.calls.states import PartyState
 from deskline.calls.transaction import CallTransaction
-from deskline.calls.types import CallEndReason
-
-_FAULT_REASONS = {CallEndReason.FAILED, CallEndReason.MEDIA_TIMEOUT}
+from deskline.calls.types import FAULT_REASONS, CallEndReason
 
 
 async def hang_up_party(transaction: CallTransaction, party: Party, reason: CallEndReason) -> None:
@@ -11,7 +9,7 @@ async def hang_up_party(transaction: CallTransaction, party: Party, reason: Call
     if party.state is PartyState.CONNECTED:
         peer = await transaction.get_peer(party)
         peer.end(
-            reason if reason in _FAULT_REASONS else CallEndReason.REMOTE_HUNG_UP, transaction.now
+            reason if reason in FAULT_REASONS else CallEndReason.REMOTE_HUNG_UP, transaction.now
         )
     else:
         await end_offers(transaction, party, CallEndReason.MISSED)

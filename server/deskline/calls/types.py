@@ -23,9 +23,12 @@ class CallEndReason(StrEnum):
     BUSY = "busy"
     REJECTED = "rejected"
     UNKNOWN_NUMBER = "unknown_number"
-    # Faults.
+    # Faults, which end both sides.
     MEDIA_TIMEOUT = "media_timeout"
     FAILED = "failed"
+
+
+FAULT_REASONS = frozenset({CallEndReason.MEDIA_TIMEOUT, CallEndReason.FAILED})
 
 
 class CallResult(StrEnum):

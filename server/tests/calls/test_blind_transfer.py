@@ -1,5 +1,6 @@
 import pytest
 
+from deskline.phone_server.types import HangUpCause
 from tests.support.call_clients import ApiCallError
 
 
@@ -71,6 +72,16 @@ async def test_external_target_sees_the_transferors_caller_id(harness, bob):
 
     assert target.caller_id.number == "+12025550102"
     assert harness.are_bridged(caller, target)
+
+
+async def test_transfer_to_an_unknown_number_leaves_the_record_answered(harness, alice, bob):
+    _, bob_call = await alice.connect_call(bob)
+    await bob_call.send_command("transfer", target="+12025550150")
+
+    channel = harness.phone_server.get_dialed_channel("+12025550150")
+    await harness.end_channel(channel, HangUpCause.UNKNOWN_NUMBER)
+
+    assert await alice.list_results() == [("out", "answered", "102")]
 
 
 async def test_transferee_who_holds_stays_on_hold(alice, bob, carol):

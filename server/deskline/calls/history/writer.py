@@ -5,12 +5,11 @@ from deskline.calls.history.models import CallRecordRow
 from deskline.calls.history.schemas import CallRecord
 from deskline.calls.models import Party
 from deskline.calls.transaction import CallTransaction
-from deskline.calls.types import CallDirection, CallEndReason, CallResult
+from deskline.calls.types import FAULT_REASONS, CallDirection, CallEndReason, CallResult
 from deskline.push.schemas import Alert, AlertPush
 
 # Somebody else took the call, so this user has not missed it.
 _UNLOGGED_REASONS = {CallEndReason.ANSWERED_ELSEWHERE, CallEndReason.FORWARDED}
-_FAILED_REASONS = {CallEndReason.FAILED, CallEndReason.MEDIA_TIMEOUT, CallEndReason.UNKNOWN_NUMBER}
 _DECLINED_REASONS = {CallEndReason.DECLINED, CallEndReason.BUSY, CallEndReason.REJECTED}
 
 
@@ -44,10 +43,12 @@ def write_call_record(transaction: CallTransaction, party: Party) -> None:
 
 
 def _get_result(party: Party) -> CallResult:
-    if party.end_reason in _FAILED_REASONS:
+    if party.end_reason in FAULT_REASONS:
         return CallResult.FAILED
     if party.connected_at:
         return CallResult.ANSWERED
+    if party.end_reason is CallEndReason.UNKNOWN_NUMBER:
+        return CallResult.FAILED
     if party.end_reason in _DECLINED_REASONS:
         return CallResult.DECLINED
     return CallResult.MISSED

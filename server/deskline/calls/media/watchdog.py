@@ -4,6 +4,7 @@ from typing import NamedTuple
 
 from sqlalchemy import select
 
+from deskline.auth.models import DeviceSession
 from deskline.calls.engine import open_call_transaction
 from deskline.calls.models import Party
 from deskline.calls.teardown import hang_up_party
@@ -18,7 +19,7 @@ class _Progress(NamedTuple):
 
 
 class MediaWatchdog:
-    """Ends the calls of phones that have sent no audio for `media_timeout_sec`."""
+    """Ends the calls of phones that are signed out or send no audio for `media_timeout_sec`."""
 
     def __init__(self, context: AppContext) -> None:
         self._context = context
@@ -29,11 +30,14 @@ class MediaWatchdog:
         context = self._context
         async with context.database.open_session() as session:
             rows = await session.execute(
-                select(Party.channel_id, Party.is_holding, Party.user_id).where(
-                    Party.ended_at.is_(None), Party.device_session_id.is_not(None)
-                )
+                select(Party.channel_id, Party.is_holding, Party.user_id, DeviceSession.id)
+                .outerjoin(DeviceSession, DeviceSession.id == Party.device_session_id)
+                .where(Party.ended_at.is_(None), Party.device_session_id.is_not(None))
             )
         legs = rows.all()
+        for channel_id, _, _, device_session_id in legs:
+            if device_session_id is None:
+                await self._end_call(channel_id, CallEndReason.HUNG_UP)
         # A cellular call that holds ours stops the phone's audio, so the socket shows it is alive.
         channel_ids = [
             leg.channel_id
@@ -51,14 +55,14 @@ class MediaWatchdog:
         )
         for channel_id, progress in self._progress_by_channel_id.items():
             if progress.observed_at <= cutoff_time:
-                await self._end_call(channel_id)
+                await self._end_call(channel_id, CallEndReason.MEDIA_TIMEOUT)
         return bool(legs)
 
-    async def _end_call(self, channel_id: str) -> None:
+    async def _end_call(self, channel_id: str, reason: CallEndReason) -> None:
         async with open_call_transaction(self._context) as transaction:
             party = await transaction.find_party(Party.channel_id == channel_id)
             if party and not party.pending_channel_id:
-                await hang_up_party(transaction, party, CallEndReason.MEDIA_TIMEOUT)
+                await hang_up_party(transaction, party, reason)
 
     async def _measure_progress(self, channel_id: str) -> _Progress | None:
         """Returns None if the phone server cannot tell, since the media may still flow."""
