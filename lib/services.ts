@@ -23,7 +23,7 @@ export function createServices(adapters: Adapters) {
   const messages = createMessages(core);
   const voicemail = createVoicemail(core);
   subscribeToAlertTaps(core, navigation);
-  const widgets = createWidgets(core, { calls, directory, navigation });
+  const widgets = createWidgets(core, { calls, directory, navigation, voicemail });
   startPushRegistration(core);
   startWatch(core, { calls, colleagues: directory.colleagues, navigation });
   return {

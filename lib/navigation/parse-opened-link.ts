@@ -1,16 +1,19 @@
 import { normalizeDialText } from "@/lib/phone-number/parse-dial-target";
 
+type LinkedTab = "Calls" | "Team" | "Voicemail";
+
 export type OpenedLink =
   | { kind: "setup" }
   | { kind: "dial"; number: string; key: string | null }
-  | { kind: "tab"; tab: "Calls" | "Team" };
+  | { kind: "tab"; tab: LinkedTab };
 
 const SETUP_LINK = /^(?:deskline:\/\/\/?|https:\/\/[^?#]+\/)setup\b/i;
 const DIAL_LINK = /^(?:tel:|deskline:\/\/\/?dial\/?\?number=)([^&]*)/i;
 const KEY_PARAMETER = /&key=([\w-]+)$/;
-const TABS_BY_URL = new Map<string, "Calls" | "Team">([
+const TABS_BY_URL = new Map<string, LinkedTab>([
   ["deskline://calls", "Calls"],
   ["deskline://team", "Team"],
+  ["deskline://voicemail", "Voicemail"],
 ]);
 const DIALABLE_TEXT = /^[+\d*#]{0,32}$/;
 

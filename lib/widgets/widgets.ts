@@ -6,6 +6,7 @@ import { createCoalescedPublisher } from "@/lib/coalesced-publisher";
 import type { CoreServices } from "@/lib/core-services";
 import type { Directory } from "@/lib/directory/directory";
 import type { Navigation } from "@/lib/navigation/navigation";
+import type { createVoicemail } from "@/lib/voicemail/voicemail";
 
 import {
   buildWidgetSnapshot,
@@ -18,12 +19,13 @@ interface WidgetDependencies {
   calls: Calls;
   directory: Directory;
   navigation: Navigation;
+  voicemail: ReturnType<typeof createVoicemail>;
 }
 
 /** Keeps the home screen widgets current, and handles their call links. */
 export function createWidgets(core: CoreServices, dependencies: WidgetDependencies) {
   const { adapters, api, queryClient, realtime, session } = core;
-  const { calls, directory, navigation } = dependencies;
+  const { calls, directory, navigation, voicemail } = dependencies;
   const callKey = createCallKey(adapters);
   const missedCallsQuery = queryOptions({
     queryKey: ["widget-missed-calls"],
@@ -46,7 +48,7 @@ export function createWidgets(core: CoreServices, dependencies: WidgetDependenci
         number: record.remoteNumber,
         startedAt: record.startedAt,
       })),
-      unreadVoicemailCount: 0,
+      unreadVoicemailCount: queryClient.getQueryData(voicemail.unreadQuery.queryKey)?.count ?? 0,
       callKey: callKey.store.getState().callKey,
     };
   }
@@ -56,12 +58,18 @@ export function createWidgets(core: CoreServices, dependencies: WidgetDependenci
     (snapshot) => adapters.widgets.publishSnapshot(snapshot),
   );
 
-  async function refetchData() {
-    await session.waitUntilRestored();
-    if (!isSignedIn()) return;
+  async function refetchMissedCalls() {
     // A response that is already on its way could lack the newest call.
     await queryClient.cancelQueries(missedCallsQuery);
     await queryClient.prefetchQuery(missedCallsQuery);
+  }
+
+  /** The socket of a suspended app is closed, so no event announces what the push does. */
+  async function handleAlertPush() {
+    await session.waitUntilRestored();
+    if (!isSignedIn()) return;
+    const unreadQuery = { ...voicemail.unreadQuery, staleTime: 0 };
+    await Promise.all([refetchMissedCalls(), queryClient.prefetchQuery(unreadQuery)]);
   }
 
   /** Publishing earlier would replace the stored snapshot with a signed-out one. */
@@ -83,9 +91,9 @@ export function createWidgets(core: CoreServices, dependencies: WidgetDependenci
     else openDialer();
   }
 
-  realtime.onConnect(refetchData);
-  realtime.on("call_record.new", ({ record }) => isMissedCall(record) && refetchData());
-  adapters.widgets.onAlertPush(refetchData);
+  realtime.onConnect(refetchMissedCalls);
+  realtime.on("call_record.new", ({ record }) => isMissedCall(record) && refetchMissedCalls());
+  adapters.widgets.onAlertPush(handleAlertPush);
   session.onClearUserData(callKey.replaceKey);
   void startPublishing();
 

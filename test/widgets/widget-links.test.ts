@@ -2,6 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 
 import { createColleague } from "@/dev/fake-backend/directory-routes";
 import { parseOpenedLink } from "@/lib/navigation/parse-opened-link";
+import { buildWidgetSnapshot } from "@/lib/widgets/build-widget-snapshot";
 
 import { createTestApp, restartTestApp } from "../support/test-app";
 
@@ -33,6 +34,14 @@ const DIALER_RESULT = { calledNumbers: [], routes: [["Dialer", { number: "102" }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
+
+it.each([
+  ["Favorites", "Team"],
+  ["MissedCalls", "Calls"],
+  ["Voicemail", "Voicemail"],
+])("links the %s widget to the %s tab", (name, tab) => {
+  expect(parseOpenedLink(buildWidgetSnapshot(null)[name].url)).toEqual({ kind: "tab", tab });
+});
 
 it("calls on a widget's link", async () => {
   const { app, widgetUrl } = await createAppWithWidget();

@@ -2,6 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 
 import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
 import { createColleague } from "@/dev/fake-backend/directory-routes";
+import { createVoicemail } from "@/dev/fake-backend/voicemail-routes";
 import { PUBLISH_DELAY_MS } from "@/lib/coalesced-publisher";
 
 import { createTestApp, restartTestApp } from "../support/test-app";
@@ -19,6 +20,13 @@ async function createAppWithFavorite() {
   });
   await waitForSnapshotText(app, "Leo Martins");
   return app;
+}
+
+function restartAppByAlertPush(app) {
+  return restartTestApp(app, ({ adapters, socket }) => {
+    socket.isRefusing = true;
+    adapters.widgets.emitAlertPush();
+  });
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
@@ -39,13 +47,19 @@ it("shows a call that is missed while the app runs", async () => {
 it("shows a missed call after a background push, without a socket", async () => {
   const app = await createAppWithFavorite();
   app.backend.callHistory.records = [createCallRecord({ result: "missed", remoteName: "Dana" })];
+  await waitForSnapshotText(restartAppByAlertPush(app), "Dana");
+});
 
-  const coldApp = restartTestApp(app, ({ adapters, socket }) => {
-    socket.isRefusing = true;
-    adapters.widgets.emitAlertPush();
-  });
+it("counts a voicemail that arrives while the app runs", async () => {
+  const app = await createAppWithFavorite();
+  app.backend.voicemail.addVoicemail(createVoicemail());
+  await waitForSnapshotText(app, '"count":1');
+});
 
-  await waitForSnapshotText(coldApp, "Dana");
+it("counts a voicemail after a background push, without a socket", async () => {
+  const app = await createAppWithFavorite();
+  app.backend.voicemail.voicemails = [createVoicemail()];
+  await waitForSnapshotText(restartAppByAlertPush(app), '"count":1');
 });
 
 it("never shows the signed-out state while a session is being restored", async () => {
