@@ -123,8 +123,9 @@ class ChannelTracker:
         self, ari_channel: AriObject, arguments: list[str]
     ) -> TrackedEvent | None:
         self._add_stasis_channel(ari_channel["id"], arguments)
-        if arguments[:1] == [ChannelKind.INCOMING]:
-            return _create_incoming_event(ari_channel, dialed_number=arguments[1])
+        match arguments:
+            case [ChannelKind.INCOMING, dialed_number]:
+                return _create_incoming_event(ari_channel, dialed_number)
         channel_id = self.find_channel_id(ari_channel["id"])
         return ChannelStarted(channel_id) if channel_id else None
 

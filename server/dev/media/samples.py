@@ -21,7 +21,7 @@ def create_silence(duration_sec: float = FRAME_DURATION_SEC) -> Samples:
 
 def create_tone(frequency_hz: float, duration_sec: float = 1, amplitude: float = 0.3) -> Samples:
     times = np.arange(round(duration_sec * SAMPLE_RATE)) / SAMPLE_RATE
-    return (amplitude * np.sin(2 * np.pi * frequency_hz * times)).astype(np.float32)
+    return np.asarray(amplitude * np.sin(2 * np.pi * frequency_hz * times), dtype=np.float32)
 
 
 def create_resampler() -> av.AudioResampler:
@@ -29,7 +29,7 @@ def create_resampler() -> av.AudioResampler:
 
 
 def get_frame_samples(frame: av.AudioFrame) -> Samples:
-    return frame.to_ndarray()[0].astype(np.float32)
+    return np.asarray(frame.to_ndarray()[0], dtype=np.float32)
 
 
 def convert_to_pcm(samples: Samples) -> NDArray[np.int16]:

@@ -4,6 +4,7 @@ from contextlib import ExitStack
 import pytest
 from pydantic import ValidationError
 
+from deskline.asterisk.ari_client import AriClient
 from deskline.asterisk.phone_server import AsteriskPhoneServer
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.phone_server.errors import PhoneServerUnavailableError
@@ -11,6 +12,7 @@ from deskline.phone_server.events import ChannelEnded, ConnectionEstablished, Co
 from deskline.phone_server.types import ChannelInfo
 from dev.media.sounds import HOLD_MUSIC_BASS_HZ
 from tests.support.asterisk import create_asterisk_config, create_asterisk_settings, run_asterisk
+from tests.support.asterisk_fixtures import has_no_channels
 from tests.support.phone_server_harness import PhoneServerHarness, connect_harness
 from tests.support.programs import require_program
 from tests.support.tones import wait_for_tone, wait_until
@@ -56,6 +58,15 @@ async def test_wrong_sip_password_refuses_legs(asterisk_config):
     async with connect_harness(AsteriskPhoneServer(settings)) as harness:
         with pytest.raises(PhoneServerUnavailableError, match="401"):
             await harness.create_phone(800)
+
+
+async def test_dialplan_lookups_leave_no_channel(asterisk_settings):
+    ari_client = AriClient(asterisk_settings)
+    async with connect_harness(AsteriskPhoneServer(asterisk_settings)) as harness:
+        await asyncio.gather(*(harness.server.has_dialplan_number("999") for _ in range(20)))
+
+        await wait_until(lambda: has_no_channels(ari_client), "the probe channels to end")
+    await ari_client.close()
 
 
 async def test_new_process_controls_leg_of_previous_one(asterisk_settings):
