@@ -4,7 +4,7 @@ from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from deskline.auth.rate_limit import AttemptLimiter
+from deskline.auth.rate_limit import AttemptLimiter, RequestLimiter
 from deskline.auth.tokens import TokenSigner
 from deskline.background_tasks import BackgroundTasks
 from deskline.calls.runtime import CallRuntime
@@ -48,6 +48,7 @@ class AppContext:
         self.hub = RealtimeHub()
         self.token_signer = TokenSigner(settings.secret_key, clock)
         self.attempt_limiter = AttemptLimiter()
+        self.request_limiter = RequestLimiter(settings.request_limit_per_sec)
         self.presence = PresenceService(self.database, self.hub)
         self.push = PushService(
             self.database, gateways.push_sender, self.presence, self.scheduler, clock

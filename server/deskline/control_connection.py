@@ -14,6 +14,8 @@ from psycopg.errors import LockNotAvailable
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from deskline.database import CONNECTION_PARAMETERS
+
 logger = structlog.get_logger()
 
 SERVER_LOCK_KEY = int.from_bytes(b"deskline")
@@ -59,11 +61,9 @@ async def hold_control_connection(
 
 async def _open_connection(database_url: str) -> AsyncConnection:
     connection = await AsyncConnection.connect(
-        database_url,
-        autocommit=True,
-        connect_timeout=10,
-        options=f"-c lock_timeout={LOCK_TIMEOUT_MS}",
+        database_url, autocommit=True, **CONNECTION_PARAMETERS
     )
+    await connection.execute(f"SET lock_timeout = {LOCK_TIMEOUT_MS}")
     try:
         await connection.execute("SELECT pg_advisory_lock(%s)", [SERVER_LOCK_KEY])
     except LockNotAvailable:

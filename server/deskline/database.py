@@ -16,6 +16,18 @@ from deskline.settings import DatabaseSettings
 
 Parameters = ParamSpec("Parameters")
 
+# Both ends drop a connection after about 10 s without a reply. With the system's defaults, a
+# network that loses packets would block a transaction for 15 minutes, and its locks for 2 hours.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 10,
+    "keepalives_idle": 4,
+    "keepalives_interval": 2,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 10_000,
+    "options": "-c timezone=UTC -c tcp_keepalives_idle=4 -c tcp_keepalives_interval=2"
+    " -c tcp_keepalives_count=3 -c tcp_user_timeout=10000",
+}
+
 
 class Base(DeclarativeBase):
     """Base of every table. Declare relationships with lazy="raise"."""
@@ -82,7 +94,7 @@ class Database:
             pool_pre_ping=True,
             # Parameters include message text and password hashes, which must stay out of logs.
             hide_parameters=True,
-            connect_args={"options": "-c timezone=UTC", "connect_timeout": 10},
+            connect_args=CONNECTION_PARAMETERS,
         )
 
     @asynccontextmanager

@@ -3,6 +3,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -40,6 +41,9 @@ def convert_to_api_error(error: Exception) -> ApiError:
         case OperationalError():
             logger.error("database_operation_failed", error=str(error.orig))
             return DatabaseUnavailableError("the database did not complete the request")
+        case PoolTimeoutError():
+            logger.error("database_pool_exhausted")
+            return DatabaseUnavailableError("no database connection became free in time")
         case _:
             return InternalError("unexpected server error; see the server log")
 
@@ -53,7 +57,8 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    for error_class in ApiError, RequestValidationError, HTTPException, OperationalError, Exception:
+    database_errors = OperationalError, PoolTimeoutError
+    for error_class in ApiError, RequestValidationError, HTTPException, *database_errors, Exception:
         app.add_exception_handler(error_class, handle_error)
 
 

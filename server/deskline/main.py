@@ -1,5 +1,7 @@
 """The production entry point: `deskline serve`."""
 
+import resource
+
 from deskline.app import create_app
 from deskline.asterisk.phone_server import AsteriskPhoneServer
 from deskline.asterisk.settings import AsteriskSettings
@@ -18,6 +20,14 @@ from deskline.sms.settings import KannelSettings
 from deskline.voicemail.transcription.factory import create_transcriber
 from deskline.voicemail.transcription.settings import SpeechServerSettings
 
+# Each phone's socket is an open file, and a service usually starts with a soft limit of 1,024.
+OPEN_FILE_LIMIT = 65_536
+
+
+def raise_open_file_limit() -> None:
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (min(OPEN_FILE_LIMIT, hard_limit), hard_limit))
+
 
 def run_server() -> None:
     """Raises SettingsError, before it touches the database, if a setting is missing or invalid."""
@@ -31,6 +41,7 @@ def run_server() -> None:
         transcriber=create_transcriber(load_settings(SpeechServerSettings)),
     )
     configure_logging()
+    raise_open_file_limit()
     upgrade_database(settings.database_url)
     app = create_app(settings, gateways, clock)
     app.add_middleware(RequestLogMiddleware)

@@ -33,6 +33,7 @@ class Settings(DatabaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     access_token_ttl_sec: int = Field(default=15 * 60, ge=1)
+    request_limit_per_sec: int = Field(default=100, ge=1)
     ring_timeout_sec: float = Field(default=30, gt=0)
     park_timeout_sec: float = Field(default=120, gt=0)
     media_timeout_sec: float = Field(default=10, gt=0)

@@ -46,6 +46,7 @@ def settings(database_url, tmp_path):
         data_directory=tmp_path / "data",
         # Tests advance the clock by hours, and their devices do not refresh.
         access_token_ttl_sec=30 * 24 * 3600,
+        request_limit_per_sec=1_000_000,
     )
 
 

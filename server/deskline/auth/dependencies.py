@@ -39,7 +39,9 @@ async def authenticate_access_token(
     claims = context.token_signer.verify_token(ACCESS_AUDIENCE, access_token)
     if claims is None:
         raise InvalidAccessTokenError("access token is invalid or expired")
-    return await load_device_session(session, UUID(claims["sid"]))
+    device_session_id = UUID(claims["sid"])
+    context.request_limiter.count_request(device_session_id)
+    return await load_device_session(session, device_session_id)
 
 
 async def get_current_device_session(

@@ -2,10 +2,11 @@ import math
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
+from uuid import UUID
 
-from limits import RateLimitItem, RateLimitItemPerMinute
+from limits import RateLimitItem, RateLimitItemPerMinute, RateLimitItemPerSecond
 from limits.storage import MemoryStorage
-from limits.strategies import MovingWindowRateLimiter
+from limits.strategies import FixedWindowRateLimiter, MovingWindowRateLimiter
 
 from deskline.errors import RateLimitedError
 
@@ -14,6 +15,21 @@ ACCOUNT_AND_ADDRESS_LIMIT = RateLimitItemPerMinute(10, 5)
 ACCOUNT_LIMIT = RateLimitItemPerMinute(100, 60)
 # Counts failures only, since a whole office signs in from one address.
 ADDRESS_FAILURE_LIMIT = RateLimitItemPerMinute(100, 5)
+
+
+class RequestLimiter:
+    """Limits the HTTP requests and socket events of each device session."""
+
+    def __init__(self, limit_per_sec: int) -> None:
+        self._limit = RateLimitItemPerSecond(limit_per_sec)
+        self._limiter = FixedWindowRateLimiter(MemoryStorage())
+
+    def count_request(self, device_session_id: UUID) -> None:
+        """Call it before using the database, so that a refusal costs no connection."""
+        if not self._limiter.hit(self._limit, str(device_session_id)):
+            raise RateLimitedError(
+                f"requests of this device exceed the limit of {self._limit}", retry_after_sec=1
+            )
 
 
 class AttemptLimiter:

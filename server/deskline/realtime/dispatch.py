@@ -37,6 +37,7 @@ async def dispatch_frame(
     try:
         envelope = Envelope.model_validate_json(frame)
         request_id = envelope.request_id
+        context.request_limiter.count_request(connection.device_session_id)
         if len(frame.encode()) > MAX_EVENT_BYTES:
             raise RequestTooLargeError(f"event exceeds {MAX_EVENT_BYTES} bytes")
         if envelope.type == PingEvent().type:
