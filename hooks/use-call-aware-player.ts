@@ -37,10 +37,11 @@ export function useStoredAudioPlayer(fileKey: string, shouldAutoplay: boolean) {
   const { data: uri, isError } = useQuery(query);
   const player = useCallAwarePlayer(uri, shouldAutoplay);
 
-  function retry() {
+  /** Forgets the cached copy, which may be damaged. The next player downloads it again. */
+  function discardCopy() {
     services.adapters.audioCache.deleteFile(fileKey);
-    void services.queryClient.resetQueries({ queryKey: query.queryKey });
+    services.queryClient.removeQueries({ queryKey: query.queryKey });
   }
 
-  return { ...player, hasFailed: isError || player.status.state === "failed", retry };
+  return { ...player, hasFailed: isError || player.status.state === "failed", discardCopy };
 }

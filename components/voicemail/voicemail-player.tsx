@@ -32,7 +32,12 @@ interface VoicemailPlayerProps {
   shouldAutoplay: boolean;
 }
 
-export function VoicemailPlayer({ audioKey, shouldAutoplay }: VoicemailPlayerProps) {
+export function VoicemailPlayer(props: VoicemailPlayerProps) {
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  return <Player key={attemptIndex} {...props} onRetry={() => setAttemptIndex(attemptIndex + 1)} />;
+}
+
+function Player({ audioKey, shouldAutoplay, onRetry }: VoicemailPlayerProps & { onRetry(): void }) {
   const player = useStoredAudioPlayer(audioKey, shouldAutoplay);
   const speaker = useSpeaker();
   const isOnline = useIsOnline();
@@ -44,6 +49,11 @@ export function VoicemailPlayer({ audioKey, shouldAutoplay }: VoicemailPlayerPro
     if (!isLoading) applyRate(rate);
   }, [isLoading, rate]);
 
+  function retry() {
+    player.discardCopy();
+    onRetry();
+  }
+
   if (player.hasFailed) {
     return (
       <Banner
@@ -51,7 +61,7 @@ export function VoicemailPlayer({ audioKey, shouldAutoplay }: VoicemailPlayerPro
         title="Couldn’t load the audio"
         message={isOnline ? undefined : "It isn’t on this phone yet. Connect to play it."}
         className=""
-        action={{ label: "Retry", onPress: player.retry }}
+        action={{ label: "Retry", onPress: retry }}
       />
     );
   }

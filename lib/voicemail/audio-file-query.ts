@@ -11,7 +11,11 @@ export function audioFileQuery(core: CoreServices, fileKey: string) {
     async queryFn() {
       const cachedUri = audioCache.findUri(fileKey);
       if (cachedUri) return cachedUri;
-      const url = await core.queryClient.fetchQuery(signedUrlQuery(core, fileKey));
+      // The URL is used once, so it is not kept.
+      const url = await core.queryClient.fetchQuery({
+        ...signedUrlQuery(core, fileKey),
+        gcTime: 0,
+      });
       return audioCache.downloadFile(fileKey, url);
     },
     staleTime: "static",
