@@ -60,6 +60,17 @@ class PresenceService:
         session.run_after_commit(user_ids.add if is_on_call else user_ids.discard, user_id)
         session.run_after_commit(self.publish_presence, user_id)
 
+    async def publish_connection_change(self, user_id: UUID) -> None:
+        """Call it when one of the user's sockets opens or closes."""
+        # Sockets do not affect a user with a push registration. Without this check, a restart
+        # would broadcast every reconnecting user to every socket.
+        async with self._database.open_session() as session:
+            is_registered = await session.scalar(
+                select(HAS_PUSH_REGISTRATION).select_from(User).where(User.id == user_id)
+            )
+        if not is_registered:
+            await self.publish_presence(user_id)
+
     async def publish_presence(self, user_id: UUID) -> None:
         """Broadcasts the user's presence if it differs from the last broadcast."""
         # The lock keeps an older reading from being sent after a newer one.

@@ -2,8 +2,9 @@ import asyncio
 from contextlib import suppress
 from typing import Any
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from deskline.auth.dependencies import authenticate_access_token, load_device_session
 from deskline.auth.errors import InvalidAccessTokenError
@@ -30,6 +31,8 @@ def create_realtime_router(handlers: ClientEventHandlers) -> APIRouter:
                 await websocket.close(CloseCode.AUTH_TIMEOUT)
             except (ValidationError, InvalidAccessTokenError):
                 await websocket.close(CloseCode.UNAUTHORIZED)
+            except OperationalError:
+                await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
     return router
 
@@ -53,7 +56,7 @@ async def _run_connection(
         async with context.database.open_session() as session:
             device_session = await load_device_session(session, connection.device_session_id)
             connection.role = device_session.user.role
-        context.background_tasks.start_task(context.presence.publish_presence(connection.user_id))
+        _publish_connection_change(context, connection)
         tasks = [
             asyncio.create_task(_read_frames(context, handlers, websocket, connection)),
             asyncio.create_task(_write_frames(websocket, connection)),
@@ -62,12 +65,18 @@ async def _run_connection(
         await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         context.hub.remove_connection(connection)
-        context.background_tasks.start_task(context.presence.publish_presence(connection.user_id))
+        _publish_connection_change(context, connection)
         for task in tasks:
             task.cancel()
         results = await asyncio.gather(*tasks, return_exceptions=True)
     if not any(isinstance(result, Exception) for result in results):
         await websocket.close(connection.close_code.result())
+
+
+def _publish_connection_change(context: AppContext, connection: Connection) -> None:
+    context.background_tasks.start_task(
+        context.presence.publish_connection_change(connection.user_id)
+    )
 
 
 async def _receive_frame(websocket: WebSocket) -> str:

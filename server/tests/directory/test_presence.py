@@ -109,6 +109,15 @@ async def test_user_with_push_registration_stays_online(socket, observer):
 
 
 @pytest.mark.usefixtures("register_push_token")
+async def test_first_socket_of_registered_user_is_not_broadcast(factory, device):
+    colleague_socket = await factory.open_socket(await factory.create_device())
+
+    await factory.open_socket(device)
+
+    assert await drain_presences(colleague_socket) == []
+
+
+@pytest.mark.usefixtures("register_push_token")
 async def test_logout_of_sleeping_phone_makes_user_offline(client, device, socket, observer):
     await socket.close()
 

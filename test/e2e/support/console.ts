@@ -20,7 +20,7 @@ export async function runCommand(args: string[], environment: Record<string, str
   const { stdout } = await promisify(execFile)(
     path.join(SERVER_DIRECTORY, ".venv/bin/deskline"),
     args,
-    { env: { ...process.env, ...environment } },
+    { cwd: SERVER_DIRECTORY, env: { ...process.env, ...environment } },
   );
   return stdout;
 }
