@@ -1,0 +1,67 @@
+import asyncio
+import json
+import resource
+
+import pytest
+
+from deskline.auth.device_sessions import start_device_session
+from deskline.directory.models import User
+from deskline.push.models import PushToken
+from tests.support.programs import require_condition
+
+PHONE_COUNT = 2000
+RECONNECTION_TIMEOUT_SEC = 180
+
+
+@pytest.fixture(autouse=True)
+def raise_open_file_limit():
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    needed_limit = PHONE_COUNT + 500
+    require_condition(hard_limit >= needed_limit, f"the open file limit is below {needed_limit}")
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, needed_limit), hard_limit))
+
+
+@pytest.fixture
+def server_command_prefix():
+    """systemd starts a service with this soft limit."""
+    return ["sh", "-c", 'ulimit -S -n 1024 && exec "$@"', "sh"]
+
+
+@pytest.fixture
+async def access_tokens(context):
+    """Each is of a different user, whose phone has registered for pushes."""
+    users = [
+        User(name=number, username=number, email=f"{number}@example.com", extension=number)
+        for number in map(str, range(5000, 5000 + PHONE_COUNT))
+    ]
+    async with context.database.open_session() as session:
+        session.add_all(users)
+        await session.flush()
+        token_pairs = [await start_device_session(context, session, user) for user in users]
+        session.add_all(
+            PushToken(
+                device_session_id=tokens.device_session_id,
+                user_id=user.id,
+                kind="fcm",
+                token=user.username,
+                environment="production",
+                registered_at=context.clock.get_time(),
+            )
+            for user, tokens in zip(users, token_pairs, strict=True)
+        )
+    return [tokens.access_token for tokens in token_pairs]
+
+
+async def test_phones_that_connect_at_once_all_get_the_next_event(harness, access_tokens):
+    async def wait_for_note(socket):
+        async for frame in socket:
+            if json.loads(frame).get("statusNote") == "Back":
+                return socket
+
+    async with asyncio.timeout(RECONNECTION_TIMEOUT_SEC):
+        sockets = await asyncio.gather(*map(harness.open_socket, access_tokens))
+        await sockets[0].send(
+            json.dumps({"type": "presence.set", "status": "busy", "note": "Back"})
+        )
+
+        assert await asyncio.gather(*map(wait_for_note, sockets)) == sockets
