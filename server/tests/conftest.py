@@ -1,8 +1,11 @@
+import gc
 from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
 from httpx import ASGITransport, AsyncClient
+from pwdlib import PasswordHash
+from pwdlib.hashers.argon2 import Argon2Hasher
 
 from deskline.app import create_app
 from deskline.context import Gateways
@@ -12,13 +15,25 @@ from dev.fake_mailer import FakeMailer
 from dev.fake_push_sender import FakePushSender
 from dev.fake_sms_gateway import FakeSmsGateway
 from tests.support.clock import FakeClock, advance_time_and_run_jobs
-from tests.support.databases import create_temporary_database
+from tests.support.databases import create_reusable_database, create_temporary_database
 from tests.support.factory import Factory
 from tests.support.phone_server_stub import PhoneServerStub
 from tests.support.programs import find_free_port
 from tests.support.transcriber_stub import TranscriberStub
 
 pytest_plugins = ["tests.support.asterisk_fixtures"]
+
+
+def pytest_collection_finish():
+    """Keeps the garbage collector from scanning the imported modules again in every test."""
+    gc.freeze()
+
+
+@pytest.fixture(autouse=True)
+def cheap_password_hashing(monkeypatch):
+    """A hash names its own parameters, so a server in another process verifies it too."""
+    hasher = Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1)
+    monkeypatch.setattr("deskline.auth.passwords.ARGON2", PasswordHash([hasher]))
 
 
 @pytest.fixture(scope="session")
@@ -28,10 +43,20 @@ def template_database_url():
         yield url
 
 
+@pytest.fixture(scope="session")
+def reusable_database(template_database_url):
+    with create_reusable_database(template_database_url) as database:
+        yield database
+
+
 @pytest.fixture
-def database_url(template_database_url):
-    with create_temporary_database(template_database_url) as url:
-        yield url
+def database_url(request, template_database_url, reusable_database):
+    if request.node.get_closest_marker("private_database"):
+        with create_temporary_database(template_database_url) as url:
+            yield url
+    else:
+        reusable_database.reset()
+        yield reusable_database.url
 
 
 @pytest.fixture

@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import text
 
 from deskline.directory.models import ManualStatus
@@ -169,6 +170,7 @@ async def test_call_of_a_removed_user_ends(harness, context, alice, bob):
     assert await alice_call.get_fields("endReason") == "remote_hung_up"
 
 
+@pytest.mark.private_database
 async def test_hang_up_during_a_database_failure_is_applied_later(harness, context, alice, logs):
     channel = await harness.receive_external_call("101")
     call = await alice.answer_call()

@@ -43,6 +43,7 @@ async def test_phone_server_problem_says_what_to_fix(client, phone_server, field
     assert expected_advice in find_check(response, "Phone server")["detail"]
 
 
+@pytest.mark.private_database
 async def test_unreachable_database_is_reported(client, context):
     await context.background_tasks.wait_until_idle()
     engine = context.database.engine

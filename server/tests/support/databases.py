@@ -5,6 +5,8 @@ from contextlib import contextmanager
 import psycopg
 from sqlalchemy import make_url
 
+from deskline.database import Base
+
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost/deskline"))
 
 
@@ -27,3 +29,37 @@ def create_temporary_database(template_url=None):
         yield get_database_url(name)
     finally:
         run_maintenance_statement(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+class ReusableDatabase:
+    """A migrated database that tests use in turn. Resetting it is far cheaper than cloning it."""
+
+    def __init__(self, url, connection):
+        self.url = url
+        self._connection = connection
+        # A commit then does not wait for the disk. Only a crash of PostgreSQL could show it.
+        connection.execute(f"ALTER DATABASE {connection.info.dbname} SET synchronous_commit = off")
+        connection.execute("SET synchronous_commit = off")
+        connection.execute("CREATE TEMPORARY TABLE initial_company AS TABLE company")
+
+    def reset(self):
+        """Closes every other connection, and leaves only the rows that the migrations insert."""
+        table_names = [table.name for table in reversed(Base.metadata.sorted_tables)]
+        self._connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND usename = current_user"
+            " AND pid <> pg_backend_pid()"
+        )
+        self._connection.execute(";".join(f"DELETE FROM {name}" for name in table_names))
+        # Without it, the space that earlier tests freed would decide the order of unsorted rows.
+        self._connection.execute(f"VACUUM {', '.join(table_names)}")
+        self._connection.execute("INSERT INTO company TABLE initial_company")
+
+
+@contextmanager
+def create_reusable_database(template_url):
+    with (
+        create_temporary_database(template_url) as url,
+        psycopg.connect(url, autocommit=True) as connection,
+    ):
+        yield ReusableDatabase(url, connection)
