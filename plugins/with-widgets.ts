@@ -49,6 +49,7 @@ const withWidgets: ConfigPlugin = (config) =>
           targetCellWidth: isWide ? 4 : 2,
           targetCellHeight: 2,
           resizeMode: "horizontal|vertical",
+          previewImage: `./assets/widgets/${name.toLowerCase()}.png`,
         })),
       },
     ],
