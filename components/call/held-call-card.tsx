@@ -2,7 +2,6 @@ import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useCallCommand } from "@/hooks/use-call-command";
 import { useCallParty } from "@/hooks/use-calls";
@@ -18,7 +17,7 @@ export function HeldCallCard({ call }: { call: ActiveCall }) {
   const swap = useCallCommand(() => calls.resumeCall(call.id));
 
   return (
-    <Card className="mx-4 min-h-[60px] flex-row items-center gap-3 py-2 pl-3 pr-2">
+    <View className="mx-4 min-h-[60px] flex-row items-center gap-3 rounded-card bg-foreground/10 py-2 pl-3 pr-2">
       <Avatar id={avatarId} name={name} size={40} />
       <View className="flex-1">
         <Text variant="rowTitle" numberOfLines={1}>
@@ -37,6 +36,6 @@ export function HeldCallCard({ call }: { call: ActiveCall }) {
           onPress={() => swap.runCommand()}
         />
       )}
-    </Card>
+    </View>
   );
 }
