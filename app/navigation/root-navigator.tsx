@@ -24,7 +24,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 /** The session's status selects the routes. When they change, the first route of the set opens. */
 export function RootNavigator() {
-  const { navigation } = useServices();
+  const { ref: navigationRef, openPendingRoute } = useServices().navigation;
   const status = useSession((session) => session.status);
   const needsPermissionStep = useNeedsPermissionStep();
   const theme = useNavigationTheme();
@@ -35,11 +35,11 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
-      ref={navigation.ref}
+      ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={navigation.openPendingRoute}
-      onStateChange={navigation.openPendingRoute}
+      onReady={openPendingRoute}
+      onStateChange={openPendingRoute}
     >
       <StatusBar style="auto" />
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderCallBarLayout}>

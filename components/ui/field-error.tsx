@@ -5,11 +5,11 @@ import { Text } from "./text";
 
 export function FieldError({ message }: { message: string }) {
   return (
-    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <View className="flex-row gap-1.5">
       <View className="pt-px">
         <Icon name="error" size={16} color="danger" />
       </View>
-      <Text variant="secondary" color="danger" className="flex-1">
+      <Text role="alert" aria-live="polite" variant="secondary" color="danger" className="flex-1">
         {message}
       </Text>
     </View>
