@@ -20,6 +20,7 @@ from deskline.errors import (
 
 logger = structlog.get_logger()
 
+DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
 ERROR_CLASS_BY_STATUS_CODE: dict[int, type[ApiError]] = {
     404: NotFoundError,
     405: MethodNotAllowedError,
@@ -57,8 +58,7 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    database_errors = OperationalError, PoolTimeoutError
-    for error_class in ApiError, RequestValidationError, HTTPException, *database_errors, Exception:
+    for error_class in ApiError, RequestValidationError, HTTPException, *DATABASE_ERRORS, Exception:
         app.add_exception_handler(error_class, handle_error)
 
 

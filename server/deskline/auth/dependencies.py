@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from fastapi import Depends
@@ -33,15 +33,19 @@ async def load_device_session(session: AsyncSession, device_session_id: UUID) ->
     return device_session
 
 
-async def authenticate_access_token(
-    context: AppContext, session: AsyncSession, access_token: str
-) -> DeviceSession:
+class AccessClaims(NamedTuple):
+    user_id: UUID
+    device_session_id: UUID
+
+
+def accept_access_token(context: AppContext, access_token: str) -> AccessClaims:
+    """Verifies the token and counts the request. `load_device_session` detects a revocation."""
     claims = context.token_signer.verify_token(ACCESS_AUDIENCE, access_token)
     if claims is None:
         raise InvalidAccessTokenError("access token is invalid or expired")
     device_session_id = UUID(claims["sid"])
     context.request_limiter.count_request(device_session_id)
-    return await load_device_session(session, device_session_id)
+    return AccessClaims(UUID(claims["sub"]), device_session_id)
 
 
 async def get_current_device_session(
@@ -49,7 +53,8 @@ async def get_current_device_session(
 ) -> DeviceSession:
     if credentials is None:
         raise InvalidAccessTokenError("Authorization header with a bearer token is missing")
-    device_session = await authenticate_access_token(context, session, credentials.credentials)
+    claims = accept_access_token(context, credentials.credentials)
+    device_session = await load_device_session(session, claims.device_session_id)
     # Returns the connection to the pool until the route needs one.
     await session.commit()
     return device_session

@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from fastapi import status
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from deskline.paging import PAGE_SIZE
@@ -58,6 +59,15 @@ async def test_socket_events_above_the_rate_are_refused(factory, device):
         socket.send_event({"type": "ping"})
 
     assert (await socket.receive_event("error"))["error"]["code"] == "rate_limited"
+
+
+async def test_sockets_above_the_rate_are_told_to_try_again_later(factory, device):
+    sockets = [await factory.open_socket() for _ in range(BURST_SIZE)]
+
+    for socket in sockets:
+        socket.send_event({"type": "auth", "accessToken": device.tokens.access_token})
+
+    assert await sockets[-1].wait_until_closed() == status.WS_1013_TRY_AGAIN_LATER
 
 
 async def test_page_size_above_the_limit_is_refused(device):

@@ -54,9 +54,9 @@ async def access_tokens(context):
 
 async def test_phones_that_connect_at_once_all_get_the_next_event(harness, access_tokens):
     async def wait_for_note(socket):
-        async for frame in socket:
-            if json.loads(frame).get("statusNote") == "Back":
-                return socket
+        while json.loads(await socket.recv()).get("statusNote") != "Back":
+            pass
+        return socket
 
     async with asyncio.timeout(RECONNECTION_TIMEOUT_SEC):
         sockets = await asyncio.gather(*map(harness.open_socket, access_tokens))
