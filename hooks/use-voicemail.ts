@@ -10,6 +10,12 @@ import { useServices } from "./use-services";
 
 const PREFETCHED_AUDIO_COUNT = 3;
 const UNDO_DURATION_MS = 8_000;
+/** Puts the action beside the title, so that the toast covers no voicemail. */
+const SINGLE_ROW_TOAST_STYLES = {
+  toast: { paddingVertical: 8 },
+  textContainer: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  buttons: { marginTop: 0 },
+} as const;
 
 export function showVoicemailError(error: unknown): void {
   toast.error(getVoicemailErrorText(error));
@@ -49,7 +55,8 @@ export function useDeleteVoicemail() {
   return useMutation({
     mutationFn: mailbox.deleteVoicemail,
     onSuccess(_result, voicemail) {
-      const toastId = toast("Voicemail deleted", {
+      const toastId = toast.success("Voicemail deleted", {
+        styles: SINGLE_ROW_TOAST_STYLES,
         duration: UNDO_DURATION_MS,
         action: {
           label: "Undo",

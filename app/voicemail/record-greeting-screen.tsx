@@ -41,7 +41,7 @@ export function RecordGreetingScreen({ navigation }: RootScreenProps<"RecordGree
   }
 
   function getHint(): string {
-    if (draft) return "Listen to it, then save it or record it again.";
+    if (draft) return "Listen to it before you save it.";
     if (hasCall) return "You can record after your call.";
     if (isRecording) return `Recording stops by itself at ${formatDuration(MAX_GREETING_SEC)}.`;
     return "Say who you are and when you’ll call back. You have up to 2 minutes.";

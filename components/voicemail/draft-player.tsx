@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { AudioScrubber } from "@/components/ui/audio-scrubber";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
@@ -15,8 +17,10 @@ export function DraftPlayer({ uri, durationSec }: { uri: string; durationSec: nu
         disabled={hasCall}
         onPress={isPlaying ? pause : play}
       />
-      {/* A recorder may write no duration into its file. */}
-      <AudioScrubber status={{ ...status, durationSec }} onSeek={seekTo} />
+      <View className="flex-1">
+        {/* A recorder may write no duration into its file. */}
+        <AudioScrubber status={{ ...status, durationSec }} onSeek={seekTo} />
+      </View>
     </Card>
   );
 }

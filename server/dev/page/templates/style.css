@@ -66,5 +66,6 @@ button { border: 0; background: var(--primary-fill); color: white; font-weight: 
 button.secondary { background: var(--control); color: var(--foreground); }
 button:active { opacity: 0.7; }
 output { align-self: center; color: var(--success); font-size: 13px; }
+output:empty { position: absolute; }
 .error { color: var(--danger); }
 dl { display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; }
