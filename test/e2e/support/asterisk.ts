@@ -12,6 +12,8 @@ export interface AsteriskInstance {
   /** The settings that point the Deskline server at this instance. */
   environment: Record<string, string>;
   asteriskPid: number;
+  /** Holds its configuration in etc/ and its certificate in keys/. */
+  directory: string;
   trunk?: BaresipPhone & { number: string };
   deskPhone?: BaresipPhone & { endpointName: string };
   stop(): Promise<void>;
