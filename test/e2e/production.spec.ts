@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 
 import { AdminConsole } from "./support/console";
-import { expect, test as base } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
 import { ServerProcess } from "./support/server-process";
 import { startSmtpServer } from "./support/smtp-server";
@@ -14,31 +14,28 @@ const USERS = [
   { id: "", name: "Ben Okafor", username: "ben", extension: "202", password: PASSWORD },
 ];
 
-const test = base.extend<{
-  smtpServer: Awaited<ReturnType<typeof startSmtpServer>>;
-  productionServer: ServerProcess;
-}>({
-  async smtpServer({}, provide) {
-    const smtpServer = await startSmtpServer();
-    await provide(smtpServer);
-    await smtpServer.stop();
-  },
-
-  async productionServer({ asterisk, smtpServer }, provide) {
-    const server = await ServerProcess.create("deskline.main", {
-      PUBLIC_URL,
-      SECRET_KEY: randomBytes(32).toString("hex"),
-      ...asterisk?.environment,
-      ...smtpServer.environment,
-    });
-    await server.start();
-    await provide(server);
-    await server.dispose();
-  },
-});
-
 // A distinct worker option gives this file its own Asterisk, and the dev entry is kept off it.
 test.use({ serverEnvironment: { ASTERISK_URL: "" } });
+
+let smtpServer: Awaited<ReturnType<typeof startSmtpServer>>;
+let productionServer: ServerProcess;
+
+test.beforeAll(async ({ asterisk }) => {
+  smtpServer = await startSmtpServer();
+  productionServer = await ServerProcess.create("deskline.main", {
+    PUBLIC_URL,
+    SECRET_KEY: randomBytes(32).toString("hex"),
+    ...asterisk?.environment,
+    ...smtpServer.environment,
+  });
+  await productionServer.start();
+});
+
+// Neither exists if the test was skipped.
+test.afterAll(async () => {
+  await productionServer?.dispose();
+  await smtpServer?.stop();
+});
 
 /** A phone needs no CORS, so production sends no such header. The preview needs it. */
 async function allowPreviewOrigin({ page }: Phone, serverUrl: string): Promise<void> {
@@ -64,8 +61,6 @@ async function setUpFromLink(phone: Phone, serverUrl: string, link: string): Pro
 test("users invited on a new production server call each other @asterisk-only", async ({
   browser,
   createPhone,
-  productionServer,
-  smtpServer,
 }) => {
   const adminConsole = await AdminConsole.open(browser, productionServer, "admin");
   for (const user of USERS) await adminConsole.submitUser(user);

@@ -49,6 +49,8 @@ def mount_console(app: FastAPI, context: AppContext, health_monitor: HealthMonit
     def format_relative_time(time: datetime) -> str:
         return format_timedelta(time - context.clock.get_time(), add_direction=True, locale="en")
 
+    # Otherwise each table cell checks its template file for changes.
+    console.templates.env.auto_reload = False
     console.templates.env.filters.update(
         relative_time=format_relative_time, phone_number=format_number
     )

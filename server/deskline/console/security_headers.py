@@ -21,6 +21,12 @@ class SecurityHeadersMiddleware:
                 if headers.get("Content-Type", "").startswith("text/html"):
                     # Pages show setup codes and personal data.
                     headers["Cache-Control"] = "no-store"
+                elif _is_versioned_asset(scope) and message["status"] == 200:
+                    headers["Cache-Control"] = "max-age=86400"
             await send(message)
 
         await self.app(scope, receive, send_with_headers)
+
+
+def _is_versioned_asset(scope: Scope) -> bool:
+    return "/static/" in scope["path"] and scope["query_string"].startswith(b"v=")

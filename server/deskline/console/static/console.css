@@ -121,3 +121,8 @@ td[data-column="name"] {
 .setup-code img + div {
   flex: 1 1 260px;
 }
+
+.cell-text {
+  display: block;
+  max-width: 22em;
+}
