@@ -53,8 +53,21 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontSize: 10, lineHeight: 14, fontWeight: "600", marginHorizontal: -5 },
-        tabBarBadgeStyle: { color: colors.onFill, fontSize: 11, fontWeight: "700" },
+        // The labels use the items' padding too, so that six fit at 320 pt.
+        tabBarLabelStyle: {
+          fontSize: 10,
+          lineHeight: 14,
+          fontWeight: "600",
+          marginHorizontal: -5,
+          maxWidth: 96,
+        },
+        tabBarBadgeStyle: {
+          color: colors.onFill,
+          fontSize: 11,
+          fontWeight: "700",
+          top: -4,
+          end: -8,
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: 2,
