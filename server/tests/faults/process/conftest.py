@@ -1,6 +1,6 @@
 """These tests share one production server, one Asterisk and one database per worker."""
 
-import random
+import os
 
 import pytest
 from pydantic import SecretStr
@@ -30,7 +30,8 @@ def database_url(template_database_url):
 @pytest.fixture(scope="session")
 def rtp_ports():
     """Lies above the range of the other tests' Asterisk, and below the ephemeral ports."""
-    first_port = random.randrange(20_050, 32_000, RTP_PORT_COUNT)
+    first_ports = range(20_050, 32_000, RTP_PORT_COUNT)
+    first_port = first_ports[os.getpid() % len(first_ports)]
     return range(first_port, first_port + RTP_PORT_COUNT)
 
 
@@ -84,7 +85,8 @@ async def server(asterisk, server_process, server_overrides, server_command_pref
     await server_process.start()
     yield server_process
     # pytest shows this output if the test has failed.
-    print(server_process.log_path.read_text()[-10_000:])
+    lines = server_process.log_path.read_text().splitlines()
+    print(*(line for line in lines if '"level": "info"' not in line), sep="\n")
 
 
 @pytest.fixture
