@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
@@ -18,7 +19,11 @@ export function useIsSmsEnabled(): boolean {
 }
 
 export function useConversationList(filter: ConversationFilter) {
-  const query = useInfiniteQuery(conversationListQuery(useServices().api, filter));
+  const query = useInfiniteQuery({
+    ...conversationListQuery(useServices().api, filter),
+    // A list that is behind an open conversation would re-render for each of its messages.
+    subscribed: useIsFocused(),
+  });
   const { data } = query;
   const conversations = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   return { query, conversations };

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from "react";
-import { FlatList, View } from "react-native";
+import { View, VirtualizedList } from "react-native";
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { IconButton } from "@/components/ui/icon-button";
@@ -22,7 +22,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
   const { id: conversationId, kind } = conversation;
   const { messages } = useServices();
   const { query, rows } = useTimeline(conversation);
-  const listRef = useRef<FlatList<TimelineRow>>(null);
+  const listRef = useRef<VirtualizedList<TimelineRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const [messageIdToDelete, setMessageIdToDelete] = useState<string>();
   const newestOwnKey = rows[0]?.isOwn ? rows[0].key : undefined;
@@ -39,6 +39,20 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
     [messages, conversationId],
   );
 
+  // A stable function keeps a change of read state from re-rendering every cell. FlatList would
+  // wrap it in a new one on each render.
+  const renderRow = useCallback(
+    ({ item: { key, ...row } }: { item: TimelineRow }) => (
+      <MessageRow
+        {...row}
+        isSenderShown={kind !== "chat"}
+        onRetry={retryMessage}
+        onDelete={setMessageIdToDelete}
+      />
+    ),
+    [kind, retryMessage],
+  );
+
   function deleteMessage() {
     if (messageIdToDelete) void messages.outbox.deleteMessage(messageIdToDelete);
     setMessageIdToDelete(undefined);
@@ -53,21 +67,17 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
 
   return (
     <View className="flex-1">
-      <FlatList
+      <VirtualizedList<TimelineRow>
         ref={listRef}
         inverted
         aria-label="Conversation"
         data={rows}
-        renderItem={({ item: { key, ...row } }) => (
-          <MessageRow
-            {...row}
-            isSenderShown={kind !== "chat"}
-            onRetry={retryMessage}
-            onDelete={setMessageIdToDelete}
-          />
-        )}
+        getItem={(data, index) => data[index]}
+        getItemCount={(data) => data.length}
+        keyExtractor={({ key }) => key}
+        renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={11}
+        windowSize={7}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

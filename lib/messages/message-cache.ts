@@ -17,9 +17,12 @@ import {
 import { type Conversation, getConversationFilter, type Message } from "./types";
 
 const FILTERS = ["chat", "sms"] as const;
+/** Long enough for an open conversation to mark a new message read, so no badge flashes. */
+const UNREAD_REFETCH_DELAY_MS = 300;
 
 /** Keeps the cached conversations and messages in step with the server's events. */
 export function createMessageCache({ api, queryClient, realtime, session }: CoreServices) {
+  let unreadRefetchTimer: ReturnType<typeof setTimeout> | undefined;
   const getListKey = (filter: (typeof FILTERS)[number]) =>
     conversationListQuery(api, filter).queryKey;
 
@@ -78,7 +81,10 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
   }
 
   function refetchUnreadCounts() {
-    void queryClient.invalidateQueries(unreadCountsQuery(api));
+    unreadRefetchTimer ??= setTimeout(() => {
+      unreadRefetchTimer = undefined;
+      void queryClient.invalidateQueries(unreadCountsQuery(api));
+    }, UNREAD_REFETCH_DELAY_MS);
   }
 
   realtime.on("message.new", ({ message, unread }) => {

@@ -1,5 +1,3 @@
-import dayjs from "dayjs";
-
 import { SMS_FAILURE_TEXTS } from "./error-text";
 import type { OutboxItem } from "./outbox-store";
 import type { Message } from "./types";
@@ -66,6 +64,10 @@ function convertOutboxItem(item: OutboxItem, userId: string | null): TimelineMes
   };
 }
 
+function isSameDay(older: TimelineMessage, newer: TimelineMessage): boolean {
+  return new Date(older.sentAt).toDateString() === new Date(newer.sentAt).toDateString();
+}
+
 function isSameGroup(older?: TimelineMessage, newer?: TimelineMessage): boolean {
   if (!older || !newer || newer.state === "failed") return false;
   return (
@@ -73,7 +75,7 @@ function isSameGroup(older?: TimelineMessage, newer?: TimelineMessage): boolean 
     (older.isOwn || older.senderName === newer.senderName) &&
     older.state === newer.state &&
     Date.parse(newer.sentAt) - Date.parse(older.sentAt) <= MAX_GROUP_GAP_MS &&
-    dayjs(older.sentAt).isSame(newer.sentAt, "day")
+    isSameDay(older, newer)
   );
 }
 
@@ -108,7 +110,7 @@ export function buildTimeline(input: TimelineInput): TimelineRow[] {
     const [newer, older] = [messages[index - 1], messages[index + 1]];
     return {
       ...message,
-      isFirstOfDay: !older || !dayjs(older.sentAt).isSame(message.sentAt, "day"),
+      isFirstOfDay: !older || !isSameDay(older, message),
       isFirstUnread: message === firstUnread,
       isFirstInGroup: message === firstUnread || !isSameGroup(older, message),
       isLastInGroup: newer === firstUnread || !isSameGroup(message, newer),
