@@ -31,10 +31,11 @@ class ChannelKind(StrEnum):
     DIALED = "dialed"
 
 
-@dataclass(frozen=True)
+@dataclass
 class _Channel:
     channel_id: str
     kind: ChannelKind
+    far_end_cause_code: int | None = None
 
 
 @dataclass(frozen=True)
@@ -110,13 +111,17 @@ class ChannelTracker:
                 return events.ChannelAnswered(channel.channel_id)
             case {"type": "ChannelDtmfReceived", "digit": digit}:
                 return events.DtmfReceived(channel.channel_id, digit)
+            # After a quick refusal, ChannelDestroyed can report a normal end instead of this cause.
+            case {"type": "ChannelHangupRequest", "cause": cause_code} if not ari_event.get("soft"):
+                channel.far_end_cause_code = channel.far_end_cause_code or cause_code
             # ARI sends ChannelDestroyed, which has the cause, only for channels that it created.
             case {"type": "StasisEnd"} if not is_dialed:
                 self.remove(asterisk_id)
                 return events.ChannelEnded(channel.channel_id)
             case {"type": "ChannelDestroyed", "cause": cause_code}:
                 self.remove(asterisk_id)
-                return events.ChannelEnded(channel.channel_id, _get_hang_up_cause(cause_code))
+                cause = _get_hang_up_cause(channel.far_end_cause_code or cause_code)
+                return events.ChannelEnded(channel.channel_id, cause)
         return None
 
     def _handle_stasis_start(
