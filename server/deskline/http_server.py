@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -6,6 +8,15 @@ from deskline.settings import Settings
 # A larger frame closes the socket. Below it, an oversized event gets an error reply.
 MAX_SOCKET_FRAME_BYTES = 1024 * 1024
 SHUTDOWN_TIMEOUT_SEC = 10
+# More objects than the largest response allocates, so that few outlive a collection.
+GARBAGE_COLLECTION_THRESHOLD = 50_000
+
+
+def run_http_server(app: ASGIApp, settings: Settings) -> None:
+    # A full collection stops every request. Scanning the imported modules alone takes 100 ms.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    create_http_server(app, settings).run()
 
 
 def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:

@@ -7,7 +7,7 @@ from deskline.asterisk.phone_server import AsteriskPhoneServer
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.clock import SystemClock
 from deskline.context import Gateways
-from deskline.http_server import create_http_server
+from deskline.http_server import run_http_server
 from deskline.logs import RequestLogMiddleware, configure_logging
 from deskline.mail.settings import SmtpSettings
 from deskline.mail.smtp_mailer import create_mailer
@@ -45,7 +45,7 @@ def run_server() -> None:
     upgrade_database(settings.database_url)
     app = create_app(settings, gateways, clock)
     app.add_middleware(RequestLogMiddleware)
-    create_http_server(app, settings).run()
+    run_http_server(app, settings)
 
 
 if __name__ == "__main__":

@@ -14,7 +14,7 @@ from deskline.asterisk.phone_server import AsteriskPhoneServer
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.clock import SystemClock
 from deskline.context import Gateways
-from deskline.http_server import create_http_server
+from deskline.http_server import run_http_server
 from deskline.logs import configure_logging
 from deskline.migrations import upgrade_database
 from deskline.phone_server.protocol import PhoneServer
@@ -98,7 +98,7 @@ def main() -> None:
     upgrade_database(settings.database_url)
     configure_logging()
     logging.getLogger().setLevel(settings.log_level)
-    create_http_server(allow_preview_origin(create_dev_app(settings)), settings).run()
+    run_http_server(allow_preview_origin(create_dev_app(settings)), settings)
 
 
 if __name__ == "__main__":

@@ -1,8 +1,9 @@
+from dataclasses import dataclass
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, with_config
 
 from deskline.directory.models import ForwardingMode, ManualStatus, Role
 from deskline.schemas import ApiModel
@@ -24,7 +25,10 @@ class Presence(StrEnum):
     OFFLINE = "offline"
 
 
-class Colleague(ApiModel):
+# A response holds thousands, and a dataclass is built several times faster than a model.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class Colleague:
     id: UUID
     name: str
     extension: str

@@ -1,4 +1,3 @@
-import asyncio
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
@@ -44,15 +43,15 @@ class MediaWatchdog:
             for leg in legs
             if not (leg.is_holding and context.hub.is_user_connected(leg.user_id))
         ]
-        progresses = await asyncio.gather(*map(self._measure_progress, channel_ids))
-        self._progress_by_channel_id = {
-            channel_id: progress
-            for channel_id, progress in zip(channel_ids, progresses, strict=True)
-            if progress
-        }
         cutoff_time = context.clock.get_time() - timedelta(
             seconds=context.settings.media_timeout_sec
         )
+        # One at a time, since a request for every leg at once would delay the calls being set up.
+        self._progress_by_channel_id = {
+            channel_id: progress
+            for channel_id in channel_ids
+            if (progress := await self._measure_progress(channel_id))
+        }
         for channel_id, progress in self._progress_by_channel_id.items():
             if progress.observed_at <= cutoff_time:
                 await self._end_call(channel_id, CallEndReason.MEDIA_TIMEOUT)
