@@ -1,4 +1,5 @@
 import json
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import make_url
@@ -84,3 +85,19 @@ async def test_hang_up_during_the_outage_ends_the_call_afterwards(proxy, server,
     await proxy.start()
 
     assert await wait_for_call_end(call) == "remote_hung_up"
+
+
+async def test_deadline_that_passed_during_the_outage_fires(harness, proxy, alice, bob, carol):
+    await harness.update_user(
+        bob, forwarding_mode="no_answer", forwarding_target="103", forwarding_ring_sec=3
+    )
+    await alice.start_call("102")
+    proxy.stop()
+    [deadline_at] = [
+        party.deadline_at for party in await harness.list_live_parties() if party.deadline_at
+    ]
+    await wait_until(lambda: harness.context.clock.get_time() > deadline_at + timedelta(seconds=1))
+
+    await proxy.start()
+
+    assert await wait_until(carol.find_ringing_call, "the forwarded call to ring")
