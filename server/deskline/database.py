@@ -24,7 +24,8 @@ CONNECTION_PARAMETERS: dict[str, Any] = {
     "keepalives_interval": 2,
     "keepalives_count": 3,
     "tcp_user_timeout": 10_000,
-    "options": "-c timezone=UTC -c tcp_keepalives_idle=4 -c tcp_keepalives_interval=2"
+    # JIT compilation starts on a high cost estimate, and takes 250 ms for a query that runs in 5.
+    "options": "-c timezone=UTC -c jit=off -c tcp_keepalives_idle=4 -c tcp_keepalives_interval=2"
     " -c tcp_keepalives_count=3 -c tcp_user_timeout=10000",
 }
 

@@ -1,12 +1,13 @@
 import math
 import time
+from collections import Counter
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from limits import RateLimitItem, RateLimitItemPerMinute, RateLimitItemPerSecond
+from limits import RateLimitItem, RateLimitItemPerMinute
 from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter, MovingWindowRateLimiter
+from limits.strategies import MovingWindowRateLimiter
 
 from deskline.errors import RateLimitedError
 
@@ -18,17 +19,26 @@ ADDRESS_FAILURE_LIMIT = RateLimitItemPerMinute(100, 5)
 
 
 class RequestLimiter:
-    """Limits the HTTP requests and socket events of each device session."""
+    """Limits the HTTP requests and socket events of each device session.
+
+    It does not use `MemoryStorage`, which would start a thread for most requests.
+    """
 
     def __init__(self, limit_per_sec: int) -> None:
-        self._limit = RateLimitItemPerSecond(limit_per_sec)
-        self._limiter = FixedWindowRateLimiter(MemoryStorage())
+        self._limit_per_sec = limit_per_sec
+        self._window_end_time = 0.0
+        self._request_counts: Counter[UUID] = Counter()
 
     def count_request(self, device_session_id: UUID) -> None:
         """Call it before using the database, so that a refusal costs no connection."""
-        if not self._limiter.hit(self._limit, str(device_session_id)):
+        if (now := time.monotonic()) >= self._window_end_time:
+            self._window_end_time = now + 1
+            self._request_counts.clear()
+        self._request_counts[device_session_id] += 1
+        if self._request_counts[device_session_id] > self._limit_per_sec:
             raise RateLimitedError(
-                f"requests of this device exceed the limit of {self._limit}", retry_after_sec=1
+                f"requests of this device exceed the limit of {self._limit_per_sec} per second",
+                retry_after_sec=1,
             )
 
 
