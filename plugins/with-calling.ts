@@ -68,6 +68,8 @@ const withAndroidCallComponents: ConfigPlugin = (config) =>
           "android:label": "@string/app_name",
           "android:exported": "true",
           "android:permission": "android.permission.BIND_TELECOM_CONNECTION_SERVICE",
+          // From the background, Android grants this type only to a service that the system starts.
+          "android:foregroundServiceType": "microphone",
         },
         "intent-filter": [createIntentFilter("android.telecom.ConnectionService")],
       },

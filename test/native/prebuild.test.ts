@@ -108,6 +108,12 @@ describe("the Android app", () => {
     });
   });
 
+  it("lets the connection service use the microphone in the background", () => {
+    expect(findService("io.wazo.callkeep.VoiceConnectionService").$).toMatchObject({
+      "android:foregroundServiceType": "microphone",
+    });
+  });
+
   it("declares the call service's foreground types", () => {
     expect(findService("app.deskline.platform.CallService").$).toMatchObject({
       "android:foregroundServiceType": "phoneCall|microphone|camera",
@@ -147,6 +153,17 @@ describe("the Android app", () => {
   it("links the local module", () => {
     expect(JSON.stringify(findLocalModule("android"))).toContain(
       "app.deskline.platform.DesklineNativeModule",
+    );
+  });
+
+  it("does not link expo-widgets, whose WorkManager classes react-native-android-widget repeats", () => {
+    const packageNames = project.resolveModules("android").map((module) => module.packageName);
+    expect(packageNames).not.toContain("expo-widgets");
+  });
+
+  it("does not link react-native-watch-connectivity, whose Kotlin stub does not compile", () => {
+    expect(project.listReactNativeModules("android")).not.toContain(
+      "react-native-watch-connectivity",
     );
   });
 

@@ -37,12 +37,14 @@ export function runPrebuild(buildSettings) {
   runProgram("expo", ["prebuild", "--no-install"]);
 
   const readText = (filePath) => readFileSync(path.join(directory, filePath), "utf8");
+  const runAutolinking = (command, platform) =>
+    JSON.parse(runProgram("expo-modules-autolinking", [command, "-p", platform, "--json"]));
   return {
     readText,
     readPlist: (filePath) => plist.parse(readText(filePath)),
-    resolveModules: (platform) =>
-      JSON.parse(runProgram("expo-modules-autolinking", ["resolve", "-p", platform, "--json"]))
-        .modules,
+    resolveModules: (platform) => runAutolinking("resolve", platform).modules,
+    listReactNativeModules: (platform) =>
+      Object.keys(runAutolinking("react-native-config", platform).dependencies),
     remove: () => rmSync(directory, { recursive: true }),
   };
 }
