@@ -19,6 +19,18 @@ export interface CallPlatform extends Pick<
   listAudioRoutes(lastOutput: string | null): Promise<AudioRoute[]>;
 }
 
+const ANDROID_SETTINGS = {
+  imageName: "notification_icon",
+  // Gives a call that is answered on the lock screen its microphone. The notification is the same
+  // as that of CallService.kt. callkeep looks for the icon among the mipmaps unless a type is given.
+  foregroundService: {
+    channelId: "ongoing_call",
+    channelName: "Call in progress",
+    notificationTitle: "Call in progress",
+    notificationIcon: "drawable/notification_icon",
+  },
+};
+
 export function getCallHandle(call: SystemCall): string {
   return call.number ?? call.displayName;
 }
@@ -48,7 +60,7 @@ export function createIosPlatform(): CallPlatform {
 
 export function createAndroidPlatform(calls: ReadonlyMap<string, ServiceCall>): CallPlatform {
   // `setup()` would do the same, but it also shows an alert and rejects without an activity.
-  RNCallKeep.registerPhoneAccount({ android: { imageName: "notification_icon" } });
+  RNCallKeep.registerPhoneAccount({ android: ANDROID_SETTINGS });
   return {
     // Android's "unanswered" code is logged as busy. This one is logged as missed.
     unansweredReason: 6,

@@ -141,8 +141,11 @@ export function createSystemCallUi(): SystemCallUi {
     bringAppToForeground: () => RNCallKeep.backToForeground(),
     listCallIds: platform.listCallIds,
     applyPreferences: platform.applyPreferences,
-    // On iOS, listing the routes activates the audio session and would stop other apps' audio.
-    listAudioRoutes: async () => (calls.size > 0 ? platform.listAudioRoutes(lastAudioOutput) : []),
+    async listAudioRoutes() {
+      // On iOS, listing the routes activates the audio session, which CallKit does only at answer.
+      const hasStartedCall = [...calls.values()].some((call) => !call.isRinging);
+      return hasStartedCall ? platform.listAudioRoutes(lastAudioOutput) : [];
+    },
     selectAudioRoute: (callId, routeId) =>
       Promise.race([
         RNCallKeep.setAudioRoute(callId, routeId),

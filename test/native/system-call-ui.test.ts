@@ -5,6 +5,7 @@ import { createSystemCallUi } from "@/native/calls/system-call-ui";
 
 import { callKeepStub, emitCallKeepEvent } from "./support/callkeep-stub";
 import { DesklineNative } from "./support/deskline-native-stub";
+import { readSource } from "./support/native-sources";
 
 jest.mock(
   "react-native-callkeep",
@@ -14,6 +15,9 @@ jest.mock("@/modules/deskline-native", () => jest.requireActual("./support/deskl
 jest.mock("react-native-webrtc", () => ({
   RTCAudioSession: { audioSessionDidActivate: jest.fn(), audioSessionDidDeactivate: jest.fn() },
 }));
+
+const CALL_SERVICE_PATH =
+  "modules/deskline-native/android/src/main/java/app/deskline/platform/CallService.kt";
 
 const callId = "0b8e1c52-7d0a-4f0e-9f5e-3c1d2a4b6c7d";
 const call = { callId, number: "102", displayName: "Ben Ortiz", isVideo: false };
@@ -144,6 +148,13 @@ describe("on iOS", () => {
     expect(callKeepStub.getAudioRoutes).not.toHaveBeenCalled();
   });
 
+  it("leaves the audio session alone while a call only rings", async () => {
+    const { callUi } = startCallUi("ios");
+    callUi.reportIncomingCall(call);
+    await callUi.listAudioRoutes();
+    expect(callKeepStub.getAudioRoutes).not.toHaveBeenCalled();
+  });
+
   it("passes the ringtone's file name to native code", async () => {
     const { callUi } = startCallUi("ios");
     await callUi.applyPreferences({ ringtoneId: "glass", isShownInRecents: false });
@@ -167,6 +178,14 @@ describe("on Android", () => {
     callUi.reportIncomingCall(call);
     callUi.reportIncomingCall(call);
     expect(callKeepStub.displayIncomingCall).toHaveBeenCalledTimes(1);
+  });
+
+  it("runs callkeep's foreground service on the channel of CallService", () => {
+    startCallUi("android");
+    const [{ android }] = callKeepStub.registerPhoneAccount.mock.lastCall;
+    expect(readSource(CALL_SERVICE_PATH)).toContain(
+      `CHANNEL_ID = "${android.foregroundService.channelId}"`,
+    );
   });
 
   it("adds the microphone service type only at answer", () => {
