@@ -11,7 +11,7 @@ import { LOCAL_RING_TIMEOUT_MS } from "./ring-timeout";
  * shown every push, so a push that must not ring is ended rather than ignored.
  */
 export function subscribeToIncomingCallPushes(
-  { adapters, session }: CoreServices,
+  { adapters, realtime, session }: CoreServices,
   callStore: CallStore,
   callSync: CallSync,
 ): void {
@@ -26,6 +26,8 @@ export function subscribeToIncomingCallPushes(
     const endReason = callStore.getEndReason(callId);
     if (endReason) return callStore.endCall(callId, endReason);
 
+    // Only the socket stops the ringing, and it may have died while the app was suspended.
+    realtime.checkConnection();
     const party = { remoteNumber: push.from, remoteName: push.callerName, isVideo: push.isVideo };
     const call = callStore.getCall(callId);
     if (call) {

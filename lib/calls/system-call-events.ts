@@ -21,7 +21,7 @@ interface SystemCallEventDependencies {
 /** Runs the actions on the system's call screen through the same commands as the app's buttons. */
 export function subscribeToSystemCallEvents(dependencies: SystemCallEventDependencies): void {
   const { core, callStore, reporter, audioRoutes, commands, onError } = dependencies;
-  const { session, adapters } = core;
+  const { session, adapters, realtime } = core;
 
   /** Native code rings from the push, so an action can come before the app knows the call. */
   function addRingingCall(callId: string) {
@@ -53,6 +53,8 @@ export function subscribeToSystemCallEvents(dependencies: SystemCallEventDepende
     const callId = systemCallId ?? adapters.randomSource.createUuid();
     await session.waitUntilRestored();
     if (session.store.getState().status !== "signed_in") return callStore.endCall(callId, "failed");
+    // On Android the app stays in the background, where an earlier failure still counts as offline.
+    realtime.checkConnection();
     await commands.startCall({ number, callId }).catch((error: unknown) => {
       callStore.endCall(callId, "failed");
       throw error;

@@ -12,11 +12,13 @@ const requestSchema = z.object({ requestId: z.string() });
 
 /** Answers the watch's commands, and sends it each change of state. */
 export function startWatch(core: CoreServices, dependencies: CommandDependencies): void {
-  const { adapters, queryClient, session } = core;
+  const { adapters, queryClient, realtime, session } = core;
   const buildState = () => buildWatchState(core, dependencies);
 
   async function handleCommand(payload: unknown): Promise<WatchReply> {
     await session.waitUntilRestored();
+    // The command may have woken a suspended app, whose socket is closed or waits to reconnect.
+    realtime.checkConnection();
     const command = watchCommandSchema.safeParse(payload).data;
     const error = command
       ? await runWatchCommand(core, dependencies, command)

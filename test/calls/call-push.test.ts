@@ -3,6 +3,7 @@ import {
   createCallPush,
   createIdleApp,
   getCalls,
+  interruptSocket,
   ringWithoutSocket,
   showSystemCall,
 } from "./support";
@@ -46,6 +47,17 @@ describe("a call push", () => {
     await app.services.calls.answerCall(callId);
 
     expect(getCalls(app)).toMatchObject([{ id: callId, state: "connected" }]);
+  });
+
+  it("reconnects the socket, so that the caller's cancel stops the ringing", async () => {
+    const app = await createIdleApp();
+    await interruptSocket(app);
+    const { id } = app.backend.calls.ringUser();
+    await deliverPush(app, id);
+
+    app.backend.calls.endCall(id, "missed");
+
+    expect(app.adapters.systemCallUi.calls).toEqual([]);
   });
 
   it("leaves an answered call connected", async () => {

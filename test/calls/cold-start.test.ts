@@ -5,6 +5,7 @@ import {
   createCallPush,
   createIdleApp,
   getCalls,
+  interruptSocket,
   ringWithoutSocket,
   showSystemCall,
 } from "./support";
@@ -75,6 +76,16 @@ describe("a call back from the system's recents", () => {
     await advanceTime();
 
     expect(getCalls(app)).toMatchObject([{ id: callId }]);
+  });
+
+  it("is placed although the socket failed while the app was in the background", async () => {
+    const app = await createIdleApp();
+    await interruptSocket(app);
+
+    app.adapters.systemCallUi.emit({ type: "call_back", number: "102", callId: null });
+    await advanceTime();
+
+    expect(getCalls(app)).toHaveLength(1);
   });
 
   it("ends the system's call when no user is signed in", async () => {

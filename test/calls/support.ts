@@ -1,3 +1,5 @@
+import { waitFor } from "@testing-library/react-native";
+
 import type { Schemas } from "@/lib/api/types";
 
 import { createTestApp, type TestApp, type TestAppOptions } from "../support/test-app";
@@ -61,6 +63,14 @@ export function createCallPush(app: TestApp, callId: string, overrides: object =
 export function ringWithoutSocket(app: TestApp, fields?: Partial<Schemas["Call"]>): string {
   app.socket.isDroppingFrames = true;
   return app.backend.calls.ringUser(fields).id;
+}
+
+/** Leaves the app waiting to reconnect to a server that has become reachable again. */
+export async function interruptSocket({ services, socket }: TestApp) {
+  socket.isRefusing = true;
+  socket.disconnect();
+  await waitFor(() => expect(services.realtime.store.getState().isUnreachable).toBe(true));
+  socket.isRefusing = false;
 }
 
 /** Shows a call on the system's screen, as native code does for a VoIP push. */

@@ -5,6 +5,7 @@ import { createMe } from "@/dev/fake-backend/factories";
 import { PUBLISH_DELAY_MS } from "@/lib/coalesced-publisher";
 import { MAX_COMMAND_AGE_MS } from "@/lib/watch/run-watch-command";
 
+import { interruptSocket } from "../calls/support";
 import { createTestApp } from "../support/test-app";
 import commands from "./fixtures/commands.json";
 import replies from "./fixtures/replies.json";
@@ -126,6 +127,12 @@ describe("commands", () => {
     const app = await createAppWithWatch();
     await sendCommand(app, "call");
     expect(listCalls(app)).toMatchObject([{ direction: "out", remoteNumber: "102" }]);
+  });
+
+  it("calls a favorite although the socket failed while the app was suspended", async () => {
+    const app = await createAppWithWatch();
+    await interruptSocket(app);
+    expect((await sendCommand(app, "call")).error).toBeNull();
   });
 
   it("asks for a tap on the phone where a background call may be refused", async () => {
