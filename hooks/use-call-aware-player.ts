@@ -16,18 +16,20 @@ export function useHasCall(): boolean {
 export function useCallAwarePlayer(uri: string | undefined, shouldAutoplay = false) {
   const player = useAudioPlayer(uri ? { url: uri } : null);
   const hasCall = useHasCall();
+  const isPlaying = player.status.state === "playing";
   const pause = useEffectEvent(player.pause);
   const autoplay = useEffectEvent(() => shouldAutoplay && !hasCall && player.play());
 
+  // On iOS, expo-audio resumes a player that the ringtone interrupted when the call is answered.
   useEffect(() => {
     if (hasCall) pause();
-  }, [hasCall]);
+  }, [hasCall, isPlaying]);
 
   useEffect(() => {
     if (uri) void autoplay();
   }, [uri]);
 
-  return { ...player, hasCall, isPlaying: player.status.state === "playing" };
+  return { ...player, hasCall, isPlaying };
 }
 
 /** Plays a voicemail or a greeting from the audio cache, downloading it if needed. */

@@ -6,7 +6,7 @@ import { AudioScrubber } from "@/components/ui/audio-scrubber";
 import { Banner } from "@/components/ui/banner";
 import { CardGroup } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
-import { useAudioPlayer } from "@/hooks/use-audio-player";
+import { useCallAwarePlayer } from "@/hooks/use-call-aware-player";
 import { useServices } from "@/hooks/use-services";
 import { signedUrlQuery } from "@/lib/files/signed-url-query";
 
@@ -32,8 +32,7 @@ interface PlayerProps {
 }
 
 function Player({ url, hasUrlError, onRetry }: PlayerProps) {
-  const { status, play, pause, seekTo } = useAudioPlayer(url ? { url } : null);
-  const isPlaying = status.state === "playing";
+  const { status, isPlaying, hasCall, play, pause, seekTo } = useCallAwarePlayer(url);
 
   if (hasUrlError || status.state === "failed") {
     return (
@@ -54,6 +53,7 @@ function Player({ url, hasUrlError, onRetry }: PlayerProps) {
           label={isPlaying ? "Pause recording" : "Play recording"}
           variant="primary"
           size={48}
+          disabled={hasCall}
           isPending={status.state === "loading"}
           onPress={isPlaying ? pause : play}
         />

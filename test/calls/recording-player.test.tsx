@@ -6,11 +6,11 @@ import { renderScreen } from "../support/render";
 import { pressButton } from "../support/user-actions";
 
 async function renderPlayer(status) {
-  const { adapters } = await renderScreen(<RecordingPlayer fileKey="recording-key" />);
+  const { adapters, backend } = await renderScreen(<RecordingPlayer fileKey="recording-key" />);
   const { players } = adapters.audioPlayback;
   await waitFor(() => expect(players).toHaveLength(1));
   act(() => players[0].emitStatus({ durationSec: 90, ...status }));
-  return players;
+  return { backend, players, player: players[0] };
 }
 
 describe("the recording player", () => {
@@ -23,15 +23,23 @@ describe("the recording player", () => {
   });
 
   it("plays from the start after it has finished", async () => {
-    const [player] = await renderPlayer({ state: "finished", positionSec: 90 });
+    const { player } = await renderPlayer({ state: "finished", positionSec: 90 });
 
     await pressButton("Play recording");
 
     await waitFor(() => expect(player.status).toMatchObject({ state: "playing", positionSec: 0 }));
   });
 
+  it("pauses when a call rings", async () => {
+    const { backend, player } = await renderPlayer({ state: "playing" });
+
+    backend.calls.ringUser();
+
+    await waitFor(() => expect(player.status.state).toBe("paused"));
+  });
+
   it("loads again on Retry", async () => {
-    const players = await renderPlayer({ state: "failed" });
+    const { players } = await renderPlayer({ state: "failed" });
 
     await pressButton("Retry");
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createVoicemail } from "@/dev/fake-backend/voicemail-routes";
 import type { Voicemail } from "@/lib/voicemail/voicemail";
@@ -124,6 +124,16 @@ describe("the voicemail player", () => {
     const { backend, player } = await startPlayback();
 
     backend.calls.ringUser();
+
+    await waitFor(() => expect(player.status.state).toBe("paused"));
+  });
+
+  it("pauses again when the system resumes it during a call", async () => {
+    const { backend, player } = await startPlayback();
+    backend.calls.ringUser();
+    await screen.findByRole("button", { name: "Play" });
+
+    act(() => player.play());
 
     await waitFor(() => expect(player.status.state).toBe("paused"));
   });
