@@ -30,7 +30,9 @@ export function createCallPreferences(adapters: Adapters): CallPreferences {
   const store = createStore(() => DEFAULT_PREFERENCES);
 
   async function loadPreferences() {
-    const text = await keyValueStorage.getItem(STORAGE_KEY).catch(() => null);
+    const text = await keyValueStorage.getItem(STORAGE_KEY).catch(() => "");
+    // Native code rings with the system's ringtone until it is given one.
+    if (text === null) return systemCallUi.applyPreferences(DEFAULT_PREFERENCES);
     store.setState(storedPreferencesSchema.safeParse(parseJson(text)).data ?? DEFAULT_PREFERENCES);
   }
 

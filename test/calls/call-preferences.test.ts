@@ -1,9 +1,17 @@
+import { RINGTONES } from "@/lib/calls/ringtones";
+
 import { restartTestApp } from "../support/test-app";
 import { advanceTime, createIdleApp } from "./support";
 
 const PREFERENCES = { ringtoneId: "glass", isShownInRecents: false };
 
 describe("call preferences", () => {
+  it("give the system the default ringtone on the first start", async () => {
+    const { adapters } = await createIdleApp();
+
+    expect(adapters.systemCallUi.preferences).toMatchObject({ ringtoneId: RINGTONES[0].id });
+  });
+
   it("reach the system", async () => {
     const app = await createIdleApp();
 
