@@ -1,5 +1,7 @@
 import { isAxiosError } from "axios";
-import * as z from "zod/mini";
+import * as s from "superstruct";
+
+import { parseValue } from "@/lib/parse-value";
 
 import type { Schemas } from "./types";
 
@@ -28,10 +30,10 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
-const errorBodySchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  field: z.nullish(z.string()),
+const errorBodySchema = s.object({
+  code: s.string(),
+  message: s.string(),
+  field: s.optional(s.nullable(s.string())),
 });
 
 /** Converts an Axios failure to an `ApiError`, and returns any other error unchanged. */
@@ -42,7 +44,7 @@ export function convertAxiosError(error: unknown): unknown {
   if (code === "ECONNABORTED" || code === "ETIMEDOUT") return new ApiError("timeout", message);
   if (!response) return new ApiError("network_error", message);
 
-  const body = errorBodySchema.safeParse(response.data).data;
+  const body = parseValue(errorBodySchema, response.data);
   if (!body) return new ApiError("unexpected_response", message, response.status);
   const errorCode = body.code as Schemas["ErrorCode"];
   return new ApiError(errorCode, body.message, response.status, body.field ?? undefined);

@@ -1,14 +1,15 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import type { SecureStorage } from "@/lib/adapters/storage";
 import type { ApiClient } from "@/lib/api/api-client";
 import { hasErrorStatus } from "@/lib/api/api-error";
 import { parseJson } from "@/lib/json";
+import { parseValue } from "@/lib/parse-value";
 
 const STORAGE_KEY = "pending-logouts";
 
-const logoutSchema = z.object({ serverUrl: z.string(), refreshToken: z.string() });
-type Logout = z.infer<typeof logoutSchema>;
+const logoutSchema = s.object({ serverUrl: s.string(), refreshToken: s.string() });
+type Logout = s.Infer<typeof logoutSchema>;
 
 /**
  * Device sessions that ended on this phone but not yet on the server, which would keep
@@ -27,7 +28,7 @@ export function createLogoutQueue(
 
   async function loadLogouts(): Promise<Logout[]> {
     const text = await storage.getItem(STORAGE_KEY);
-    return z.array(logoutSchema).safeParse(parseJson(text)).data ?? [];
+    return parseValue(s.array(logoutSchema), parseJson(text)) ?? [];
   }
 
   /** Runs updates one at a time, since each one reads and then writes the stored list. */

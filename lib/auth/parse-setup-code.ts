@@ -1,4 +1,6 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
+
+import { parseValue } from "@/lib/parse-value";
 
 import { parseJson } from "../json";
 
@@ -28,9 +30,9 @@ const HTTPS_URL =
   /^https:\/\/([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[\da-f:]+\])(?::(\d{1,5}))?((?:\/[\w.~-]+)*)\/*$/i;
 const MAX_PORT = 65_535;
 
-const setupCodeSchema = z.object({
-  server: z.string().check(z.trim()),
-  token: z.string().check(z.trim(), z.minLength(1)),
+const setupCodeSchema = s.object({
+  server: s.trimmed(s.string()),
+  token: s.nonempty(s.trimmed(s.string())),
 });
 
 /**
@@ -43,7 +45,7 @@ export function parseSetupCode(text: string): SetupCode {
     throw new SetupCodeError("malformed", `text is longer than ${MAX_TEXT_LENGTH} characters`);
   }
   const json = extractJson(text.replace(INVISIBLE_CHARACTERS, "").trim());
-  const code = setupCodeSchema.safeParse(parseJson(json)).data;
+  const code = parseValue(setupCodeSchema, parseJson(json));
   if (!code) {
     throw new SetupCodeError("malformed", "text holds no JSON object with server and token");
   }

@@ -1,7 +1,8 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import type { KeyValueStorage } from "@/lib/adapters/storage";
 import { parseJson } from "@/lib/json";
+import { parseValue } from "@/lib/parse-value";
 
 export type SessionStatus = "restoring" | "needs_setup" | "signed_out" | "signed_in";
 
@@ -32,20 +33,20 @@ export const EMPTY_SESSION_STATE: SessionState = {
 
 const STORAGE_KEY = "session";
 
-const storedStateSchema = z.object({
-  status: z.enum(["needs_setup", "signed_out", "signed_in"]),
-  serverUrl: z.nullable(z.string()),
-  username: z.string(),
-  companyName: z.string(),
-  needsPassword: z.boolean(),
-  hasExpired: z.boolean(),
-  userId: z.nullable(z.string()),
-  deviceSessionId: z.nullable(z.string()),
+const storedStateSchema = s.object({
+  status: s.enums(["needs_setup", "signed_out", "signed_in"]),
+  serverUrl: s.nullable(s.string()),
+  username: s.string(),
+  companyName: s.string(),
+  needsPassword: s.boolean(),
+  hasExpired: s.boolean(),
+  userId: s.nullable(s.string()),
+  deviceSessionId: s.nullable(s.string()),
 });
 
 export async function loadSessionState(storage: KeyValueStorage): Promise<SessionState> {
   const text = await storage.getItem(STORAGE_KEY).catch(() => null);
-  return storedStateSchema.safeParse(parseJson(text)).data ?? EMPTY_SESSION_STATE;
+  return parseValue(storedStateSchema, parseJson(text)) ?? EMPTY_SESSION_STATE;
 }
 
 export function saveSessionState(storage: KeyValueStorage, state: SessionState): Promise<void> {

@@ -1,19 +1,20 @@
 import { decodeJwt } from "jose/jwt/decode";
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import type { SecureStorage } from "@/lib/adapters/storage";
 import { parseJson } from "@/lib/json";
+import { parseValue } from "@/lib/parse-value";
 
 const STORAGE_KEY = "tokens";
 
-const tokensSchema = z.object({
-  accessToken: z.string(),
-  refreshToken: z.string(),
+const tokensSchema = s.object({
+  accessToken: s.string(),
+  refreshToken: s.string(),
   /** When the access token expires, in milliseconds on this phone's clock. */
-  expiresAt: z.number(),
+  expiresAt: s.number(),
 });
 
-export type Tokens = z.infer<typeof tokensSchema>;
+export type Tokens = s.Infer<typeof tokensSchema>;
 
 /** Adds the expiry to tokens that were just issued. */
 export function createTokens({ accessToken, refreshToken }: Omit<Tokens, "expiresAt">): Tokens {
@@ -24,7 +25,7 @@ export function createTokens({ accessToken, refreshToken }: Omit<Tokens, "expire
 
 /** Returns `undefined` if no tokens are stored. Rejects if the keychain is unreadable. */
 export async function loadTokens(storage: SecureStorage): Promise<Tokens | undefined> {
-  return tokensSchema.safeParse(parseJson(await storage.getItem(STORAGE_KEY))).data;
+  return parseValue(tokensSchema, parseJson(await storage.getItem(STORAGE_KEY)));
 }
 
 export function saveTokens(storage: SecureStorage, tokens: Tokens): Promise<void> {

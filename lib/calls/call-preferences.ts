@@ -1,9 +1,10 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Adapters } from "@/lib/adapters/adapters";
 import type { SystemCallPreferences } from "@/lib/adapters/system-call-ui";
 import { parseJson } from "@/lib/json";
+import { parseValue } from "@/lib/parse-value";
 
 import { RINGTONES } from "./ringtones";
 
@@ -14,9 +15,9 @@ const DEFAULT_PREFERENCES: SystemCallPreferences = {
   isShownInRecents: true,
 };
 
-const storedPreferencesSchema = z.object({
-  ringtoneId: z.enum(RINGTONES.map(({ id }) => id)),
-  isShownInRecents: z.boolean(),
+const storedPreferencesSchema = s.object({
+  ringtoneId: s.enums(RINGTONES.map(({ id }) => id)),
+  isShownInRecents: s.boolean(),
 });
 
 export interface CallPreferences {
@@ -33,7 +34,7 @@ export function createCallPreferences(adapters: Adapters): CallPreferences {
     const text = await keyValueStorage.getItem(STORAGE_KEY).catch(() => "");
     // Native code rings with the system's ringtone until it is given one.
     if (text === null) return systemCallUi.applyPreferences(DEFAULT_PREFERENCES);
-    store.setState(storedPreferencesSchema.safeParse(parseJson(text)).data ?? DEFAULT_PREFERENCES);
+    store.setState(parseValue(storedPreferencesSchema, parseJson(text)) ?? DEFAULT_PREFERENCES);
   }
 
   async function updatePreferences(changes: Partial<SystemCallPreferences>) {

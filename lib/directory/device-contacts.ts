@@ -1,8 +1,9 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 import { createStore } from "zustand/vanilla";
 
 import type { CoreServices } from "@/lib/core-services";
 import { parseJson } from "@/lib/json";
+import { parseValue } from "@/lib/parse-value";
 
 import { compareNames, createContactEntry, type DirectoryEntry } from "./directory-entry";
 import { indexBySuffix, type SuffixIndex } from "./number-index";
@@ -16,7 +17,7 @@ export interface DeviceContactsState {
 }
 
 const FAVORITES_STORAGE_KEY = "favorite-contact-ids";
-const favoriteIdsSchema = z.array(z.string());
+const favoriteIdsSchema = s.array(s.string());
 
 const UNAVAILABLE_STATE: DeviceContactsState = {
   status: "unavailable",
@@ -41,7 +42,7 @@ export function createDeviceContacts({
 
   async function loadFavoriteIds(): Promise<Set<string>> {
     const text = await keyValueStorage.getItem(FAVORITES_STORAGE_KEY);
-    return new Set(favoriteIdsSchema.safeParse(parseJson(text)).data);
+    return new Set(parseValue(favoriteIdsSchema, parseJson(text)));
   }
 
   async function readContacts(): Promise<DeviceContactsState> {

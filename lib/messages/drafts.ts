@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import type { CoreServices } from "@/lib/core-services";
 
@@ -6,7 +6,7 @@ import { createUserStore } from "./user-store";
 
 /** The unsent text of each conversation, by conversation ID. */
 export function createDrafts(core: CoreServices) {
-  const schema = z.record(z.string(), z.string());
+  const schema = s.record(s.string(), s.string());
   const { store, saveState } = createUserStore(core, "drafts", schema, {});
 
   function setDraft(conversationId: string, text: string): void {

@@ -1,29 +1,29 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import type { CoreServices } from "@/lib/core-services";
 
 import { createUserStore } from "./user-store";
 
-const outboxItemSchema = z.object({
-  clientMessageId: z.string(),
-  conversationId: z.string(),
-  body: z.string(),
+const outboxItemSchema = s.object({
+  clientMessageId: s.string(),
+  conversationId: s.string(),
+  body: s.string(),
   /** The file itself is stored under `clientMessageId`. */
-  file: z.optional(z.object({ name: z.string(), sizeBytes: z.number(), mime: z.string() })),
+  file: s.optional(s.object({ name: s.string(), sizeBytes: s.number(), mime: s.string() })),
   /** Set once the file is uploaded, so that a retry does not upload it again. */
-  fileKey: z.optional(z.string()),
-  createdAt: z.string(),
-  attemptCount: z.number(),
-  state: z.enum(["sending", "failed"]),
+  fileKey: s.optional(s.string()),
+  createdAt: s.string(),
+  attemptCount: s.number(),
+  state: s.enums(["sending", "failed"]),
   /** The user's text for why the server refused the message. */
-  failureText: z.optional(z.string()),
+  failureText: s.optional(s.string()),
 });
 
-export type OutboxItem = z.infer<typeof outboxItemSchema>;
+export type OutboxItem = s.Infer<typeof outboxItemSchema>;
 
 /** The messages that the server has not acknowledged, oldest first. */
 export function createOutboxStore(core: CoreServices) {
-  const schema = z.object({ items: z.array(outboxItemSchema) });
+  const schema = s.object({ items: s.array(outboxItemSchema) });
   const { store, restoration, saveState } = createUserStore(core, "outbox", schema, { items: [] });
   const getItems = () => store.getState().items;
 

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type * as z from "zod/mini";
+import type { Struct } from "superstruct";
 
 import type { CoreServices } from "@/lib/core-services";
 import { parseJson } from "@/lib/json";
+import { parseValue } from "@/lib/parse-value";
 
 export interface UserStore<State> {
   store: StoreApi<State>;
@@ -16,14 +17,14 @@ export interface UserStore<State> {
 export function createUserStore<State>(
   { adapters: { keyValueStorage }, session }: CoreServices,
   storageKey: string,
-  schema: z.ZodMiniType<State>,
+  schema: Struct<State, unknown>,
   emptyState: State,
 ): UserStore<State> {
   const store = createStore(() => emptyState);
 
   async function loadState() {
     const text = await keyValueStorage.getItem(storageKey).catch(() => null);
-    store.setState(schema.safeParse(parseJson(text)).data ?? emptyState, true);
+    store.setState(parseValue(schema, parseJson(text)) ?? emptyState, true);
   }
 
   function saveState(state: State) {

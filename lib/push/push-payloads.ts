@@ -1,31 +1,35 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import type { Schemas } from "@/lib/api/types";
+import { parseValue } from "@/lib/parse-value";
 
 export type IncomingCallPush = Schemas["IncomingCallPush"];
 export type AlertPush = Schemas["AlertPush"];
 
-const incomingCallPushSchema = z.object({
-  type: z.literal("incoming_call"),
-  userId: z.string(),
-  callId: z.guid(),
-  from: z.nullable(z.string()),
-  callerName: z.nullable(z.string()),
-  sentAt: z.iso.datetime({ offset: true }),
-  isVideo: z.boolean(),
+const uuidSchema = s.pattern(s.string(), /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i);
+const dateTimeSchema = s.refine(s.string(), "date-time", (text) => !Number.isNaN(Date.parse(text)));
+
+const incomingCallPushSchema = s.object({
+  type: s.literal("incoming_call"),
+  userId: s.string(),
+  callId: uuidSchema,
+  from: s.nullable(s.string()),
+  callerName: s.nullable(s.string()),
+  sentAt: dateTimeSchema,
+  isVideo: s.boolean(),
 });
 
-const alertPushSchema = z.object({
-  type: z.literal("alert"),
-  userId: z.string(),
-  screen: z.enum(["calls", "conversation", "voicemail"]),
-  targetId: z.nullable(z.guid()),
+const alertPushSchema = s.object({
+  type: s.literal("alert"),
+  userId: s.string(),
+  screen: s.enums(["calls", "conversation", "voicemail"]),
+  targetId: s.nullable(uuidSchema),
 });
 
 export function parseIncomingCallPush(payload: unknown): IncomingCallPush | undefined {
-  return incomingCallPushSchema.safeParse(payload).data;
+  return parseValue(incomingCallPushSchema, payload);
 }
 
 export function parseAlertPush(payload: unknown): AlertPush | undefined {
-  return alertPushSchema.safeParse(payload).data;
+  return parseValue(alertPushSchema, payload);
 }

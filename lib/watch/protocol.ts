@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import type { Presence } from "@/lib/directory/presence";
 
@@ -6,22 +6,22 @@ import type { Presence } from "@/lib/directory/presence";
 // The fixtures in test/watch/fixtures pin all three.
 
 const commandFields = {
-  requestId: z.string().check(z.maxLength(64)),
+  requestId: s.size(s.string(), 0, 64),
   /** Unix time in milliseconds. */
-  sentAt: z.number(),
+  sentAt: s.number(),
 };
 
-export const watchCommandSchema = z.discriminatedUnion("type", [
-  z.object({ ...commandFields, type: z.literal("get_state") }),
-  z.object({ ...commandFields, type: z.literal("call"), colleagueId: z.string() }),
-  z.object({
+export const watchCommandSchema = s.union([
+  s.object({ ...commandFields, type: s.literal("get_state") }),
+  s.object({ ...commandFields, type: s.literal("call"), colleagueId: s.string() }),
+  s.object({
     ...commandFields,
-    type: z.enum(["answer", "decline", "hang_up"]),
-    callId: z.string(),
+    type: s.enums(["answer", "decline", "hang_up"]),
+    callId: s.string(),
   }),
 ]);
 
-export type WatchCommand = z.infer<typeof watchCommandSchema>;
+export type WatchCommand = s.Infer<typeof watchCommandSchema>;
 
 /** The user, or a favorite colleague. */
 export interface WatchPerson {

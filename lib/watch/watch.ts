@@ -1,14 +1,15 @@
-import * as z from "zod/mini";
+import * as s from "superstruct";
 
 import { createCoalescedPublisher } from "@/lib/coalesced-publisher";
 import type { CoreServices } from "@/lib/core-services";
+import { parseValue } from "@/lib/parse-value";
 
 import { buildWatchState } from "./build-watch-state";
 import { watchCommandSchema, type WatchReply } from "./protocol";
 import { type CommandDependencies, runWatchCommand, WATCH_ERRORS } from "./run-watch-command";
 
 /** Lets the reply to a command of an unknown type still name its request. */
-const requestSchema = z.object({ requestId: z.string() });
+const requestSchema = s.object({ requestId: s.string() });
 
 /** Answers the watch's commands, and sends it each change of state. */
 export function startWatch(core: CoreServices, dependencies: CommandDependencies): void {
@@ -19,11 +20,11 @@ export function startWatch(core: CoreServices, dependencies: CommandDependencies
     await session.waitUntilRestored();
     // The command may have woken a suspended app, whose socket is closed or waits to reconnect.
     realtime.checkConnection();
-    const command = watchCommandSchema.safeParse(payload).data;
+    const command = parseValue(watchCommandSchema, payload);
     const error = command
       ? await runWatchCommand(core, dependencies, command)
       : WATCH_ERRORS.invalid;
-    const requestId = requestSchema.safeParse(payload).data?.requestId ?? null;
+    const requestId = parseValue(requestSchema, payload)?.requestId ?? null;
     return { requestId, error, state: buildState() };
   }
 
