@@ -2,7 +2,7 @@ import asyncio
 import json
 from contextlib import AsyncExitStack
 
-from httpx import AsyncClient
+from httpx import AsyncClient, Limits
 from sqlalchemy import update
 from websockets.asyncio.client import connect
 
@@ -28,8 +28,9 @@ class ProcessHarness(MediaCallHarness):
         device = await self._factory.create_device(user, **user_columns)
         client = AsyncClient(
             base_url=self.server_url,
+            headers={"Authorization": device.headers["Authorization"]},
             # A pooled connection would not outlive a kill of the server.
-            headers={"Authorization": device.headers["Authorization"], "Connection": "close"},
+            limits=Limits(max_keepalive_connections=0),
             verify=self.ssl_context or False,
             timeout=CONDITION_TIMEOUT_SEC,
         )
