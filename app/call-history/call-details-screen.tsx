@@ -6,6 +6,7 @@ import { ProfileHeader } from "@/components/directory/profile-header";
 import { CallBlockedBanner } from "@/components/permissions/call-blocked-banner";
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { ScrollScreen } from "@/components/ui/screen";
 import { useLoadedCallRecords } from "@/hooks/use-call-history";
 import { useRegionCode } from "@/hooks/use-region-code";
@@ -16,6 +17,8 @@ import { formatDurationInWords } from "@/lib/format/duration";
 import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
 
 import type { RootScreenProps } from "../navigation/routes";
+
+const renderIcon = (name: IconName) => <Icon name={name} size={20} color="muted" />;
 
 export function CallDetailsScreen({ route }: RootScreenProps<"CallDetails">) {
   // The cached record is newer if its recording arrived after this screen opened.
@@ -44,12 +47,24 @@ export function CallDetailsScreen({ route }: RootScreenProps<"CallDetails">) {
           value={formatDateTime(record.startedAt)}
         />
         {record.durationSec > 0 && (
-          <CardRow title="Duration" value={formatDurationInWords(record.durationSec)} />
+          <CardRow
+            leading={renderIcon("clock")}
+            title="Duration"
+            value={formatDurationInWords(record.durationSec)}
+          />
         )}
-        <CardRow title="Type" value={record.isVideo ? "Video call" : "Voice call"} />
-        {queueName && <CardRow title="Queue" value={queueName} />}
-        {callerIdUsed && (
-          <CardRow title="Your caller ID" value={formatPhoneNumber(callerIdUsed, regionCode)} />
+        <CardRow
+          leading={renderIcon(record.isVideo ? "video" : "call")}
+          title="Type"
+          value={record.isVideo ? "Video call" : "Voice call"}
+        />
+        {queueName && <CardRow leading={renderIcon("queues")} title="Queue" value={queueName} />}
+        {callerIdUsed && !party.colleagueId && (
+          <CardRow
+            leading={renderIcon("keypad")}
+            title="Your caller ID"
+            value={formatPhoneNumber(callerIdUsed, regionCode)}
+          />
         )}
       </CardGroup>
       {record.recordingId && <RecordingPlayer fileKey={record.recordingId} />}

@@ -57,7 +57,7 @@ export function TabNavigator() {
         tabBarLabelStyle: {
           fontSize: 10,
           lineHeight: 14,
-          fontWeight: "600",
+          fontWeight: "500",
           marginHorizontal: -5,
           maxWidth: 96,
         },

@@ -45,7 +45,7 @@ export function RedeemCodeScreen({ navigation, route }: RootScreenProps<"RedeemC
           message={`This code is for ${formatServerUrl(otherServer)}. Continue only if it came from your administrator.`}
         />
         <Button label="Switch server" onPress={() => redeemCode()} />
-        <Button label="Cancel" variant="secondary" onPress={navigation.goBack} />
+        <Button label="Cancel" variant="neutral" onPress={navigation.goBack} />
       </ScrollScreen>
     );
   }
@@ -66,7 +66,7 @@ export function RedeemCodeScreen({ navigation, route }: RootScreenProps<"RedeemC
         <EmptyState
           icon={isTemporary ? "offline" : "qrCode"}
           color="danger"
-          title={isTemporary ? "Couldn’t reach the server" : "That code didn’t work"}
+          title={isTemporary ? "Setup didn’t finish" : "That code didn’t work"}
           message={getAuthErrorText(error)}
         />
       </View>
@@ -77,7 +77,11 @@ export function RedeemCodeScreen({ navigation, route }: RootScreenProps<"RedeemC
         variant={isTemporary ? "secondary" : "primary"}
         onPress={() => navigation.replace("ScanCode")}
       />
-      <Button label="Paste a link" variant="plain" onPress={() => navigation.popTo("PasteLink")} />
+      <Button
+        label="Paste setup link"
+        variant="plain"
+        onPress={() => navigation.popTo("PasteLink")}
+      />
     </ScrollScreen>
   );
 }

@@ -69,7 +69,7 @@ export function CallsScreen({ navigation }: TabScreenProps<"Calls">) {
             ? {
                 icon: "call",
                 title: "No calls yet",
-                message: "Calls that you make and receive will appear here.",
+                message: "Your recent calls will appear here.",
                 action: { label: "Make a call", onPress: openDialer },
               }
             : {

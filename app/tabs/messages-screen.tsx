@@ -59,6 +59,7 @@ export function MessagesScreen({ navigation }: TabScreenProps<"Messages">) {
               { value: "sms", label: "SMS", count: unreadCounts.sms },
             ]}
             value={filter}
+            isFullWidth
             onChange={setSelectedFilter}
           />
         </View>

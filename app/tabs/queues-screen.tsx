@@ -1,27 +1,17 @@
-import { View } from "react-native";
-
 import { QueueCard } from "@/components/queues/queue-card";
 import { Badge } from "@/components/ui/badge";
 import { QueryList } from "@/components/ui/query-list";
 import { TabScreen } from "@/components/ui/screen";
-import { Skeleton } from "@/components/ui/skeleton";
+import { SkeletonCards } from "@/components/ui/skeleton";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useQueueStats } from "@/hooks/use-queues";
 
 import type { TabScreenProps } from "../navigation/routes";
 
-const SKELETON = (
-  <Skeleton>
-    {[0, 1, 2].map((index) => (
-      <View key={index} className="mx-4 mb-3 h-[148px] rounded-card bg-muted/20" />
-    ))}
-  </Skeleton>
-);
-
 export function QueuesScreen({ navigation }: TabScreenProps<"Queues">) {
   const query = useQueueStats();
   const isStale = !useIsOnline() || query.isError;
-  const isLive = query.data !== undefined && !isStale;
+  const isLive = Boolean(query.data?.length) && !isStale;
 
   return (
     <TabScreen
@@ -41,7 +31,7 @@ export function QueuesScreen({ navigation }: TabScreenProps<"Queues">) {
             }
           />
         )}
-        skeleton={SKELETON}
+        skeleton={<SkeletonCards />}
         offlineMessage="These figures are no longer live."
         emptyState={{
           icon: "queues",

@@ -1,21 +1,11 @@
-import { View } from "react-native";
-
 import { Button } from "@/components/ui/button";
 import { QueryList } from "@/components/ui/query-list";
 import { TabScreen } from "@/components/ui/screen";
-import { Skeleton } from "@/components/ui/skeleton";
+import { SkeletonCards } from "@/components/ui/skeleton";
 import { VoicemailCard } from "@/components/voicemail/voicemail-card";
 import { usePrefetchUnreadAudio, useVoicemails } from "@/hooks/use-voicemail";
 
 import type { TabScreenProps } from "../navigation/routes";
-
-const SKELETON = (
-  <Skeleton>
-    {[0, 1, 2, 3].map((index) => (
-      <View key={index} className="mx-4 mb-2.5 h-[124px] rounded-card bg-muted/20" />
-    ))}
-  </Skeleton>
-);
 
 export function VoicemailScreen({ navigation }: TabScreenProps<"Voicemail">) {
   const { query, items } = useVoicemails();
@@ -34,8 +24,8 @@ export function VoicemailScreen({ navigation }: TabScreenProps<"Voicemail">) {
         items={items}
         keyExtractor={(voicemail) => voicemail.id}
         renderItem={({ item }) => <VoicemailCard voicemail={item} />}
-        skeleton={SKELETON}
-        offlineMessage="You can still listen to voicemail that you’ve played before."
+        skeleton={<SkeletonCards />}
+        offlineMessage="Voicemail that you’ve heard still plays."
         emptyState={{
           icon: "voicemail",
           title: "No voicemail",

@@ -54,8 +54,9 @@ export function RecordGreetingScreen({ navigation }: RootScreenProps<"RecordGree
       {microphone.status === "denied" && (
         <Banner
           icon="microphoneOff"
-          title="The microphone is off"
-          message="Allow it to record a greeting."
+          color="danger"
+          title="Microphone is off"
+          message="You can’t record a greeting."
           className=""
           action={{ label: "Open settings", onPress: microphone.openSettings }}
         />

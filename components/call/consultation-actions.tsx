@@ -23,7 +23,7 @@ export function ConsultationActions(props: ConsultationActionsProps) {
   return (
     <View className="gap-3 px-gutter pt-2">
       <Text variant="secondary" numberOfLines={2} className="text-center">
-        Complete connects {transferee.title} to {target.title}.
+        Transferring {transferee.title} to {target.title}
       </Text>
       <Button
         label="Complete"

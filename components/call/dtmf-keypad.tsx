@@ -29,7 +29,7 @@ export function DtmfKeypad({ call, onHide }: { call: ActiveCall; onHide(): void 
 
   return (
     <View className="grow items-center" style={{ gap: rowGap }}>
-      <View className="grow items-center justify-center gap-1 px-gutter">
+      <View className="grow items-center justify-center gap-1 self-stretch px-gutter">
         <Text variant="heading" numberOfLines={1}>
           {title}
         </Text>

@@ -83,7 +83,7 @@ function RecoveryButton({ call }: { call: EndedCall }) {
   const deniedPermission = findDeniedPermission(error);
   if (deniedPermission) {
     return (
-      <Button label="Open Settings" onPress={() => permissions.openSettings(deniedPermission)} />
+      <Button label="Open settings" onPress={() => permissions.openSettings(deniedPermission)} />
     );
   }
   if (!remoteNumber || endReason === "unknown_number" || isRefusal(error)) return null;

@@ -59,7 +59,11 @@ export const TeamList = memo(function TeamList({ searchText, onClearSearch }: Te
         drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : SCROLL_DRAW_DISTANCE}
         offlineMessage="Presence may be out of date."
         ListHeaderComponent={MICROPHONE_BANNER}
-        ListFooterComponent={<ContactsNotice needsHeading={!items.includes(CONTACTS_HEADING)} />}
+        ListFooterComponent={
+          query.isLoading ? null : (
+            <ContactsNotice needsHeading={!items.includes(CONTACTS_HEADING)} />
+          )
+        }
         emptyState={
           isSearching
             ? {

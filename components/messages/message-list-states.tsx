@@ -38,7 +38,7 @@ export function LoadingPlaceholder({ query }: { query: LoadState }) {
     <View className="grow justify-end p-3">
       <Skeleton>
         {SKELETON_BUBBLE_CLASSES.map((className, index) => (
-          <View key={index} className={`mt-2.5 rounded-bubble bg-muted/20 ${className}`} />
+          <View key={index} className={`mt-2.5 rounded-bubble bg-muted/15 ${className}`} />
         ))}
       </Skeleton>
     </View>

@@ -9,6 +9,6 @@ export function CallBlockedBanner({ className = "" }: { className?: string }) {
   return blockedReason === "microphone" ? (
     <PermissionBanner name="microphone" className={className} />
   ) : (
-    <OfflineBanner className={className} />
+    <OfflineBanner message="Calling is paused until you’re online." className={className} />
   );
 }

@@ -24,10 +24,10 @@ export function AccountCard({ me }: { me: Schemas["Me"] }) {
         </Text>
       </View>
       <View className="flex-1 gap-0.5">
-        <Text variant="heading" weight="bold" color="onFill">
+        <Text variant="heading" weight="bold" color="onFill" numberOfLines={2}>
           {displayName}
         </Text>
-        <Text variant="secondary" color="onFill">
+        <Text variant="secondary" color="onFill" numberOfLines={2}>
           Ext. {number} · {me.companySettings.name}
         </Text>
         <View className="mt-1.5 flex-row items-center gap-1.5 self-start rounded-full bg-surface px-2.5 py-1">

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { ColorToken } from "@/hooks/use-colors";
 
@@ -6,6 +6,8 @@ import { Button } from "./button";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
+
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -16,8 +18,10 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, color, action }: EmptyStateProps) {
+  // A list does not stretch its placeholder, so the padding is what brings it toward the middle.
+  const paddingVertical = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 104 : 32;
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-12">
+    <View className="grow items-center justify-center gap-2 px-8" style={{ paddingVertical }}>
       <IconTile icon={icon} color={color} size={72} />
       <Text role="heading" variant="heading" className="mt-3 text-center">
         {title}
@@ -27,7 +31,7 @@ export function EmptyState({ icon, title, message, color, action }: EmptyStatePr
           {message}
         </Text>
       ) : null}
-      {action && <Button variant="secondary" size="small" className="mt-3" {...action} />}
+      {action && <Button variant="secondary" size="small" className="mt-3 min-w-28" {...action} />}
     </View>
   );
 }

@@ -23,7 +23,7 @@ const KEY_LABELS: Record<string, string> = { "*": "Star", "#": "Pound" };
 /** The key diameter and the gaps that fit the window, for aligning other buttons with the keys. */
 export function useKeypadLayout(): { keySize: number; rowGap: number; columnGap: number } {
   const { height } = useWindowDimensions();
-  if (height >= 800) return { keySize: 80, rowGap: 12, columnGap: 20 };
+  if (height >= 800) return { keySize: 80, rowGap: 16, columnGap: 20 };
   if (height >= 660) return { keySize: 66, rowGap: 10, columnGap: 22 };
   return { keySize: 52, rowGap: 7, columnGap: 28 };
 }

@@ -9,6 +9,8 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
+  /** Gives the options equal widths, for a control that spans the screen. */
+  isFullWidth?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -17,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
+  isFullWidth = false,
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
@@ -30,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             haptic="light"
-            className="min-h-touch grow py-1.5"
+            className={`min-h-touch py-1.5 ${isFullWidth ? "flex-1" : ""}`}
             onPress={() => onChange(option.value)}
           >
             <View

@@ -156,7 +156,7 @@ describe("an ended call", () => {
     });
     await answerOnSystemScreen(app);
 
-    await pressButton("Open Settings");
+    await pressButton("Open settings");
 
     expect(app.adapters.permissions.openedSettings).toEqual(["microphone"]);
   });
