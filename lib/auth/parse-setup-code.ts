@@ -24,7 +24,10 @@ export class SetupCodeError extends Error {
 /** A QR code holds at most 2,953 bytes; URL encoding can triple that. */
 const MAX_TEXT_LENGTH = 10_000;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const SETUP_LINK = /(?:deskline:\/\/\/?|https?:\/\/[^\s?#]+\/)setup\/?[?#](?:[^#]*?&)?code=(.*)/is;
+/** Mail programs wrap long links, and prefix the lines of a forwarded mail with ">". */
+const LINE_WRAPPING = /[\s>]/g;
+/** A mail filter such as Safe Links nests the link in its own, so "{" can be "%7B" or "%257B". */
+const CODE_PARAMETER = /setup.*?code(?:=|%3D)((?:\{|%(?:25)*7B).*?(?:\}|%(?:25)*7D))/i;
 // React Native's URL class does not validate, so the accepted form is spelled out.
 const HTTPS_URL =
   /^https:\/\/([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[\da-f:]+\])(?::(\d{1,5}))?((?:\/[\w.~-]+)*)\/*$/i;
@@ -55,13 +58,13 @@ export function parseSetupCode(text: string): SetupCode {
 /** Returns `text` itself if it is JSON, or else the JSON object in its link's `code` parameter. */
 function extractJson(text: string): string | null {
   if (text.startsWith("{")) return text;
-  // Mail programs wrap long links, and people copy the words around them.
-  const parameter = SETUP_LINK.exec(text.replace(/\s+/g, ""))?.[1] ?? "";
-  const encodedJson = /^(?:\{|%7B).*?(?:\}|%7D)/i.exec(parameter)?.[0];
-  if (!encodedJson) return null;
+  let json = CODE_PARAMETER.exec(text.replace(LINE_WRAPPING, ""))?.[1];
+  if (!json) return null;
   try {
+    do json = decodeURIComponent(json);
+    while (!json.startsWith("{"));
     // Form encoding writes the spaces between JSON tokens as "+".
-    return decodeURIComponent(encodedJson).replace(/([{:,])\++(?=")/g, "$1");
+    return json.replace(/([{:,])\++(?=")/g, "$1");
   } catch {
     return null;
   }

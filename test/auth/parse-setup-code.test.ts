@@ -3,6 +3,7 @@ import { parseSetupCode } from "@/lib/auth/parse-setup-code";
 const CODE = { server: "https://phone.example.com", token: "a-B_c+9" };
 const JSON_TEXT = JSON.stringify(CODE);
 const ENCODED = encodeURIComponent(JSON_TEXT);
+const WEB_LINK = `https://phone.example.com/setup#code=${ENCODED}`;
 
 const createCode = (server) => JSON.stringify({ ...CODE, server });
 
@@ -12,7 +13,13 @@ describe("parseSetupCode", () => {
     ["indented JSON", JSON.stringify(CODE, null, 2)],
     ["JSON with unknown fields", JSON.stringify({ ...CODE, version: 2 })],
     ["an app link", `deskline://setup?code=${ENCODED}`],
-    ["a web link", `https://phone.example.com/setup#code=${ENCODED}`],
+    ["a web link", WEB_LINK],
+    ["a web link without its scheme", WEB_LINK.replace("https://", "")],
+    ["a link in a forwarded mail", `> ${WEB_LINK.slice(0, 60)}\n> ${WEB_LINK.slice(60)}`],
+    [
+      "a link that a mail filter rewrote",
+      `https://filter.example.com/?url=${encodeURIComponent(WEB_LINK)}&data=05%7C02`,
+    ],
     ["a link with other parameters", `deskline://setup?utm=mail&code=${ENCODED}&a=b`],
     ["a link with a capitalized scheme", `Deskline://setup?code=${ENCODED}`],
     ["a link that a browser decoded", `https://phone.example.com/setup#code=${JSON_TEXT}`],
