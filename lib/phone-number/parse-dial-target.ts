@@ -12,10 +12,16 @@ export interface DialTarget {
 const MAX_TEXT_LENGTH = 200;
 /** Direction marks, zero-width spaces and soft hyphens, which come along with copied numbers. */
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
-const LEADING_LABEL = /^(?:tel|callto|phone|mobile|extension|ext|x)[\s.:/]*/i;
+const QUOTATION_MARKS = /["'‘’“”<>]/g;
+/** Any words before a colon, as in "tel:" or "Work phone:", or a common label without one. */
+const LEADING_LABEL = /^(?:[\p{L} .]+:|tel|call|cell|phone|mobile|extension|ext|x)[\s.:/]*/iu;
+/** As in "(mobile)". */
+const TRAILING_LABEL = /\s*\([\p{L} ]+\)$/u;
+/** The escapes that a `tel:` link uses for a space, parentheses, "+" and other punctuation. */
+const ESCAPED_PUNCTUATION = /%2[\da-f]/gi;
 /** The far end's own extension or pause digits, as in ";ext=12", " x12" or ",,12". */
 const TRAILING_EXTENSION = /(?:[;,]|(?:extension|ext|x)[\s.:]*\d+$).*/i;
-const SEPARATORS = /[\s()[\]./\p{Pd}\u2212]/gu;
+const SEPARATORS = /[\s()[\]./·•\p{Pd}\u2212]/gu;
 /** Extensions, queue numbers and park slots, or a feature code of the company's dialplan. */
 const INTERNAL_NUMBER = /^(?:\d{2,6}|[*#][\d*#]{1,7})$/;
 
@@ -26,9 +32,11 @@ export function normalizeDialText(text: string): string {
   return text
     .normalize("NFKC")
     .replace(INVISIBLE_CHARACTERS, "")
+    .replace(ESCAPED_PUNCTUATION, decodeURIComponent)
+    .replace(QUOTATION_MARKS, "")
     .trim()
     .replace(LEADING_LABEL, "")
-    .replace(/^%2B/i, "+")
+    .replace(TRAILING_LABEL, "")
     .replace(TRAILING_EXTENSION, "")
     .replace(/^(\+[\d\s]+)\(0\)/, "$1")
     .replace(SEPARATORS, "")
