@@ -23,6 +23,7 @@ USERNAME_PATTERN = re.compile(r"[\w.@+'-]{1,64}")
 # Soft hyphen, zero-width space, direction marks, word joiner and byte order mark.
 INVISIBLE_CHARACTER_PATTERN = re.compile("[\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
 CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x1f\x7f-\x9f]")
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\dE\+\d")
 
 
 class FieldError(Exception):
@@ -104,6 +105,11 @@ def check_region_code(region_code: str) -> str:
 
 
 def parse_phone_number(text: str, info: ValidationInfo) -> str:
+    if SCIENTIFIC_NOTATION_PATTERN.search(text):
+        raise ValueError(
+            f"“{parse_label(text)}” is a number that a spreadsheet has shortened. "
+            "Format the column as Text, and enter the number again."
+        )
     region_code = get_region_code(info)
     try:
         return parse_external_number(text, region_code)

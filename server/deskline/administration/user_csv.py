@@ -15,7 +15,9 @@ MAX_ROWS_ABOVE_HEADER = 50
 DELIMITERS = ",;\t|"
 
 REQUIRED_FIELDS = ("name", "username", "email", "extension")
-# The keys are headings in lowercase, without spaces or punctuation.
+# Spaces, punctuation, and a remark such as "(optional)".
+HEADING_NOISE_PATTERN = re.compile(r"\([^()]*\)|[\W_]")
+# The keys are headings in lowercase, without that noise.
 FIELD_BY_HEADING = {
     "name": "name",
     "fullname": "name",
@@ -26,6 +28,7 @@ FIELD_BY_HEADING = {
     "emailaddress": "email",
     "extension": "extension",
     "ext": "extension",
+    "extensionnumber": "extension",
     "role": "role",
     "callerid": "caller_ids",
     "callerids": "caller_ids",
@@ -65,11 +68,7 @@ def read_user_table(content: bytes) -> UserTable:
     for row_number, cells in islice(_read_rows(text, delimiter), header_row_number, None):
         if not normalize_text("".join(cells)) or _get_fields(cells) == fields:
             continue
-        if any(cell.strip() for cell in cells[len(fields) :]):
-            raise UserFileError(
-                f"Row {row_number} has more values than the header has columns. "
-                f"Put double quotes around a value that contains “{delimiter}”."
-            )
+        _check_row(row_number, cells, len(fields), delimiter)
         if len(values_by_row) == MAX_ROW_COUNT:
             raise UserFileError(f"The file has more than {MAX_ROW_COUNT:,} users. Split it.")
         values_by_row[row_number] = _get_values(fields, cells)
@@ -109,7 +108,7 @@ def _read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
 
 def _get_fields(headings: list[str]) -> list[str | None]:
     """Returns each column's field. Empty columns at the end are left out."""
-    keys = [re.sub(r"[\W_]", "", heading.lower()) for heading in headings]
+    keys = [HEADING_NOISE_PATTERN.sub("", heading.lower()) for heading in headings]
     while keys and not keys[-1]:
         keys.pop()
     return [FIELD_BY_HEADING.get(key) for key in keys]
@@ -138,6 +137,19 @@ def _check_header(row_number: int, fields: list[str | None]) -> None:
     for field in filter(None, dict.fromkeys(fields)):
         if fields.count(field) > 1:
             raise UserFileError(f"The header in row {row_number} has two columns for {field}.")
+
+
+def _check_row(row_number: int, cells: list[str], column_count: int, delimiter: str) -> None:
+    # The csv module reads the rows after an unclosed quote as lines of that one cell.
+    multiline_text = "\n".join(cell for cell in cells if "\n" in cell or "\r" in cell)
+    for line in multiline_text.splitlines():
+        if "@" in line and len(line.split(delimiter)) >= len(REQUIRED_FIELDS):
+            raise UserFileError(f"Row {row_number} has a double quote that is not closed.")
+    if any(cell.strip() for cell in cells[column_count:]):
+        raise UserFileError(
+            f"Row {row_number} has more values than the header has columns. "
+            f"Put double quotes around a value that contains “{delimiter}”."
+        )
 
 
 def _get_values(fields: list[str | None], cells: list[str]) -> dict[str, str]:
