@@ -18,7 +18,7 @@ export type Tokens = s.Infer<typeof tokensSchema>;
 
 /** Adds the expiry to tokens that were just issued. */
 export function createTokens({ accessToken, refreshToken }: Omit<Tokens, "expiresAt">): Tokens {
-  const { exp = 0, iat = Date.now() / 1000 } = decodeJwt(accessToken);
+  const { exp = 0, iat = 0 } = decodeJwt(accessToken);
   // The lifetime is applied to the phone's clock, which may differ from the server's.
   return { accessToken, refreshToken, expiresAt: Date.now() + (exp - iat) * 1000 };
 }

@@ -24,7 +24,9 @@ class TokenSigner:
     def sign_token(self, audience: str, claims: dict[str, Any], ttl: timedelta | None) -> str:
         payload = {**claims, "aud": audience}
         if ttl is not None:
-            payload["exp"] = self._clock.get_time() + ttl
+            # The app applies exp - iat to the phone's clock, which may be wrong.
+            payload["iat"] = self._clock.get_time()
+            payload["exp"] = payload["iat"] + ttl
         return jwt.encode(payload, self._key, ALGORITHM)
 
     def verify_token(self, audience: str, token: str) -> dict[str, Any] | None:
@@ -35,8 +37,8 @@ class TokenSigner:
                 self._key,
                 [ALGORITHM],
                 audience=audience,
-                # PyJWT would compare exp with the system time instead of the injected clock.
-                options={"verify_exp": False},
+                # PyJWT would compare these with the system time instead of the injected clock.
+                options={"verify_exp": False, "verify_iat": False},
             )
         except jwt.InvalidTokenError:
             return None

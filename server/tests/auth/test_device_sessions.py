@@ -1,5 +1,6 @@
 import asyncio
 
+import jwt
 import pytest
 
 from deskline.realtime.connection import CloseCode
@@ -29,6 +30,12 @@ async def test_access_token_expires(device, clock, settings):
     clock.advance(seconds=settings.access_token_ttl_sec)
 
     assert get_error(await device.get("/me")) == (401, "access_token_invalid")
+
+
+async def test_access_token_states_its_lifetime(device, settings):
+    claims = jwt.decode(device.tokens.access_token, options={"verify_signature": False})
+
+    assert claims["exp"] - claims["iat"] == settings.access_token_ttl_sec
 
 
 async def test_refresh_token_is_not_an_access_token(client, device):
