@@ -9,6 +9,11 @@ const REPOSITORY_ROOT = path.dirname(__dirname);
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.blockList = [config.resolver.blockList, /\/server\/(\.venv|data)\//].flat();
+  // React Native's own defaults. A module runs at its first use instead of at start-up, and
+  // Babel's import transform makes less bytecode than Expo's.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { inlineRequires: true, experimentalImportSupport: false },
+  });
   return withNativeWind(config, {
     input: path.join(REPOSITORY_ROOT, "global.css"),
     configPath: path.join(projectRoot, "tailwind.config.js"),

@@ -28,12 +28,12 @@ export function renderCallScreens() {
     <Stack.Group screenOptions={DARK_SCREEN_OPTIONS} screenLayout={({ children }) => children}>
       <Stack.Screen
         name="ActiveCall"
-        component={ActiveCallScreen}
+        getComponent={() => ActiveCallScreen}
         options={{ animation: "slide_from_bottom", gestureDirection: "vertical" }}
       />
       <Stack.Screen
         name="Transfer"
-        component={TransferScreen}
+        getComponent={() => TransferScreen}
         options={{ presentation: "modal" }}
       />
     </Stack.Group>

@@ -13,30 +13,42 @@ export function renderChatScreens() {
     <>
       <Stack.Screen
         name="Conversation"
-        component={ConversationScreen}
+        getComponent={() => ConversationScreen}
         options={{ headerShown: false }}
       />
       <Stack.Screen
         name="Media"
-        component={MediaScreen}
+        getComponent={() => MediaScreen}
         options={{ headerShown: false, animation: "fade" }}
       />
-      <Stack.Screen name="NewChat" component={NewChatScreen} options={{ title: "New chat" }} />
-      <Stack.Screen name="NewGroup" component={NewGroupScreen} options={{ title: "New group" }} />
-      <Stack.Screen name="NewSms" component={NewSmsScreen} options={{ title: "New SMS" }} />
+      <Stack.Screen
+        name="NewChat"
+        getComponent={() => NewChatScreen}
+        options={{ title: "New chat" }}
+      />
+      <Stack.Screen
+        name="NewGroup"
+        getComponent={() => NewGroupScreen}
+        options={{ title: "New group" }}
+      />
+      <Stack.Screen
+        name="NewSms"
+        getComponent={() => NewSmsScreen}
+        options={{ title: "New SMS" }}
+      />
       <Stack.Screen
         name="GroupDetails"
-        component={GroupDetailsScreen}
+        getComponent={() => GroupDetailsScreen}
         options={{ title: "Group details" }}
       />
       <Stack.Screen
         name="RenameGroup"
-        component={RenameGroupScreen}
+        getComponent={() => RenameGroupScreen}
         options={{ title: "Rename group" }}
       />
       <Stack.Screen
         name="AddMembers"
-        component={AddMembersScreen}
+        getComponent={() => AddMembersScreen}
         options={{ title: "Add members" }}
       />
     </>

@@ -8,22 +8,34 @@ import { Stack } from "./stack";
 /** Sign-in comes first once the phone knows its server. */
 export function renderSetupScreens(hasServer: boolean) {
   const signInScreen = (
-    <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false }} />
+    <Stack.Screen
+      name="SignIn"
+      getComponent={() => SignInScreen}
+      options={{ headerShown: false }}
+    />
   );
   return (
     <>
       {hasServer && signInScreen}
-      <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+      <Stack.Screen
+        name="Welcome"
+        getComponent={() => WelcomeScreen}
+        options={{ headerShown: false }}
+      />
       {!hasServer && signInScreen}
-      <Stack.Screen name="ScanCode" component={ScanCodeScreen} options={{ title: "Scan code" }} />
+      <Stack.Screen
+        name="ScanCode"
+        getComponent={() => ScanCodeScreen}
+        options={{ title: "Scan code" }}
+      />
       <Stack.Screen
         name="PasteLink"
-        component={PasteLinkScreen}
+        getComponent={() => PasteLinkScreen}
         options={{ title: "Paste link" }}
       />
       <Stack.Screen
         name="RedeemCode"
-        component={RedeemCodeScreen}
+        getComponent={() => RedeemCodeScreen}
         getId={({ params }) => params.code}
         options={{ title: "Setup" }}
       />

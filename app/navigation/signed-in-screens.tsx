@@ -12,43 +12,48 @@ import { renderVoicemailScreens } from "../voicemail/voicemail-screens";
 import { Stack } from "./stack";
 import { TabNavigator } from "./tab-navigator";
 
+/** With inline requires, `getComponent` loads a screen's modules when it first opens. */
 export function renderSignedInScreens(needsPermissionStep: boolean) {
   return (
     <>
       {needsPermissionStep && (
         <Stack.Screen
           name="Permissions"
-          component={PermissionsScreen}
+          getComponent={() => PermissionsScreen}
           options={{ headerShown: false }}
         />
       )}
-      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Screen
+        name="Tabs"
+        getComponent={() => TabNavigator}
+        options={{ headerShown: false }}
+      />
       <Stack.Screen
         name="Dialer"
-        component={DialerScreen}
+        getComponent={() => DialerScreen}
         getId={({ params }) => params?.number}
         options={{ title: "Keypad" }}
       />
       <Stack.Screen
         name="CallDetails"
-        component={CallDetailsScreen}
+        getComponent={() => CallDetailsScreen}
         options={{ title: "Call details" }}
       />
-      <Stack.Screen name="Colleague" component={ColleagueScreen} options={{ title: "" }} />
+      <Stack.Screen name="Colleague" getComponent={() => ColleagueScreen} options={{ title: "" }} />
       <Stack.Screen
         name="QueueAgents"
-        component={QueueAgentsScreen}
+        getComponent={() => QueueAgentsScreen}
         options={({ route }) => ({ title: route.params.name })}
       />
       <Stack.Screen
         name="Status"
-        component={StatusScreen}
+        getComponent={() => StatusScreen}
         options={{ title: "Status & Forwarding" }}
       />
-      <Stack.Screen name="Ringtone" component={RingtoneScreen} />
+      <Stack.Screen name="Ringtone" getComponent={() => RingtoneScreen} />
       <Stack.Screen
         name="ChangePassword"
-        component={ChangePasswordScreen}
+        getComponent={() => ChangePasswordScreen}
         options={{ title: "Change password" }}
       />
       {renderChatScreens()}

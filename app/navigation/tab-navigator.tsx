@@ -79,30 +79,34 @@ export function TabNavigator() {
     >
       <Tabs.Screen
         name="Calls"
-        component={CallsScreen}
+        getComponent={() => CallsScreen}
         options={getTabOptions("Calls", "call", missedCallCount)}
       />
-      <Tabs.Screen name="Team" component={TeamScreen} options={getTabOptions("Team", "team")} />
+      <Tabs.Screen
+        name="Team"
+        getComponent={() => TeamScreen}
+        options={getTabOptions("Team", "team")}
+      />
       <Tabs.Screen
         name="Messages"
-        component={MessagesScreen}
+        getComponent={() => MessagesScreen}
         options={getTabOptions("Messages", "messages", unreadMessageCount)}
       />
       <Tabs.Screen
         name="Voicemail"
-        component={VoicemailScreen}
+        getComponent={() => VoicemailScreen}
         options={getTabOptions("Voicemail", "voicemail", unreadVoicemailCount)}
       />
       {hasQueueAccess && (
         <Tabs.Screen
           name="Queues"
-          component={QueuesScreen}
+          getComponent={() => QueuesScreen}
           options={getTabOptions("Queues", "queues")}
         />
       )}
       <Tabs.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={getTabOptions("Settings", "settings")}
       />
     </Tabs.Navigator>

@@ -8,15 +8,15 @@ export function renderVoicemailScreens() {
     <>
       <Stack.Screen
         name="VoicemailDetails"
-        component={VoicemailDetailsScreen}
+        getComponent={() => VoicemailDetailsScreen}
         getId={({ params }) => params.voicemailId}
         // On iOS, a swipe back from anywhere on the screen would take over the scrubber's drag.
         options={{ title: "Voicemail", fullScreenGestureEnabled: false }}
       />
-      <Stack.Screen name="Greetings" component={GreetingsScreen} />
+      <Stack.Screen name="Greetings" getComponent={() => GreetingsScreen} />
       <Stack.Screen
         name="RecordGreeting"
-        component={RecordGreetingScreen}
+        getComponent={() => RecordGreetingScreen}
         options={{ title: "New greeting", fullScreenGestureEnabled: false }}
       />
     </>

@@ -1,4 +1,4 @@
-import { getCountryCallingCode } from "libphonenumber-js";
+import { getCountryCallingCode } from "libphonenumber-js/min";
 
 import { normalizeDialText } from "@/lib/phone-number/parse-dial-target";
 import { getCountryCode } from "@/lib/phone-number/region";

@@ -1,4 +1,4 @@
-import { findPhoneNumbersInText } from "libphonenumber-js";
+import { findPhoneNumbersInText } from "libphonenumber-js/min";
 
 import { getCountryCode } from "@/lib/phone-number/region";
 

@@ -1,4 +1,8 @@
-import { AsYouType, getCountryCallingCode, parsePhoneNumberFromString } from "libphonenumber-js";
+import {
+  AsYouType,
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+} from "libphonenumber-js/min";
 
 import { parseDialTarget } from "./parse-dial-target";
 import { getCountryCode } from "./region";

@@ -1,4 +1,4 @@
-import { parseDigits, parsePhoneNumberFromString } from "libphonenumber-js";
+import { parseDigits, parsePhoneNumberFromString } from "libphonenumber-js/min";
 
 import { isEmergencyNumber } from "./emergency-numbers";
 import { getCountryCode } from "./region";
