@@ -4,6 +4,8 @@ import { useWindowDimensions, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 
+import { RingingPulse } from "./ringing-pulse";
+
 const MIN_HEIGHT_FOR_AVATAR = 660;
 const MAX_LARGE_TITLE_LENGTH = 24;
 
@@ -15,17 +17,19 @@ export interface CallPartyHeaderProps {
   subtitle: string | null;
   /** Leaves out the avatar, for a layout that needs its space. */
   isCompact?: boolean;
+  isRinging?: boolean;
   /** The status below the name. */
   children?: ReactNode;
 }
 
 export function CallPartyHeader(props: CallPartyHeaderProps) {
-  const { avatarId, name, title, subtitle, isCompact = false, children } = props;
+  const { avatarId, name, title, subtitle, isCompact = false, isRinging, children } = props;
   const hasAvatar = useWindowDimensions().height >= MIN_HEIGHT_FOR_AVATAR && !isCompact;
   return (
     <View className="items-center gap-1">
       {hasAvatar && (
         <View className="mb-3">
+          {isRinging && <RingingPulse />}
           <Avatar id={avatarId} name={name} size={96} />
         </View>
       )}

@@ -47,6 +47,7 @@ export function CallIdentity({ call, isCompact, children }: CallIdentityProps) {
         title={title}
         subtitle={name && formattedNumber}
         isCompact={isCompact}
+        isRinging={call.state === "dialing" || call.state === "ringing"}
       >
         {children}
         {call.queueName && <Badge icon="queues" label={call.queueName} />}

@@ -3,6 +3,8 @@ import { memo } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { SwipeRow } from "@/components/ui/swipe-row";
+import { useToggleFavorite } from "@/hooks/use-toggle-favorite";
 import type { DirectoryEntry } from "@/lib/directory/directory-entry";
 
 import { DirectoryRow } from "./directory-row";
@@ -19,42 +21,49 @@ interface TeamRowProps {
 export const TeamRow = memo(function TeamRow({ entry, onOpenActions }: TeamRowProps) {
   const navigation = useNavigation();
   const { call, message } = useContactActions(getContactTarget(entry));
+  const { toggleFavorite } = useToggleFavorite(entry);
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForMessage = width / fontScale >= MIN_WIDTH_FOR_MESSAGE_BUTTON;
   const openActions = () => onOpenActions(entry);
   const openColleague = () => navigation.navigate("Colleague", { colleagueId: entry.id });
 
   return (
-    <DirectoryRow
-      entry={entry}
-      onPress={entry.kind === "colleague" ? openColleague : openActions}
-      onLongPress={openActions}
-      actions={
-        <>
-          {message && hasRoomForMessage && (
+    <SwipeRow
+      title={entry.isFavorite ? "Unstar" : "Star"}
+      icon={entry.isFavorite ? "starOutline" : "star"}
+      onSwipe={toggleFavorite}
+    >
+      <DirectoryRow
+        entry={entry}
+        onPress={entry.kind === "colleague" ? openColleague : openActions}
+        onLongPress={openActions}
+        actions={
+          <>
+            {message && hasRoomForMessage && (
+              <IconButton
+                icon="message"
+                label={`Message ${entry.name}`}
+                isPending={message.isPending}
+                onPress={message.onPress}
+              />
+            )}
             <IconButton
-              icon="message"
-              label={`Message ${entry.name}`}
-              isPending={message.isPending}
-              onPress={message.onPress}
+              icon="call"
+              label={`Call ${entry.name}`}
+              color="success"
+              haptic="success"
+              disabled={call.disabled}
+              onPress={entry.numbers.length > 1 ? openActions : call.onPress}
             />
-          )}
-          <IconButton
-            icon="call"
-            label={`Call ${entry.name}`}
-            color="success"
-            haptic="success"
-            disabled={call.disabled}
-            onPress={entry.numbers.length > 1 ? openActions : call.onPress}
-          />
-          <IconButton
-            icon="more"
-            label={`More actions for ${entry.name}`}
-            color="muted"
-            onPress={openActions}
-          />
-        </>
-      }
-    />
+            <IconButton
+              icon="more"
+              label={`More actions for ${entry.name}`}
+              color="muted"
+              onPress={openActions}
+            />
+          </>
+        }
+      />
+    </SwipeRow>
   );
 });

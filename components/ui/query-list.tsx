@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useState, type ReactElement, type Ref } from "react";
+import { useRef, useState, type ReactElement, type RefObject } from "react";
 import { RefreshControl, View } from "react-native";
 
 import { useColors } from "@/hooks/use-colors";
@@ -9,6 +9,7 @@ import { Banner, OfflineBanner } from "./banner";
 import { EmptyState, ErrorState, type EmptyStateProps } from "./empty-state";
 import { SkeletonRows } from "./skeleton";
 import { Spinner } from "./spinner";
+import { useAnimatedItems } from "./use-animated-items";
 
 /** The part of a useQuery or useInfiniteQuery result that the list reads. */
 export interface ListQuery {
@@ -29,7 +30,7 @@ interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data" | "List
   skeleton?: ReactElement;
   /** A second line for the "No connection" banner. */
   offlineMessage?: string;
-  listRef?: Ref<FlashListRef<Item>>;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A virtualized list with loading, empty, error and offline states, pull to refresh and paging. */
@@ -39,12 +40,15 @@ export function QueryList<Item>({
   emptyState,
   skeleton = <SkeletonRows />,
   offlineMessage,
-  listRef,
+  listRef: callerListRef,
   ...listProps
 }: QueryListProps<Item>) {
   const colors = useColors();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const ownListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = callerListRef ?? ownListRef;
+  const shownItems = useAnimatedItems(items, listRef);
   const hasData = query.data !== undefined || items.length > 0;
 
   async function refreshList() {
@@ -79,7 +83,7 @@ export function QueryList<Item>({
       )}
       <FlashList
         ref={listRef}
-        data={items}
+        data={shownItems}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // New rows arrive at the top, where anchoring would leave them out of view.

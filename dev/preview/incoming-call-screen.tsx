@@ -33,6 +33,7 @@ export function IncomingCallScreen({ systemCallUi }: { systemCallUi: FakeSystemC
               name={name}
               title={displayName}
               subtitle={name && formattedNumber}
+              isRinging
             >
               <Text variant="heading" weight="medium" color="success">
                 {isVideo ? "Deskline video call" : "Deskline call"}
