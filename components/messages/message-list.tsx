@@ -17,6 +17,9 @@ const FOLLOW_DISTANCE = 120;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 const INITIAL_ROW_COUNT = 16;
 
+/** A row without a `sequence` is in the outbox. */
+type RowIdentity = Pick<TimelineRow, "id" | "sequence">;
+
 /** The list is inverted, so an older page is appended at its end and moves nothing on screen. */
 export function MessageList({ conversation }: { conversation: Conversation }) {
   const { id: conversationId, kind } = conversation;
@@ -24,7 +27,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
   const { query, rows } = useTimeline(conversation);
   const listRef = useRef<VirtualizedList<TimelineRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
-  const [messageIdToDelete, setMessageIdToDelete] = useState<string>();
+  const [rowToDelete, setRowToDelete] = useState<RowIdentity>();
   const newestOwnKey = rows[0]?.isOwn ? rows[0].key : undefined;
 
   useEffect(() => {
@@ -32,7 +35,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
   }, [newestOwnKey]);
 
   const retryMessage = useCallback(
-    ({ id, sequence }: Pick<TimelineRow, "id" | "sequence">) => {
+    ({ id, sequence }: RowIdentity) => {
       if (sequence === undefined) void messages.outbox.retryMessage(id);
       else messages.retrySms({ id, conversationId }).catch(showMessageError);
     },
@@ -47,15 +50,18 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
         {...row}
         isSenderShown={kind !== "chat"}
         onRetry={retryMessage}
-        onDelete={setMessageIdToDelete}
+        onDelete={setRowToDelete}
       />
     ),
     [kind, retryMessage],
   );
 
   function deleteMessage() {
-    if (messageIdToDelete) void messages.outbox.deleteMessage(messageIdToDelete);
-    setMessageIdToDelete(undefined);
+    if (!rowToDelete) return;
+    const { id, sequence } = rowToDelete;
+    if (sequence === undefined) void messages.outbox.deleteMessage(id);
+    else messages.deleteSms({ id, conversationId }).catch(showMessageError);
+    setRowToDelete(undefined);
   }
 
   function fetchOlderMessages() {
@@ -100,14 +106,14 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
         />
       )}
       <ConfirmDialog
-        isVisible={messageIdToDelete !== undefined}
+        isVisible={rowToDelete !== undefined}
         title="Delete this message?"
-        message="It hasn’t been sent, and it will be removed from this phone."
+        message="It will be removed from the conversation, and you won’t be able to retry it."
         confirmLabel="Delete"
         cancelLabel="Keep"
         isDestructive
         onConfirm={deleteMessage}
-        onCancel={() => setMessageIdToDelete(undefined)}
+        onCancel={() => setRowToDelete(undefined)}
       />
     </View>
   );

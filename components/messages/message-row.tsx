@@ -17,7 +17,7 @@ interface MessageRowProps extends BubbleRow {
   /** Whether other people's messages carry their name and avatar. */
   isSenderShown: boolean;
   onRetry(row: Pick<BubbleRow, "id" | "sequence">): void;
-  onDelete(clientMessageId: string): void;
+  onDelete(row: Pick<BubbleRow, "id" | "sequence">): void;
 }
 
 function TimelineDivider({ row: { isFirstOfDay, isFirstUnread, sentAt } }: { row: BubbleRow }) {
@@ -43,11 +43,12 @@ function TimelineDivider({ row: { isFirstOfDay, isFirstUnread, sentAt } }: { row
 /** The row's fields are separate props, so that a new message re-renders only its neighbor. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const { isSenderShown, onRetry, onDelete, ...row } = props;
-  const { id, senderId, senderName, sequence, state, isOwn, isFirstInGroup } = row;
+  const { senderId, senderName, sequence, state, isOwn, isFirstInGroup } = row;
   const hasSender = isSenderShown && !isOwn && senderName !== null;
   const isFailed = state === "failed";
   const retryMessage = isOwn && isFailed ? () => onRetry(row) : undefined;
-  const isDeletable = sequence === undefined && (isFailed || row.attachment !== undefined);
+  const isUploading = sequence === undefined && row.attachment !== undefined;
+  const isDeletable = (isOwn && isFailed) || isUploading;
   const indentClassName = hasSender ? "pl-[38px]" : "";
 
   return (
@@ -78,7 +79,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
               icon={isFailed ? "delete" : "clear"}
               label={isFailed ? "Delete message" : "Cancel sending"}
               color="muted"
-              onPress={() => onDelete(id)}
+              onPress={() => onDelete(row)}
             />
           )}
           {retryMessage ? (

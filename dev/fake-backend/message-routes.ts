@@ -75,6 +75,16 @@ export function addMessageRoutes(router: FakeRouter, auth: FakeAuth) {
     return message;
   }
 
+  function setMessageState(messageId: string, state: Message["state"]): Message {
+    const index = storedMessages.findIndex(({ id }) => id === messageId);
+    const storedMessage = storedMessages[index];
+    if (!storedMessage) throw new FakeApiError(404, "message_not_found");
+    const message = { ...storedMessage, state, failureReason: null };
+    storedMessages[index] = message;
+    router.serverEvents.emit({ type: "message.state", message });
+    return message;
+  }
+
   function removeConversation(conversationId: string): undefined {
     conversations.delete(conversationId);
     router.serverEvents.emit({ type: "conversation.removed", conversationId });
@@ -153,6 +163,14 @@ export function addMessageRoutes(router: FakeRouter, auth: FakeAuth) {
       nextCursor: start ? `${start + 1}` : null,
     };
   });
+  router.handle(
+    "post",
+    "/conversations/{conversation_id}/messages/{message_id}/retry",
+    ({ path }) => setMessageState(path.message_id, "sent"),
+  );
+  router.handle("delete", "/conversations/{conversation_id}/messages/{message_id}", ({ path }) =>
+    setMessageState(path.message_id, "deleted"),
+  );
   router.handle("post", "/files", ({ body }) => {
     const fileKey = crypto.randomUUID();
     const file = { fileKey, name: String(body.get("name")), sizeBytes: 1, mime: "text/plain" };

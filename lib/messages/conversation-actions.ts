@@ -68,5 +68,10 @@ export function createConversationActions({ api }: CoreServices, cache: MessageC
       const path = { ...getPath(conversationId), message_id: id };
       await api.post("/conversations/{conversation_id}/messages/{message_id}/retry", { path });
     },
+
+    async deleteSms({ id, conversationId }: Pick<Message, "id" | "conversationId">): Promise<void> {
+      const path = { ...getPath(conversationId), message_id: id };
+      await api.delete("/conversations/{conversation_id}/messages/{message_id}", { path });
+    },
   };
 }

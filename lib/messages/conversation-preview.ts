@@ -32,6 +32,7 @@ export function getConversationPreview(input: PreviewInput): ConversationPreview
   if (!conversation.lastMessage) return { text: "No messages yet" };
 
   const { body, attachment, senderId, senderName, state } = conversation.lastMessage;
+  if (state === "deleted") return { text: "Message deleted" };
   const text = summarizeContent(body, attachment);
   if (state === "failed") return { label: "Not sent", text };
   if (senderId === userId) return { text: `You: ${text}` };

@@ -92,7 +92,9 @@ interface TimelineInput {
 /** Returns the rows of a conversation, newest first. */
 export function buildTimeline(input: TimelineInput): TimelineRow[] {
   const { userId, unreadRange } = input;
-  const storedMessages = input.messages.map((message) => convertMessage(message, userId));
+  const storedMessages = input.messages
+    .filter(({ state }) => state !== "deleted")
+    .map((message) => convertMessage(message, userId));
   const storedKeys = new Set(storedMessages.map(({ key }) => key));
   const unsentMessages = input.outboxItems
     .filter(({ clientMessageId }) => !storedKeys.has(clientMessageId))

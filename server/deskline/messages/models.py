@@ -25,6 +25,8 @@ class DeliveryStatus(StrEnum):
     DELIVERED = "delivered"
     REJECTED = "rejected"
     UNDELIVERED = "undelivered"
+    # The sender deleted it after a failure. The row stays, so that sequences have no gaps.
+    DELETED = "deleted"
 
 
 class StoredConversation(Base):

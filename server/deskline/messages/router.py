@@ -145,3 +145,16 @@ async def retry_sms(
     """Submits the user's failed SMS again."""
     message = await outbound.retry_failed_sms(context, session, user, conversation_id, message_id)
     return build_message(message)
+
+
+@router.delete("/{conversation_id}/messages/{message_id}")
+async def delete_sms(
+    conversation_id: UUID,
+    message_id: UUID,
+    context: ContextDependency,
+    session: SessionDependency,
+    user: CurrentUser,
+) -> schemas.Message:
+    """Erases the text of the user's failed SMS, whose state becomes `deleted`."""
+    message = await outbound.delete_failed_sms(context, session, user, conversation_id, message_id)
+    return build_message(message)

@@ -21,6 +21,7 @@ class MessageState(StrEnum):
     SENDING = "sending"
     SENT = "sent"
     FAILED = "failed"
+    DELETED = "deleted"
 
 
 class SmsFailureReason(StrEnum):
@@ -43,7 +44,7 @@ class Message(ApiModel):
     attachment: FileInfo | None
     sent_at: datetime
     state: MessageState
-    """Only an outbound SMS is ever `sending` or `failed`."""
+    """Only an outbound SMS is ever `sending`, `failed` or `deleted`."""
     failure_reason: SmsFailureReason | None
     """With `unconfirmed` the gateway did not answer, so the SMS may have been sent."""
 

@@ -35,6 +35,8 @@ Membership = tuple[StoredConversation, ConversationMember]
 def get_message_state(status: DeliveryStatus) -> MessageState:
     if status is DeliveryStatus.PENDING:
         return MessageState.SENDING
+    if status is DeliveryStatus.DELETED:
+        return MessageState.DELETED
     return MessageState.FAILED if status in FAILURE_REASONS else MessageState.SENT
 
 

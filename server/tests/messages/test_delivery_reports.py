@@ -60,6 +60,11 @@ async def retry_message(context, messenger, message):
     await context.background_tasks.wait_until_idle()
 
 
+async def delete_message(messenger, message):
+    path = f"/conversations/{message['conversationId']}/messages/{message['id']}"
+    return await messenger.device.delete(path)
+
+
 async def test_unanswered_submission_fails_and_is_not_repeated(
     ada, message, submissions, advance_time
 ):
@@ -100,6 +105,38 @@ async def test_retry_of_a_sent_sms_submits_nothing(context, client, ada, message
     await retry_message(context, ada, message)
 
     assert len(submissions) == 1
+
+
+async def test_deleting_a_failed_sms_erases_its_text(ada, message, thread_id):
+    await delete_message(ada, message)
+
+    [stored_message] = await ada.list_messages(thread_id)
+    assert (stored_message["state"], stored_message["body"]) == ("deleted", "")
+
+
+async def test_deleting_a_sent_sms_changes_nothing(client, ada, message):
+    await post_report(client, message, 8)
+
+    await delete_message(ada, message)
+
+    assert await get_state(ada, message) == ("sent", None)
+
+
+async def test_only_the_sender_can_delete_an_sms(create_messenger, message):
+    colleague = await create_messenger(caller_ids=[COMPANY_NUMBER])
+    await colleague.open_sms_thread()
+
+    response = await delete_message(colleague, message)
+
+    assert response.json()["code"] == "message_not_found"
+
+
+async def test_late_report_leaves_a_deleted_sms_deleted(client, ada, message):
+    await delete_message(ada, message)
+
+    await post_report(client, message, 1)
+
+    assert await get_state(ada, message) == ("deleted", None)
 
 
 async def test_report_about_an_earlier_attempt_is_ignored(context, client, ada, message):

@@ -88,6 +88,32 @@ async def retry_failed_sms(
     message_id: UUID,
 ) -> StoredMessage:
     """Leaves a message that has not failed as it is, so a repeated request sends no second SMS."""
+    thread, message = await _lock_own_message(session, user, conversation_id, message_id)
+    if message.delivery_status in FAILURE_REASONS:
+        await queue_sms(context, session, thread, user, message)
+        await publish_message_state(context, session, message)
+    return message
+
+
+async def delete_failed_sms(
+    context: AppContext,
+    session: DatabaseSession,
+    user: User,
+    conversation_id: UUID,
+    message_id: UUID,
+) -> StoredMessage:
+    """Leaves a message that has not failed as it is: a late report may have corrected its state."""
+    _, message = await _lock_own_message(session, user, conversation_id, message_id)
+    if message.delivery_status in FAILURE_REASONS:
+        message.delivery_status = DeliveryStatus.DELETED
+        message.body = ""
+        await publish_message_state(context, session, message)
+    return message
+
+
+async def _lock_own_message(
+    session: DatabaseSession, user: User, conversation_id: UUID, message_id: UUID
+) -> tuple[StoredConversation, StoredMessage]:
     thread, _ = await load_membership(session, conversation_id, user.id, for_update=True)
     message = await session.scalar(
         SELECT_MESSAGES.where(
@@ -98,10 +124,7 @@ async def retry_failed_sms(
     )
     if message is None:
         raise MessageNotFoundError(f"user {user.id} sent no message {message_id}")
-    if message.delivery_status in FAILURE_REASONS:
-        await queue_sms(context, session, thread, user, message)
-        await publish_message_state(context, session, message)
-    return message
+    return thread, message
 
 
 async def _submit_sms(context: AppContext, gateway: SmsGateway, sms: OutboundSms) -> None:

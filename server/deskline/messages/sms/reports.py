@@ -19,6 +19,7 @@ STATUS_RANKS = {
     DeliveryStatus.REJECTED: 3,
     DeliveryStatus.UNDELIVERED: 3,
     DeliveryStatus.DELIVERED: 4,
+    DeliveryStatus.DELETED: 5,
 }
 
 
