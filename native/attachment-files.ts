@@ -4,6 +4,12 @@ import { shareAsync } from "expo-sharing";
 
 import type { AttachmentFiles } from "@/lib/adapters/attachment-files";
 
+/**
+ * A name from another user must not act as a path or as URI syntax. expo-file-system also leaves
+ * `[`, `]`, `|` and `^` unescaped, and `java.net.URI` rejects them on Android.
+ */
+const UNSAFE_NAME_CHARACTERS = /[/\\%?#[\]|^]|^\./g;
+
 const getOutboxDirectory = () => new Directory(Paths.document, "outbox");
 const getDownloadDirectory = () => new Directory(Paths.cache, "downloads");
 const getStoredFile = (id: string) => new File(getOutboxDirectory(), id);
@@ -26,8 +32,7 @@ export const attachmentFiles: AttachmentFiles = {
   async openRemoteFile(url, { name, mime }) {
     const directory = getDownloadDirectory();
     directory.create({ idempotent: true });
-    // The name comes from another user, so it must not act as a path or as URI syntax.
-    const destination = new File(directory, name.replace(/[/\\%?#]|^\./g, "_"));
+    const destination = new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, "_"));
     const file = await File.downloadFileAsync(url, destination, { idempotent: true });
     await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
   },

@@ -9,11 +9,19 @@ const PLAYER_OPTIONS = {
   keepAudioSessionActive: true,
 };
 
-function getPlayerState(status: AudioStatus): AudioPlayerStatus["state"] {
-  if (status.error) return "failed";
+/** A stopped player can report a position slightly before the end of its audio. */
+const END_TOLERANCE_SEC = 0.1;
+
+type PlayerState = AudioPlayerStatus["state"];
+
+/** expo-audio sets `error` and `didJustFinish` in one status only, and more statuses follow it. */
+function getPlayerState(status: AudioStatus, previousState: PlayerState): PlayerState {
+  if (status.error || previousState === "failed") return "failed";
   if (status.didJustFinish) return "finished";
+  if (status.playing) return "playing";
   if (!status.isLoaded) return "loading";
-  return status.playing ? "playing" : "paused";
+  const isAtEnd = status.duration - status.currentTime < END_TOLERANCE_SEC;
+  return previousState === "finished" && isAtEnd ? "finished" : "paused";
 }
 
 export function createAudioPlayback(systemCallUi: SystemCallUi): AudioPlayback {
@@ -37,13 +45,17 @@ export function createAudioPlayback(systemCallUi: SystemCallUi): AudioPlayback {
         "url" in source ? { uri: source.url, headers: source.headers } : source.assetId,
         PLAYER_OPTIONS,
       );
-      const subscription = player.addListener("playbackStatusUpdate", (status) =>
+      let state: PlayerState = "loading";
+      const subscription = player.addListener("playbackStatusUpdate", (status) => {
+        state = getPlayerState(status, state);
+        // Otherwise Android resumes by itself at the next seek.
+        if (status.didJustFinish) player.pause();
         onStatus({
-          state: getPlayerState(status),
+          state,
           positionSec: status.currentTime,
           durationSec: status.duration > 0 ? status.duration : 0,
-        }),
-      );
+        });
+      });
       return {
         play() {
           // A call or a recording leaves the audio session in its own mode.

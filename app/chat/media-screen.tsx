@@ -2,9 +2,11 @@ import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
+import { CallAwareVideo } from "@/components/messages/call-aware-video";
 import { HeaderBar } from "@/components/messages/conversation-header";
+import { ZoomView } from "@/components/messages/zoom-view";
 import { ErrorState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
@@ -18,13 +20,10 @@ import { getAttachmentKind } from "@/lib/messages/attachment-kind";
 
 import type { RootScreenProps } from "../navigation/routes";
 
-const MAX_ZOOM_SCALE = 4;
-
 /** Shows a photo or plays a video at full size. */
 export function MediaScreen({ route }: RootScreenProps<"Media">) {
   const { fileKey, name, mime } = route.params;
   const services = useServices();
-  const { VideoPlayer } = services.adapters;
   const signedUrl = useQuery(signedUrlQuery(services, fileKey));
   const source = useRemoteMediaSource(fileKey);
   const openFile = useOpenRemoteFile();
@@ -48,9 +47,9 @@ export function MediaScreen({ route }: RootScreenProps<"Media">) {
       );
     }
     if (!source) return <Spinner size="large" />;
-    if (isVideo) return <VideoPlayer uri={source.uri} onError={() => setHasFailed(true)} />;
+    if (isVideo) return <CallAwareVideo uri={source.uri} onError={() => setHasFailed(true)} />;
     return (
-      <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerClassName="grow">
+      <ZoomView>
         <Image
           accessibilityLabel={name}
           source={source}
@@ -58,7 +57,7 @@ export function MediaScreen({ route }: RootScreenProps<"Media">) {
           style={{ flex: 1 }}
           onError={() => setHasFailed(true)}
         />
-      </ScrollView>
+      </ZoomView>
     );
   }
 

@@ -113,6 +113,39 @@ describe("the conversation screen", () => {
     });
   });
 
+  describe("with an SMS that failed at the gateway", () => {
+    async function renderFailedSms(overrides = {}) {
+      const { backend, conversationId } = await renderConversation(SMS_THREAD);
+      const senderId = backend.auth.me.account.id;
+      const message = { senderId, body: "Again", state: "failed", failureReason: "rejected" };
+      act(() => void backend.messages.addMessage(conversationId, { ...message, ...overrides }));
+      await screen.findByText("The carrier refused it.");
+    }
+
+    it("submits it again on a tap", async () => {
+      await renderFailedSms();
+
+      await pressButton(/Tap to retry/);
+
+      expect(await screen.findByText("Sent")).toBeOnTheScreen();
+    });
+
+    it("deletes it after a confirmation", async () => {
+      await renderFailedSms();
+
+      await pressButton("Delete message");
+      await pressButton("Delete");
+
+      await waitFor(() => expect(screen.queryByText("Again")).toBeNull());
+    });
+
+    it("offers no deletion of a colleague's", async () => {
+      await renderFailedSms({ senderId: "leo", senderName: "Leo Park" });
+
+      expect(screen.queryByRole("button", { name: "Delete message" })).toBeNull();
+    });
+  });
+
   it("loads older messages at the end of the list", async () => {
     const { backend } = await renderConversation({}, 60);
 
@@ -144,16 +177,32 @@ describe("the conversation screen", () => {
     await waitFor(() => expect(adapters.attachmentFiles.openedUrls).toEqual(expectedUrls));
   });
 
-  it("plays a video", async () => {
-    const { backend, conversationId } = await renderConversation();
-    const attachment = { ...PDF_FILE, fileKey: "key", name: "tour.mp4", mime: "video/mp4" };
-    act(() => void backend.messages.addMessage(conversationId, { attachment }));
+  describe("with a video", () => {
+    const PLAYER_LABEL = /Fake video player: .*signed-files\/key/;
 
-    await pressButton("Video: tour.mp4");
+    async function openVideo() {
+      const { backend, conversationId } = await renderConversation();
+      const attachment = { ...PDF_FILE, fileKey: "key", name: "tour.mp4", mime: "video/mp4" };
+      act(() => void backend.messages.addMessage(conversationId, { attachment }));
+      await pressButton("Video: tour.mp4");
+      return backend;
+    }
 
-    expect(
-      await screen.findByLabelText(/Fake video player: .*signed-files\/key/),
-    ).toBeOnTheScreen();
+    it("plays it", async () => {
+      await openVideo();
+
+      expect(await screen.findByLabelText(PLAYER_LABEL)).toBeOnTheScreen();
+    });
+
+    it("releases the player when a call rings", async () => {
+      const backend = await openVideo();
+      await screen.findByLabelText(PLAYER_LABEL);
+
+      act(() => void backend.calls.ringUser());
+
+      await screen.findByText("You can watch this video after your call.");
+      expect(screen.queryByLabelText(PLAYER_LABEL)).toBeNull();
+    });
   });
 
   it("offers no reply to a short code", async () => {
