@@ -7,7 +7,7 @@ import { createUserStore } from "./user-store";
 /** The unsent text of each conversation, by conversation ID. */
 export function createDrafts(core: CoreServices) {
   const schema = s.record(s.string(), s.string());
-  const { store, saveState } = createUserStore(core, "drafts", schema, {});
+  const { store, saveState } = createUserStore(core, "drafts.v1", schema, {});
 
   function setDraft(conversationId: string, text: string): void {
     const drafts = { ...store.getState(), [conversationId]: text };

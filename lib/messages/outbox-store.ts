@@ -24,7 +24,9 @@ export type OutboxItem = s.Infer<typeof outboxItemSchema>;
 /** The messages that the server has not acknowledged, oldest first. */
 export function createOutboxStore(core: CoreServices) {
   const schema = s.object({ items: s.array(outboxItemSchema) });
-  const { store, restoration, saveState } = createUserStore(core, "outbox", schema, { items: [] });
+  const { store, restoration, saveState } = createUserStore(core, "outbox.v1", schema, {
+    items: [],
+  });
   const getItems = () => store.getState().items;
 
   function findItem(clientMessageId: string): OutboxItem | undefined {

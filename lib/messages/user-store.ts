@@ -13,7 +13,10 @@ export interface UserStore<State> {
   saveState(state: State): Promise<void>;
 }
 
-/** Creates a store that survives a restart and is reset when the user changes. */
+/**
+ * Creates a store that survives a restart and is reset when the user changes. A value that does not
+ * match `schema` is dropped, so `storageKey` ends in a version that must change with `schema`.
+ */
 export function createUserStore<State>(
   { adapters: { keyValueStorage }, session }: CoreServices,
   storageKey: string,

@@ -137,6 +137,6 @@ describe("the outbox", () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(getSendEvents(app)).toEqual([]);
-    expect(app.adapters.keyValueStorage.items.has("outbox")).toBe(false);
+    expect(app.adapters.keyValueStorage.items.has("outbox.v1")).toBe(false);
   });
 });
