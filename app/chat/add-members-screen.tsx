@@ -4,6 +4,7 @@ import { useState } from "react";
 import { KeyboardScreen } from "@/components/messages/keyboard-screen";
 import { MemberPicker } from "@/components/messages/member-picker";
 import { Button } from "@/components/ui/button";
+import { Divider } from "@/components/ui/divider";
 import { useConversation } from "@/hooks/use-conversations";
 import { showMessageError } from "@/hooks/use-open-chat";
 import { useServices } from "@/hooks/use-services";
@@ -28,11 +29,12 @@ export function AddMembersScreen({ route, navigation }: RootScreenProps<"AddMemb
         excludedIds={currentMemberIds}
         onChange={setMemberIds}
       />
+      <Divider />
       <Button
         label={memberIds.length > 0 ? `Add ${formatMemberCount(memberIds.length)}` : "Add members"}
         disabled={memberIds.length === 0}
         isPending={addMembers.isPending}
-        className="mx-4 my-2"
+        className="mx-4 my-3"
         onPress={() => addMembers.mutate(undefined, { onSuccess: () => navigation.goBack() })}
       />
     </KeyboardScreen>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { GroupNameField } from "@/components/messages/group-name-field";
 import { MemberPicker } from "@/components/messages/member-picker";
 import { Button } from "@/components/ui/button";
+import { Divider } from "@/components/ui/divider";
 import { DiscardDialog } from "@/components/ui/discard-dialog";
 import { FieldError } from "@/components/ui/field-error";
 import { Screen } from "@/components/ui/screen";

@@ -13,7 +13,7 @@ import type { Conversation } from "@/lib/messages/types";
 
 import { AttachButton } from "./attach-button";
 
-const INPUT_TEXT_CLASSES = "px-4 py-2.5 text-[16px] leading-[22px]";
+const INPUT_TEXT_CLASSES = "px-4 py-[11px] text-[16px] leading-[22px]";
 
 function SegmentCounter({ text }: { text: string }) {
   const { segmentCount, remainingCount } = countSmsSegments(text);
@@ -53,7 +53,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
       <View className="flex-row items-end gap-2">
         {kind !== "sms" && <AttachButton conversationId={id} />}
         <View
-          className={`max-h-36 flex-1 overflow-hidden rounded-[22px] border bg-surface ${bodyProblem ? "border-danger" : "border-outline"}`}
+          className={`max-h-36 flex-1 overflow-hidden rounded-[23px] border bg-surface ${bodyProblem ? "border-danger" : "border-outline"}`}
         >
           <TextInput
             multiline

@@ -42,6 +42,7 @@ export function Button({
         variant={size === "large" ? "rowTitle" : "body"}
         weight="semibold"
         color={color}
+        maxFontSizeMultiplier={size === "large" ? 2 : 1.4}
         className="shrink text-center"
       >
         {label}

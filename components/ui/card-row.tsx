@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Switch, View } from "react-native";
 
 import { useColors, type ColorToken } from "@/hooks/use-colors";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -54,10 +55,12 @@ export function CardRow({
   onPress,
   ...contentProps
 }: CardRowProps) {
+  const isValueBelowTitle = useIsLargeText();
+  const subtitleLines = [contentProps.subtitle, isValueBelowTitle && value].filter(Boolean);
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value ? (
+      <RowContent {...contentProps} subtitle={subtitleLines.join("\n")} />
+      {value && !isValueBelowTitle ? (
         <Text color="muted" className="max-w-[58%] text-right">
           {value}
         </Text>

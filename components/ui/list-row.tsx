@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ColorToken } from "@/hooks/use-colors";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 import { Divider } from "./divider";
 import { Pressable, type PressableProps } from "./pressable";
@@ -29,6 +30,7 @@ export function ListRow({
   actions,
   ...pressableProps
 }: ListRowProps) {
+  const titleLineCount = useIsLargeText() ? 2 : 1;
   return (
     <View className="flex-row items-center">
       <Pressable
@@ -38,7 +40,7 @@ export function ListRow({
       >
         {leading}
         <View className="flex-1 gap-0.5">
-          <Text variant="rowTitle" color={titleColor} numberOfLines={1}>
+          <Text variant="rowTitle" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </Text>
           {typeof subtitle === "string" ? (

@@ -4,6 +4,7 @@ import { Asset } from "expo-asset";
 export const MAX_PHONE_WIDTH = 430;
 
 // The transform confines modals to the body. Icons set their font inline, so they keep it.
+// The back button gets the size that it has in a phone's native header.
 const PAGE_CSS = `
   html { background: dimgray; }
   body { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; transform: translateZ(0); }
@@ -18,6 +19,13 @@ const PAGE_CSS = `
     background-color: white !important;
   }
   h1[aria-level="1"] { max-width: calc(min(100vw, ${MAX_PHONE_WIDTH}px) - 112px); }
+  a[aria-label$=", back"], [aria-label="Go back"] {
+    min-width: 44px;
+    min-height: 44px;
+    margin: 0 4px !important;
+    align-items: center;
+    justify-content: center;
+  }
   [data-vaul-overlay] { background: none !important; }
   [data-vaul-drawer] {
     outline: none;
