@@ -30,6 +30,7 @@ export const FORWARDING_ERROR_TEXTS = {
   forwarding_to_self: "That’s your own number. Enter a different one.",
   forwarding_to_park_slot: "That’s a park slot. Enter an extension or a phone number.",
   invalid_number: "That isn’t an extension or a full phone number.",
+  unknown_number: "No one has that number. Check it and try again.",
   emergency_number: "Calls can’t be forwarded to an emergency number.",
   country_not_allowed: "Your company doesn’t allow calls to that country.",
   premium_number: "Your company doesn’t allow calls to premium-rate numbers.",

@@ -10,6 +10,7 @@ from deskline.calls.engine import open_call_transaction
 from deskline.calls.guards import get_device_party
 from deskline.calls.media.legs import open_leg
 from deskline.calls.recording.service import set_recording
+from deskline.calls.routing.short_numbers import check_dialed_text
 from deskline.calls.schemas import Call, CallWithMedia
 from deskline.calls.views import describe_call
 from deskline.dependencies import ContextDependency
@@ -57,6 +58,7 @@ async def transfer_call(
     call_id: UUID,
     body: schemas.TransferRequest,
 ) -> Call:
+    await check_dialed_text(context, body.target)
     async with open_call_transaction(context) as transaction:
         party = await get_device_party(transaction, device, call_id)
         await transfer.transfer_call(transaction, party, device.user, body.target)
@@ -71,6 +73,7 @@ async def start_consultation(
     body: schemas.ConsultationRequest,
 ) -> CallWithMedia:
     """Holds the call and returns a new one, to the transfer target."""
+    await check_dialed_text(context, body.target)
     request = schemas.StartCallRequest.model_validate(body)
     async with (
         open_leg(context, body.sdp_offer) as leg,

@@ -13,6 +13,8 @@ from deskline.phone_server.types import BridgeInfo, HangUpCause
 
 
 async def reconcile_calls(context: AppContext) -> None:
+    # A phone server that does not respond times out here, while no call waits for the lock.
+    await context.gateways.phone_server.list_channels()
     async with open_call_transaction(context) as transaction:
         await context.calls.media.wait_until_idle()
         channels = await transaction.phone_server.list_channels()

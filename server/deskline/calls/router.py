@@ -11,6 +11,7 @@ from deskline.calls.media.legs import open_leg
 from deskline.calls.media.turn import create_ice_configuration
 from deskline.calls.models import Party
 from deskline.calls.park import list_parked_calls
+from deskline.calls.routing.short_numbers import check_dialed_text
 from deskline.calls.schemas import Call, CallWithMedia
 from deskline.calls.views import describe_call
 from deskline.dependencies import ContextDependency, SessionDependency
@@ -22,6 +23,7 @@ router = APIRouter(tags=["calls"])
 async def start_call(
     context: ContextDependency, device: CurrentDeviceSession, body: schemas.StartCallRequest
 ) -> CallWithMedia:
+    await check_dialed_text(context, body.target)
     async with (
         open_leg(context, body.sdp_offer) as leg,
         open_call_transaction(context) as transaction,

@@ -2,6 +2,7 @@
 
 from sqlalchemy import exists, select
 
+from deskline.calls.routing.short_numbers import check_target_exists
 from deskline.company.models import CompanyNumber
 from deskline.company.service import get_company
 from deskline.context import AppContext
@@ -74,19 +75,20 @@ async def set_forwarding_rule(
 ) -> None:
     # Turning forwarding off always succeeds, and keeps the stored target for the next time.
     if rule.mode is not ForwardingMode.OFF:
-        user.forwarding_target = await _parse_forwarding_target(session, user, rule)
+        user.forwarding_target = await _parse_forwarding_target(context, session, user, rule)
     user.forwarding_mode = rule.mode
     user.forwarding_ring_sec = rule.ring_sec
     session.run_after_commit(context.hub.send_to_user, user.id, MeChangedEvent())
 
 
 async def _parse_forwarding_target(
-    session: DatabaseSession, user: User, rule: ForwardingRule
+    context: AppContext, session: DatabaseSession, user: User, rule: ForwardingRule
 ) -> str:
     if rule.target is None or not rule.target.strip():
         raise ForwardingTargetMissingError(f"mode '{rule.mode}' needs a target", field="target")
     company = await get_company(session)
-    number = parse_dial_target(rule.target, company, field="target").number
+    target = parse_dial_target(rule.target, company, field="target")
+    number = target.number
     is_own_company_number = exists().where(
         CompanyNumber.number == number, CompanyNumber.route_extension == user.extension
     )
@@ -94,4 +96,5 @@ async def _parse_forwarding_target(
         raise ForwardingToSelfError(f"target {number} is the user's own number", field="target")
     if company.is_park_slot(number):
         raise ForwardingToParkSlotError(f"target {number} is a park slot", field="target")
+    await check_target_exists(context, session, company, target)
     return number

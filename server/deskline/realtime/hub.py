@@ -25,6 +25,12 @@ class RealtimeHub:
     def is_user_connected(self, user_id: UUID) -> bool:
         return user_id in self._connections_by_user_id
 
+    def is_device_connected(self, user_id: UUID, device_session_id: UUID) -> bool:
+        return any(
+            connection.device_session_id == device_session_id
+            for connection in self._get_connections([user_id])
+        )
+
     def send_to_user(self, user_id: UUID, event: ServerEvent) -> None:
         self.send_to_users([user_id], event)
 

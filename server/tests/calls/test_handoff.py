@@ -75,6 +75,17 @@ async def test_held_call_ends_without_audio_and_socket(harness, alice, bob):
     assert await call.get_fields("endReason") == "media_timeout"
 
 
+async def test_another_devices_socket_does_not_keep_a_held_call(harness, factory, alice, bob):
+    await factory.open_socket(await factory.create_device(alice.user))
+    call, _ = await alice.connect_call(bob)
+    await call.send_command("hold")
+
+    call.leg.is_sending = False
+    await harness.advance_time(12)
+
+    assert await call.get_fields("endReason") == "media_timeout"
+
+
 async def test_leg_that_the_phone_server_ends_fails_the_call(harness, alice, bob):
     alice_call, bob_call = await alice.connect_call(bob)
 

@@ -11,6 +11,11 @@ async def device(factory):
     return await factory.create_device(name="Ana", extension="101", caller_ids=CALLER_IDS)
 
 
+@pytest.fixture(autouse=True)
+async def colleague(factory):
+    return await factory.create_user(extension="102")
+
+
 def put_forwarding(device, **fields):
     rule = {"mode": "always", "target": "102", "ringSec": 20} | fields
     return device.put("/me/forwarding", json=rule)
@@ -72,6 +77,7 @@ async def test_forwarding_change_reaches_other_devices(factory, device):
         ("target", "101", "forwarding_to_self"),
         ("target", "202 555 0101", "forwarding_to_self"),
         ("target", "701", "forwarding_to_park_slot"),
+        ("target", "999", "unknown_number"),
         ("target", "911", "emergency_number"),
         ("target", "+44 20 7946 0018", "country_not_allowed"),
         ("target", "1 900 555 0143", "premium_number"),

@@ -129,12 +129,15 @@ class PhoneServerStub:
         return number in self.dialplan_numbers
 
     async def dial_number(self, channel_id, number, *, caller_id, bridge_id=None):
+        if not number.startswith("+") and number not in self.dialplan_numbers:
+            self.publish(events.ChannelEnded(channel_id, HangUpCause.UNKNOWN_NUMBER))
+            return
         self._add_channel(StubChannel(channel_id, target=number, caller_id=caller_id))
         if bridge_id:
             await self.add_to_bridge(bridge_id, channel_id)
 
     async def dial_desk_phone(self, channel_id, endpoint_name, *, caller_id):
-        await self.dial_number(channel_id, endpoint_name, caller_id=caller_id)
+        self._add_channel(StubChannel(channel_id, target=endpoint_name, caller_id=caller_id))
 
     async def answer_channel(self, channel_id):
         self._get_channel(channel_id).is_answered = True

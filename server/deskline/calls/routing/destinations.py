@@ -4,12 +4,7 @@ from dataclasses import dataclass
 
 from sqlalchemy import select
 
-from deskline.calls.errors import (
-    OwnNumberError,
-    ParkSlotEmptyError,
-    UnknownNumberError,
-    convert_phone_server_errors,
-)
+from deskline.calls.errors import OwnNumberError, ParkSlotEmptyError
 from deskline.calls.identity import Identity
 from deskline.calls.models import Party
 from deskline.calls.states import PartyState
@@ -65,17 +60,13 @@ Destination = UserDestination | QueueDestination | ParkedDestination | DialplanD
 
 
 async def resolve_destination(transaction: CallTransaction, text: str) -> Destination:
-    """Raises an `ApiError` for a number that is invalid, blocked or reaches nothing."""
+    """Raises an `ApiError` for a number that is invalid or blocked, and for an empty park slot."""
     company = await get_company(transaction.session)
     target = parse_dial_target(text, company, field=TARGET_FIELD)
     if destination := await find_own_destination(transaction, company, target.number):
         return destination
     if target.kind is TargetKind.INTERNAL:
         check_short_number_allowed(target.number, company, field=TARGET_FIELD)
-        with convert_phone_server_errors():
-            is_known = await transaction.phone_server.has_dialplan_number(target.number)
-        if not is_known:
-            raise UnknownNumberError(f"number {target.number} does not exist", field=TARGET_FIELD)
     return DialplanDestination(target.number)
 
 
