@@ -43,7 +43,8 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
         <GroupNameField value={name} isSubmitted={isSubmitted} onChangeText={setName} />
       </View>
       <MemberPicker selectedIds={memberIds} onChange={setMemberIds} />
-      <View className="gap-2 px-4 py-2">
+      <Divider />
+      <View className="gap-2 px-4 py-3">
         {isSubmitted && !hasMembers && <FieldError message="Choose at least one colleague." />}
         <Button label="Create group" isPending={createGroup.isPending} onPress={submitGroup} />
       </View>

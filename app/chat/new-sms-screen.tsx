@@ -75,7 +75,7 @@ export function NewSmsScreen({ navigation }: RootScreenProps<"NewSms">) {
           icon="contacts"
           color="primary"
           title="Text your contacts by name"
-          message="They stay on this phone."
+          message="They never leave this phone."
           action={contactsAction}
         />
       )}
@@ -95,7 +95,7 @@ export function NewSmsScreen({ navigation }: RootScreenProps<"NewSms">) {
           emptyState={{
             icon: "sms",
             title: text.trim() ? "No matching contacts" : "Who do you want to text?",
-            message: "Enter a full phone number, with its area code.",
+            message: "Enter a number with its area code.",
           }}
           renderItem={({ item }) => <DirectoryRow entry={item} {...getRowProps(item.numbers[0])} />}
         />

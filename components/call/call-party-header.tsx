@@ -24,7 +24,8 @@ export interface CallPartyHeaderProps {
 
 export function CallPartyHeader(props: CallPartyHeaderProps) {
   const { avatarId, name, title, subtitle, isCompact = false, isRinging, children } = props;
-  const hasAvatar = useWindowDimensions().height >= MIN_HEIGHT_FOR_AVATAR && !isCompact;
+  const { height, fontScale } = useWindowDimensions();
+  const hasAvatar = height / fontScale >= MIN_HEIGHT_FOR_AVATAR && !isCompact;
   return (
     <View className="items-center gap-1">
       {hasAvatar && (

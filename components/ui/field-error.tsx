@@ -5,7 +5,7 @@ import { Text } from "./text";
 
 export function FieldError({ message }: { message: string }) {
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row gap-1.5 px-1">
       <View className="pt-px">
         <Icon name="error" size={16} color="danger" />
       </View>

@@ -29,7 +29,7 @@ export function TextField({
 
   return (
     <View className="gap-1.5">
-      <Text aria-hidden variant="secondary" weight="semibold" color="foreground">
+      <Text aria-hidden variant="secondary" weight="semibold" color="foreground" className="px-1">
         {label}
       </Text>
       <View
@@ -64,7 +64,9 @@ export function TextField({
       {error ? (
         <FieldError message={error} />
       ) : hint ? (
-        <Text variant="secondary">{hint}</Text>
+        <Text variant="secondary" className="px-1">
+          {hint}
+        </Text>
       ) : null}
     </View>
   );
