@@ -1,6 +1,9 @@
 from datetime import UTC, datetime, timedelta
 from inspect import isawaitable
 
+# Without a limit, advancing four days would run a job of every minute 5,760 times.
+MAX_RUNS_PER_JOB = 24
+
 
 class FakeClock:
     """Starts at the system time and moves only when told to."""
@@ -25,7 +28,7 @@ async def advance_time_and_run_jobs(context, duration):
         job = jobs[0]
         clock.time = max(clock.time, job.next_run_time)
         if next_run_time := job.trigger.get_next_fire_time(job.next_run_time, clock.time):
-            job.modify(next_run_time=next_run_time)
+            job.modify(next_run_time=max(next_run_time, clock.time + duration / MAX_RUNS_PER_JOB))
         else:
             job.remove()
         if isawaitable(result := job.func(*job.args, **job.kwargs)):
