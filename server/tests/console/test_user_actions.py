@@ -96,3 +96,16 @@ async def test_list_shows_state_of_code(factory, console, clock, hours, expected
     await factory.save_row(SetupToken(user_id=user.id, token_hash="hash", expires_at=expires_at))
 
     assert expected_label in (await console.get("users/list")).text
+
+
+async def test_search_for_state_label_lists_only_users_in_that_state(factory, console):
+    await factory.create_user(name="Ana Ruiz")
+    await factory.create_device(await factory.create_user(name="Ben Okafor"))
+
+    page = (await console.get("users/list?q=not+invited")).text
+
+    assert ("Ana Ruiz" in page, "Ben Okafor" in page) == (True, False)
+
+
+async def test_list_accepts_page_number_beyond_any_offset(console):
+    assert (await console.get(f"users/list?page={10**20}")).status_code == 200

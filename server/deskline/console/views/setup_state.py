@@ -1,29 +1,47 @@
-from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from enum import StrEnum
 
-from sqlalchemy import Row
+from sqlalchemy import Case, case, select
 
-
-@dataclass(frozen=True)
-class SetupState:
-    label: str
-    # The color of the badge: success, primary, warning, danger or muted.
-    tone: str
+from deskline.auth.models import DeviceSession, SetupToken
+from deskline.directory.models import User
 
 
-def get_setup_state(user: Row[*tuple[Any, ...]], now: datetime) -> SetupState:
-    """Describes how far a row of UserView's statement has come in setting up the app."""
-    if user.is_disabled:
-        return SetupState("Disabled", "danger")
-    if user.device_count:
-        return SetupState("Signed in", "success")
-    if user.mail_error:
-        return SetupState("Mail failed", "danger")
-    if user.code_expires_at and not user.code_used_at and now < user.code_expires_at:
-        return SetupState("Invited", "primary")
-    if user.set_up_at and user.has_password:
-        return SetupState("Signed out", "muted")
-    if user.code_expires_at:
-        return SetupState("Needs a new code", "warning")
-    return SetupState("Not invited", "muted")
+class SetupState(StrEnum):
+    """A user's progress in setting up the app. Each value is the label of its badge."""
+
+    DISABLED = "Disabled"
+    SIGNED_IN = "Signed in"
+    MAIL_FAILED = "Mail failed"
+    INVITED = "Invited"
+    SIGNED_OUT = "Signed out"
+    NEEDS_CODE = "Needs a new code"
+    NOT_INVITED = "Not invited"
+
+
+BADGE_TONE_BY_STATE = {
+    SetupState.DISABLED: "danger",
+    SetupState.SIGNED_IN: "success",
+    SetupState.MAIL_FAILED: "danger",
+    SetupState.INVITED: "primary",
+    SetupState.SIGNED_OUT: "muted",
+    SetupState.NEEDS_CODE: "warning",
+    SetupState.NOT_INVITED: "muted",
+}
+
+
+def create_setup_state_column(now: datetime) -> Case[str]:
+    """For a statement that outer-joins User to SetupToken."""
+    return case(
+        (User.is_disabled, SetupState.DISABLED),
+        (User.id.in_(select(DeviceSession.user_id)), SetupState.SIGNED_IN),
+        (SetupToken.mail_error.is_not(None), SetupState.MAIL_FAILED),
+        (SetupToken.used_at.is_(None) & (SetupToken.expires_at > now), SetupState.INVITED),
+        (User.set_up_at.is_not(None) & User.password_hash.is_not(None), SetupState.SIGNED_OUT),
+        (SetupToken.expires_at.is_not(None), SetupState.NEEDS_CODE),
+        else_=SetupState.NOT_INVITED,
+    )
+
+
+def find_setup_state(label: str) -> SetupState | None:
+    return next((state for state in SetupState if state.lower() == label.lower()), None)

@@ -16,6 +16,9 @@ from deskline.database import Base, DatabaseSession
 
 Model = TypeVar("Model", bound=Base)
 
+# The page number comes from the URL, and PostgreSQL rejects an offset that overflows.
+MAX_OFFSET = 2**31 - 1
+
 
 def parse_ids(values: Iterable[object]) -> list[UUID]:
     """Leaves out values that are not UUIDs, since they name no row."""
@@ -70,19 +73,19 @@ class TableView(BaseModelView, Generic[Model]):
         sorts: Sequence[tuple[str, str]] | None = None,
         filters: FilterGroup | None = None,
     ) -> Sequence[Any]:
-        statement = self._create_search_statement(q)
+        statement = self.create_search_statement(q)
         columns = statement.selected_columns
         order = [
             columns[name].desc() if direction == "desc" else columns[name]
             for name, direction in sorts or []
         ]
-        statement = statement.order_by(*order, columns.id).offset(skip)
+        statement = statement.order_by(*order, columns.id).offset(min(skip, MAX_OFFSET))
         return await self._load_rows(statement.limit(limit if limit > 0 else None))
 
     async def count(
         self, request: Request, q: str | None = None, filters: FilterGroup | None = None
     ) -> int:
-        rows = self._create_search_statement(q).subquery()
+        rows = self.create_search_statement(q).subquery()
         [(row_count,)] = await self._load_rows(select(func.count()).select_from(rows))
         return int(row_count)
 
@@ -118,7 +121,7 @@ class TableView(BaseModelView, Generic[Model]):
         is_selected = self.model.__table__.c.id.in_(parse_ids(pks))
         return (await session.scalars(select(self.model).where(is_selected))).all()
 
-    def _create_search_statement(self, query: str | None) -> Select[*tuple[Any, ...]]:
+    def create_search_statement(self, query: str | None) -> Select[*tuple[Any, ...]]:
         statement = self.create_statement()
         columns = [statement.selected_columns[name] for name in self.searchable_fields or ()]
         for word in normalize_text(query or "").split():

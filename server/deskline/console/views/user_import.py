@@ -15,6 +15,7 @@ from deskline.administration.user_file import UserFile, parse_user_file
 from deskline.administration.user_import import check_user_file, import_user_file
 from deskline.company.service import get_company
 from deskline.console.views.rendering import render_page
+from deskline.console.views.setup_state import SetupState
 from deskline.context import AppContext
 
 PAGE_VALUES = {
@@ -52,7 +53,8 @@ class UserImportView(CustomView):
             f"Users imported: {len(user_file.forms_by_row):,}. Select them to mail their codes."
         )
         flash(request, message, "success")
-        return RedirectResponse(request.url_for("admin:list", key="users"), status_code=303)
+        url = request.url_for("admin:list", key="users")
+        return RedirectResponse(url.include_query_params(q=SetupState.NOT_INVITED), status_code=303)
 
     @route("/preview", methods=["POST"])
     async def preview_import(self, request: Request) -> Response:

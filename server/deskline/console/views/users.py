@@ -2,14 +2,19 @@ from collections.abc import Sequence
 from typing import Any
 
 from markupsafe import Markup
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Row, Select, select
 from starlette.requests import Request
 from starlette_admin import BaseField, EnumField, StringField
 
+from deskline.administration.forms import normalize_text
 from deskline.administration.user_csv import MAX_ROW_COUNT
 from deskline.administration.users import create_user, remove_user, update_user
 from deskline.auth.models import DeviceSession, SetupToken
-from deskline.console.views.setup_state import SetupState, get_setup_state
+from deskline.console.views.setup_state import (
+    BADGE_TONE_BY_STATE,
+    create_setup_state_column,
+    find_setup_state,
+)
 from deskline.console.views.user_actions import UserActions
 from deskline.context import AppContext
 from deskline.database import DatabaseSession
@@ -23,6 +28,10 @@ def format_caller_ids(request: Request, user: UserRow) -> str | None:
     return ", ".join(map(format_number, user.caller_ids)) or None
 
 
+def get_setup_badge(request: Request, user: UserRow) -> dict[str, str]:
+    return {"label": user.setup_state, "tone": BADGE_TONE_BY_STATE[user.setup_state]}
+
+
 class UserView(UserActions):
     model = User
     key = "users"
@@ -33,7 +42,7 @@ class UserView(UserActions):
     detail_template = "user_detail.html"
     action_select_all_limit = MAX_ROW_COUNT
     searchable_fields = ("name", "username", "email", "extension")
-    sortable_fields = ("name", "username", "email", "extension", "role")
+    sortable_fields = ("name", "username", "email", "extension", "role", "setup_state")
     fields_default_sort = ("name",)
     form_layout = (("name", "extension"), ("username", "email"), ("role", "desk_phone"))
     exclude_fields_from_list = ("caller_ids", "desk_phone", "devices")
@@ -66,7 +75,7 @@ class UserView(UserActions):
             BaseField(
                 "setup_state",
                 label="App",
-                getter=self._get_setup_state,
+                getter=get_setup_badge,
                 list_template="fields/badge.html",
             ),
             BaseField("devices", getter=self._load_devices),
@@ -74,15 +83,19 @@ class UserView(UserActions):
         super().__init__(context)
 
     def create_statement(self) -> Select[*tuple[Any, ...]]:
-        device_count = select(func.count()).where(DeviceSession.user_id == User.id)
         return select(
             *(column for column in User.__table__.c if column.name != "password_hash"),
-            User.password_hash.is_not(None).label("has_password"),
-            device_count.scalar_subquery().label("device_count"),
-            SetupToken.expires_at.label("code_expires_at"),
-            SetupToken.used_at.label("code_used_at"),
+            create_setup_state_column(self.context.clock.get_time()).label("setup_state"),
             SetupToken.mail_error,
         ).outerjoin_from(User, SetupToken)
+
+    def create_search_statement(self, query: str | None) -> Select[*tuple[Any, ...]]:
+        """A query that is a setup state's label selects the users in that state."""
+        setup_state = find_setup_state(normalize_text(query or ""))
+        if setup_state is None:
+            return super().create_search_statement(query)
+        statement = self.create_statement()
+        return statement.where(statement.selected_columns.setup_state == setup_state)
 
     def can_view_detail(self, request: Request) -> bool:
         return True
@@ -103,9 +116,6 @@ class UserView(UserActions):
 
     async def delete_instance(self, session: DatabaseSession, instance: User) -> None:
         await remove_user(self.context, session, instance)
-
-    def _get_setup_state(self, request: Request, user: UserRow) -> SetupState:
-        return get_setup_state(user, self.context.clock.get_time())
 
     async def _load_devices(self, request: Request, user: UserRow) -> Sequence[DeviceSession]:
         async with self.context.database.open_session() as session:
