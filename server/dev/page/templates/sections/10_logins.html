@@ -1,6 +1,6 @@
 <section class="wide">
   <h2>Test logins</h2>
-  <p>Each browser tab is its own phone. The password is <code>{{ people.TEST_PASSWORD }}</code>.</p>
+  <p>Each browser tab is its own phone. The password is <code>{{ people.TEST_PASSWORD }}</code>. The first tab stays blank while Metro builds the app.</p>
   {% for user in test_users %}
   <form class="row" method="post" action="/dev/users/{{ user.id }}/preview" target="_blank">
     <div>
