@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 
 export function findProgram(name: string): string | undefined {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   return directories.map((directory) => path.join(directory, name)).find(existsSync);
 }
 
