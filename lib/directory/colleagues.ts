@@ -94,10 +94,10 @@ export function createColleagues({ api, queryClient, realtime, session }: CoreSe
   });
   realtime.onConnect(() => queryClient.prefetchQuery({ ...query, staleTime: 0 }));
   realtime.on("directory.changed", refetchColleagues);
-  realtime.on("presence.changed", ({ userId, presence, statusNote }) => {
-    presenceStore.setState(({ presences }) => ({
-      presences: new Map(presences).set(userId, { presence, statusNote }),
-    }));
+  realtime.on("presence.changed", ({ changes }) => {
+    const presences = new Map(presenceStore.getState().presences);
+    for (const { userId, ...state } of changes) presences.set(userId, state);
+    presenceStore.setState({ presences });
   });
 
   return { query, store, presenceStore, setFavorite };

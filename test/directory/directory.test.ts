@@ -51,7 +51,10 @@ describe("colleagues", () => {
     const getPresence = () =>
       directory.colleagues.presenceStore.getState().presences.get(leo.id).presence;
     backend.router.handle("get", "/colleagues", async () => {
-      socket.emit({ type: "presence.changed", userId: leo.id, presence: "busy", statusNote: null });
+      socket.emit({
+        type: "presence.changed",
+        changes: [{ userId: leo.id, presence: "busy", statusNote: null }],
+      });
       await waitFor(() => expect(getPresence()).toBe("busy"));
       return [leo];
     });

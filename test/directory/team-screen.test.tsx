@@ -63,7 +63,10 @@ describe("Team", () => {
     await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
     const renderAvatar = jest.spyOn(avatarModule, "Avatar");
 
-    socket.emit({ type: "presence.changed", userId: leo.id, presence: "busy", statusNote: null });
+    socket.emit({
+      type: "presence.changed",
+      changes: [{ userId: leo.id, presence: "busy", statusNote: null }],
+    });
 
     await screen.findByLabelText("Leo Martins, Busy, Ext. 102");
     expect(renderAvatar.mock.calls.map(([props]) => props.name)).toEqual(["Leo Martins"]);

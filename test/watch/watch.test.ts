@@ -93,9 +93,7 @@ describe("state", () => {
       const presence = index % 2 ? "busy" : "dnd";
       app.socket.emit({
         type: "presence.changed",
-        userId: colleagueId,
-        presence,
-        statusNote: null,
+        changes: [{ userId: colleagueId, presence, statusNote: null }],
       });
     }
     await jest.advanceTimersByTimeAsync(2 * PUBLISH_DELAY_MS);

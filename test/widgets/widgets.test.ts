@@ -86,7 +86,10 @@ it("is not rewritten by a burst of 100 presence events", async () => {
 
   for (let index = 0; index < 100; index++) {
     const presence = index % 2 ? "busy" : "dnd";
-    app.socket.emit({ type: "presence.changed", userId: favorite.id, presence, statusNote: null });
+    app.socket.emit({
+      type: "presence.changed",
+      changes: [{ userId: favorite.id, presence, statusNote: null }],
+    });
   }
   await jest.advanceTimersByTimeAsync(2 * PUBLISH_DELAY_MS);
 

@@ -4,13 +4,19 @@ from uuid import UUID
 from deskline.directory.models import ManualStatus
 from deskline.directory.schemas import Presence, StatusNote
 from deskline.realtime.events import ClientEvent, ServerEvent
+from deskline.schemas import ApiModel
+
+
+class PresenceChange(ApiModel):
+    user_id: UUID
+    presence: Presence
+    status_note: str | None
 
 
 class PresenceChangedEvent(ServerEvent):
     type: Literal["presence.changed"] = "presence.changed"
-    user_id: UUID
-    presence: Presence
-    status_note: str | None
+    changes: list[PresenceChange]
+    """At most one for each user."""
 
 
 class MeChangedEvent(ServerEvent):

@@ -6,13 +6,16 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from deskline.database import Database, DatabaseSession
-from deskline.directory.events import PresenceChangedEvent
+from deskline.directory.events import PresenceChange, PresenceChangedEvent
 from deskline.directory.models import ManualStatus, User
 from deskline.directory.schemas import Presence
 from deskline.push.models import PushToken
 from deskline.realtime.hub import RealtimeHub
 
 HAS_PUSH_REGISTRATION = exists().where(PushToken.user_id == User.id)
+# A broadcast takes time in proportion to its recipients, so the wait before it does too: 0.5 s for
+# 2,000. A mass reconnection then sends a few events to each socket, instead of one for every user.
+CONNECTION_DELAY_PER_USER_SEC = 0.00025
 
 
 class PresenceService:
@@ -26,7 +29,9 @@ class PresenceService:
         self._database = database
         self._hub = hub
         self._on_call_user_ids: set[UUID] = set()
-        self._last_events: dict[UUID, PresenceChangedEvent] = {}
+        self._last_changes: dict[UUID, PresenceChange] = {}
+        self._unpublished_user_ids: set[UUID] = set()
+        self._reconnected_user_ids: set[UUID] = set()
         self._publish_lock = asyncio.Lock()
         self._listeners: list[Callable[[PresenceChangedEvent], object]] = []
 
@@ -62,37 +67,58 @@ class PresenceService:
 
     async def publish_connection_change(self, user_id: UUID) -> None:
         """Call it when one of the user's sockets opens or closes."""
+        is_batch_waiting = bool(self._reconnected_user_ids)
+        self._reconnected_user_ids.add(user_id)
+        if is_batch_waiting:
+            return
+        await asyncio.sleep(CONNECTION_DELAY_PER_USER_SEC * self._hub.count_connected_users())
+        user_ids, self._reconnected_user_ids = self._reconnected_user_ids, set()
         # Sockets do not affect a user with a push registration. Without this check, a restart
         # would broadcast every reconnecting user to every socket.
         async with self._database.open_session() as session:
-            is_registered = await session.scalar(
-                select(HAS_PUSH_REGISTRATION).select_from(User).where(User.id == user_id)
+            registered_user_ids = await session.scalars(
+                select(PushToken.user_id).where(PushToken.user_id.in_(user_ids))
             )
-        if not is_registered:
-            await self.publish_presence(user_id)
+        await self.publish_presence(*user_ids.difference(registered_user_ids))
 
-    async def publish_presence(self, user_id: UUID) -> None:
-        """Broadcasts the user's presence if it differs from the last broadcast."""
+    async def publish_presence(self, *user_ids: UUID) -> None:
+        """Broadcasts each user's presence if it differs from the last broadcast."""
+        self._unpublished_user_ids.update(user_ids)
+        # Lets the other users of the same commit, such as both sides of a call, join the batch.
+        await asyncio.sleep(0)
         # The lock keeps an older reading from being sent after a newer one.
-        async with self._publish_lock, self._database.open_session() as session:
+        async with self._publish_lock:
+            batch, self._unpublished_user_ids = self._unpublished_user_ids, set()
+            if batch:
+                self._broadcast_changes(await self._load_changes(batch))
+
+    async def _load_changes(self, user_ids: set[UUID]) -> list[PresenceChange]:
+        """A disabled or removed user is offline."""
+        async with self._database.open_session() as session:
             rows = await session.execute(
-                select(
-                    User.manual_status, User.status_note, User.is_disabled, HAS_PUSH_REGISTRATION
-                ).where(User.id == user_id)
+                select(User.id, User.manual_status, HAS_PUSH_REGISTRATION, User.status_note).where(
+                    User.id.in_(user_ids), ~User.is_disabled
+                )
             )
-            row = rows.one_or_none()
-            if row is None or row.is_disabled:
-                event = PresenceChangedEvent(
-                    user_id=user_id, presence=Presence.OFFLINE, status_note=None
-                )
-            else:
-                manual_status, status_note, _, has_push_registration = row
-                presence = self.get_presence(user_id, manual_status, has_push_registration)
-                event = PresenceChangedEvent(
-                    user_id=user_id, presence=presence, status_note=status_note
-                )
-            if event != self._last_events.get(user_id):
-                self._last_events[user_id] = event
-                self._hub.send_to_all(event)
-                for listener in self._listeners:
-                    listener(event)
+        changes = [
+            PresenceChange(
+                user_id=user_id,
+                presence=self.get_presence(user_id, manual_status, has_push_registration),
+                status_note=status_note,
+            )
+            for user_id, manual_status, has_push_registration, status_note in rows
+        ]
+        return changes + [
+            PresenceChange(user_id=user_id, presence=Presence.OFFLINE, status_note=None)
+            for user_id in user_ids.difference(change.user_id for change in changes)
+        ]
+
+    def _broadcast_changes(self, changes: list[PresenceChange]) -> None:
+        new_changes = [item for item in changes if item != self._last_changes.get(item.user_id)]
+        if not new_changes:
+            return
+        self._last_changes.update({change.user_id: change for change in new_changes})
+        event = PresenceChangedEvent(changes=new_changes)
+        self._hub.send_to_all(event)
+        for listener in self._listeners:
+            listener(event)

@@ -31,6 +31,9 @@ class RealtimeHub:
             for connection in self._get_connections([user_id])
         )
 
+    def count_connected_users(self) -> int:
+        return len(self._connections_by_user_id)
+
     def send_to_user(self, user_id: UUID, event: ServerEvent) -> None:
         self.send_to_users([user_id], event)
 

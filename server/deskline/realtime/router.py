@@ -31,7 +31,7 @@ def create_realtime_router(handlers: ClientEventHandlers) -> APIRouter:
         with suppress(WebSocketDisconnect):
             try:
                 connection = await _authenticate_socket(context, database_slots, websocket)
-                await _run_connection(context, handlers, database_slots, websocket, connection)
+                await _run_connection(context, handlers, websocket, connection)
             except TimeoutError:
                 await websocket.close(CloseCode.AUTH_TIMEOUT)
             except (ValidationError, InvalidAccessTokenError):
@@ -65,17 +65,10 @@ async def _authenticate_socket(
 
 
 async def _run_connection(
-    context: AppContext,
-    handlers: ClientEventHandlers,
-    database_slots: asyncio.Semaphore,
-    websocket: WebSocket,
-    connection: Connection,
+    context: AppContext, handlers: ClientEventHandlers, websocket: WebSocket, connection: Connection
 ) -> None:
-    async def publish_connection_change() -> None:
-        async with database_slots:
-            await context.presence.publish_connection_change(connection.user_id)
-
-    context.background_tasks.start_task(publish_connection_change())
+    publish_connection_change = context.presence.publish_connection_change
+    context.background_tasks.start_task(publish_connection_change(connection.user_id))
     tasks = [
         asyncio.create_task(_read_frames(context, handlers, websocket, connection)),
         asyncio.create_task(_write_frames(websocket, connection)),
@@ -85,7 +78,7 @@ async def _run_connection(
         await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         context.hub.remove_connection(connection)
-        context.background_tasks.start_task(publish_connection_change())
+        context.background_tasks.start_task(publish_connection_change(connection.user_id))
         for task in tasks:
             task.cancel()
         results = await asyncio.gather(*tasks, return_exceptions=True)

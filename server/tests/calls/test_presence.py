@@ -9,7 +9,8 @@ async def list_presences(harness, factory, bob):
 
     async def list_presences():
         events = await socket.drain_events("presence.changed")
-        return [event["presence"] for event in events if event["userId"] == str(bob.user.id)]
+        changes = [change for event in events for change in event["changes"]]
+        return [change["presence"] for change in changes if change["userId"] == str(bob.user.id)]
 
     return list_presences
 

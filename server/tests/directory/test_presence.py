@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from deskline.push.models import PushToken
@@ -35,7 +37,8 @@ async def register_push_token(factory, device, clock):
 
 
 async def drain_presences(socket):
-    return [event["presence"] for event in await socket.drain_events("presence.changed")]
+    events = await socket.drain_events("presence.changed")
+    return [change["presence"] for event in events for change in event["changes"]]
 
 
 async def set_on_call(context, user, is_on_call):
@@ -47,14 +50,28 @@ async def set_on_call(context, user, is_on_call):
 async def test_status_and_note_reach_colleagues(device, socket, observer):
     await socket.send_request({"type": "presence.set", "status": "busy", "note": " In a\nreview "})
 
-    assert await observer.drain_events() == [
-        {
-            "type": "presence.changed",
-            "userId": str(device.user.id),
-            "presence": "busy",
-            "statusNote": "In a review",
-        }
-    ]
+    change = {"userId": str(device.user.id), "presence": "busy", "statusNote": "In a review"}
+    assert await observer.drain_events() == [{"type": "presence.changed", "changes": [change]}]
+
+
+async def test_changes_of_one_commit_share_an_event(context, factory, observer):
+    users = [await factory.create_user(), await factory.create_user()]
+
+    async with context.database.open_session() as session:
+        for user in users:
+            context.presence.set_on_call(session, user.id, True)
+
+    [event] = await observer.drain_events("presence.changed")
+    assert {change["userId"] for change in event["changes"]} == {str(user.id) for user in users}
+
+
+async def test_simultaneous_connection_changes_share_an_event(context, factory, observer):
+    users = [await factory.create_user(), await factory.create_user()]
+
+    await asyncio.gather(*(context.presence.publish_connection_change(user.id) for user in users))
+
+    [event] = await observer.drain_events("presence.changed")
+    assert {change["userId"] for change in event["changes"]} == {str(user.id) for user in users}
 
 
 async def test_status_is_saved(device, socket):

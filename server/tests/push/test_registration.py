@@ -84,7 +84,8 @@ async def test_unregister_makes_a_user_without_a_socket_offline(factory, iphone)
     await iphone.delete("/push-tokens")
 
     [event] = await socket.drain_events("presence.changed")
-    assert (event["userId"], event["presence"]) == (str(iphone.user.id), "offline")
+    [change] = event["changes"]
+    assert (change["userId"], change["presence"]) == (str(iphone.user.id), "offline")
 
 
 @pytest.mark.parametrize("token", ["", "../other", "a b", "a\n", "a?b", "a" * 1025])

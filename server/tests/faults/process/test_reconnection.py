@@ -29,7 +29,7 @@ def server_command_prefix():
 
 @pytest.fixture
 async def access_tokens(context):
-    """Each is of a different user, whose phone has registered for pushes."""
+    """Each is of a different user. Half have no push registration, so their presence changes."""
     users = [
         User(name=number, username=number, email=f"{number}@example.com", extension=number)
         for number in map(str, range(5000, 5000 + PHONE_COUNT))
@@ -47,14 +47,14 @@ async def access_tokens(context):
                 environment="production",
                 registered_at=context.clock.get_time(),
             )
-            for user, tokens in zip(users, token_pairs, strict=True)
+            for user, tokens in zip(users[::2], token_pairs[::2], strict=True)
         )
     return [tokens.access_token for tokens in token_pairs]
 
 
 async def test_phones_that_connect_at_once_all_get_the_next_event(harness, access_tokens):
     async def wait_for_note(socket):
-        while json.loads(await socket.recv()).get("statusNote") != "Back":
+        while '"statusNote":"Back"' not in await socket.recv():
             pass
         return socket
 
