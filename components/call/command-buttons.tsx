@@ -75,7 +75,7 @@ export function RecordButton({ call }: CommandButtonProps) {
       accessibilityLabel={isRecording ? "Stop recording" : "Record"}
       variant={isRecording ? "active" : "control"}
       isPending={command.isPending}
-      disabled={!isRecording && (!isInConversation(call) || call.isHeld)}
+      disabled={!isRecording && (!isInConversation(call) || call.isHeld || call.isHeldByRemote)}
       onPress={() => command.runCommand()}
     />
   );

@@ -58,8 +58,17 @@ export function createSystemCallReporter(
     if (systemStates.has(call.id)) return;
     const { isAnswered, isMuted, isHeld } = call;
     systemStates.set(call.id, { isAnswered, isMuted, isHeld });
-    if (call.direction === "in") systemCallUi.reportIncomingCall(describeCall(call));
-    else systemCallUi.reportOutgoingCall(describeCall(call));
+    const systemCall = describeCall(call);
+    if (call.direction === "out") return systemCallUi.reportOutgoingCall(systemCall);
+    systemCallUi.reportIncomingCall(systemCall);
+    // Native code may have shown the call already, knowing neither the contacts nor the queue.
+    systemCallUi.updateCall(systemCall);
+  }
+
+  function reportCallerNames() {
+    for (const call of callStore.store.getState().calls) {
+      if (call.remoteNumber) systemCallUi.updateCall(describeCall(call));
+    }
   }
 
   function reportChanges(call: ActiveCall, previousCall: ActiveCall) {
@@ -82,6 +91,10 @@ export function createSystemCallReporter(
   callStore.onEnd((callId, endReason) => {
     systemStates.delete(callId);
     systemCallUi.endCall(callId, SYSTEM_END_REASONS[endReason] ?? "remote");
+  });
+  // After a cold start, the call rings before the contacts have loaded.
+  directory.deviceContacts.store.subscribe((state, previousState) => {
+    if (state.entriesBySuffix !== previousState.entriesBySuffix) reportCallerNames();
   });
 
   return { recordSystemCall, recordSystemChange };

@@ -41,6 +41,25 @@ describe("the call screen", () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it("names the caller from the device contacts", async () => {
+    const contact = { localId: "1", name: "Mom", numbers: ["202.555.0143"] };
+    const app = await renderApp({
+      arrange: ({ adapters }) => (adapters.contacts.contacts = [contact]),
+    });
+
+    await answerOnSystemScreen(app, { remoteNumber: "+12025550143", remoteUserId: null });
+
+    expect(await screen.findByRole("heading", { name: "Mom" })).toBeOnTheScreen();
+  });
+
+  it("disables Record while the other party holds the call", async () => {
+    const { backend, callId } = await renderActiveCall();
+
+    act(() => void backend.calls.updateCall(callId, { isHeldByRemote: true }));
+
+    expect(await findButton("Record")).toBeDisabled();
+  });
+
   it("says that the call is reconnecting", async () => {
     const { adapters } = await renderActiveCall();
     adapters.webRtc.canConnect = false;

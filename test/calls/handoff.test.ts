@@ -131,6 +131,16 @@ describe("a handoff", () => {
 });
 
 describe("a call whose media flows", () => {
+  it("continues when timers that were frozen for five minutes fire at once", async () => {
+    const app = await createAppInCall();
+
+    jest.setSystemTime(Date.now() + 300_000);
+    jest.runOnlyPendingTimers();
+    await advanceTime();
+
+    expect(getCalls(app)).toMatchObject([{ state: "connected" }]);
+  });
+
   it("continues for five minutes without the socket", async () => {
     const app = await createAppInCall();
     app.socket.isRefusing = true;

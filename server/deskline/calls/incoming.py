@@ -83,9 +83,11 @@ async def _find_desk_phone_user(
 
 
 def _identify_caller(event: IncomingChannel, region_code: str) -> Identity:
+    if event.caller_number is None:
+        return Identity()
     name = "".join(filter(str.isprintable, event.caller_name or "")).strip()
     return Identity(
-        number=_normalize_number(event.caller_number or "", region_code),
+        number=_normalize_number(event.caller_number, region_code),
         name=name[:MAX_CALLER_NAME_LENGTH] or None,
     )
 

@@ -100,6 +100,12 @@ async def test_caller_number_is_normalized(harness, alice, caller_number, expect
     assert await (await alice.find_ringing_call()).get_fields("remoteNumber") == expected
 
 
+async def test_withheld_caller_has_no_name(harness, alice):
+    await harness.receive_external_call("101", None, caller_name="Anonymous")
+
+    assert await (await alice.find_ringing_call()).get_fields("remoteName") is None
+
+
 @pytest.mark.parametrize("dialed_number", ["999", "701", NUMBER])
 async def test_incoming_channel_cannot_reach_other_numbers(harness, dialed_number):
     channel = await harness.receive_external_call(dialed_number)

@@ -102,6 +102,19 @@ async def test_unanswered_transfer_reaches_the_targets_voicemail(
     assert await carol.list_results() == [("in", "missed", "101")]
 
 
+@pytest.mark.parametrize(("is_busy", "expected_result"), [(False, "declined"), (True, "missed")])
+async def test_refused_blind_transfer_reaches_the_targets_voicemail(
+    alice, bob, carol, is_busy, expected_result
+):
+    alice_call, bob_call = await alice.connect_call(bob)
+    await bob_call.send_command("transfer", target="103")
+
+    await (await carol.find_ringing_call()).send_command("decline", isBusy=is_busy)
+
+    assert await alice_call.get_fields("hasReachedVoicemail")
+    assert await carol.list_results() == [("in", expected_result, "101")]
+
+
 async def test_unanswered_ring_back_reaches_the_parkers_voicemail(harness, alice, bob):
     alice_call, bob_call = await alice.connect_call(bob)
     await bob_call.send_command("park")
