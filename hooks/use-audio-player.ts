@@ -37,5 +37,3 @@ export function useAudioPlayer(source: AudioSource | null) {
     setRate: (rate: number) => playerRef.current?.setRate(rate),
   };
 }
-
-export type AudioPlayerControls = ReturnType<typeof useAudioPlayer>;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 
 import type { ColorToken } from "@/hooks/use-colors";
 
@@ -9,10 +9,8 @@ import { Sheet, type SheetProps } from "./sheet";
 
 export interface SheetAction {
   title: string;
-  subtitle?: string;
   icon: IconName;
   iconColor?: ColorToken;
-  titleColor?: ColorToken;
   disabled?: boolean;
   isPending?: boolean;
   onPress: () => void;
@@ -20,14 +18,13 @@ export interface SheetAction {
 
 interface ActionSheetProps extends Omit<SheetProps, "children"> {
   actions: SheetAction[];
-  header?: ReactNode;
 }
 
 /**
  * A sheet of actions. The chosen action runs after the sheet has closed, because iOS refuses to
  * present a picker or a modal while another is being dismissed.
  */
-export function ActionSheet({ isVisible, title, header, actions, onClose }: ActionSheetProps) {
+export function ActionSheet({ isVisible, title, actions, onClose }: ActionSheetProps) {
   const [chosenAction, setChosenAction] = useState<SheetAction | null>(null);
 
   function handleClose() {
@@ -38,7 +35,6 @@ export function ActionSheet({ isVisible, title, header, actions, onClose }: Acti
 
   return (
     <Sheet isVisible={isVisible && !chosenAction} title={title} onClose={handleClose}>
-      {header}
       <CardGroup>
         {actions.map((action, index) => (
           <CardRow

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { getTint, useColors, type ColorToken } from "@/hooks/use-colors";
+import { getTint, useColors } from "@/hooks/use-colors";
 import type { Presence } from "@/lib/directory/presence";
 import { getAvatarColor } from "@/lib/format/avatar-color";
 import { getInitials } from "@/lib/format/initials";
@@ -19,18 +19,9 @@ interface AvatarProps {
   /** 30 beside bubbles, 44 in lists, 96 in details and calls. */
   size?: number;
   presence?: Presence;
-  /** The color behind the avatar, which the ring around the presence dot repeats. */
-  ringColor?: ColorToken;
 }
 
-export function Avatar({
-  id,
-  name,
-  icon,
-  size = 44,
-  presence,
-  ringColor = "background",
-}: AvatarProps) {
+export function Avatar({ id, name, icon, size = 44, presence }: AvatarProps) {
   const colors = useColors();
   const initials = getInitials(name ?? "");
   const color = initials || icon ? getAvatarColor(id) : "muted";
@@ -58,7 +49,7 @@ export function Avatar({
       {presence && (
         <View
           className="absolute rounded-full p-0.5"
-          style={{ right: dotOffset, bottom: dotOffset, backgroundColor: colors[ringColor] }}
+          style={{ right: dotOffset, bottom: dotOffset, backgroundColor: colors.background }}
         >
           <PresenceDot presence={presence} size={size > 64 ? 20 : 13} />
         </View>

@@ -7,7 +7,6 @@ export const BUTTON_VARIANTS = {
   neutral: { className: "bg-control", color: "foreground" },
   plain: { className: "bg-transparent", color: "primary" },
   call: { className: "bg-mint", color: "onMint" },
-  successTint: { className: "bg-mint/tint", color: "success" },
   danger: { className: "bg-danger-fill", color: "onFill" },
   dangerTint: { className: "bg-danger/tint", color: "danger" },
 } satisfies Record<string, { className: string; color: ColorToken }>;

@@ -6,7 +6,7 @@ import { PRESENCE_LABELS, type Presence } from "@/lib/directory/presence";
 
 import { Text, type TextProps } from "./text";
 
-export const PRESENCE_COLORS: Record<Presence, ColorToken> = {
+const PRESENCE_COLORS: Record<Presence, ColorToken> = {
   available: "success",
   busy: "warning",
   on_call: "danger",

@@ -5,7 +5,7 @@ import type { Transport } from "@/lib/adapters/transport";
 import { ApiError, convertAxiosError, hasErrorCode, hasErrorStatus } from "./api-error";
 import type { Method, PathFor, RequestData, ResponseBody } from "./types";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const READ_RETRY_DELAYS_MS = [200, 600];
 
 type RequestSettings = Pick<AxiosRequestConfig, "signal" | "timeout" | "onUploadProgress">;

@@ -17,9 +17,5 @@ const FALLBACK_ERROR_TEXT = "Something went wrong. Try again.";
 /** Returns the text that tells a user why an action failed. `domainTexts` takes precedence. */
 export function getErrorText(error: unknown, domainTexts: ErrorTexts = {}): string {
   if (!(error instanceof ApiError)) return FALLBACK_ERROR_TEXT;
-  return getErrorCodeText(error.code, domainTexts);
-}
-
-export function getErrorCodeText(code: ApiErrorCode, domainTexts: ErrorTexts = {}): string {
-  return domainTexts[code] ?? GENERAL_ERROR_TEXTS[code] ?? FALLBACK_ERROR_TEXT;
+  return domainTexts[error.code] ?? GENERAL_ERROR_TEXTS[error.code] ?? FALLBACK_ERROR_TEXT;
 }

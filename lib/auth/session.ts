@@ -41,8 +41,6 @@ export interface Session {
   signIn(credentials: Credentials): Promise<void>;
   /** Wipes tokens and user data. Offline, the server is told when the network returns. */
   signOut(): Promise<void>;
-  /** Signs out and returns to setup. */
-  forgetServer(): Promise<void>;
   /** Runs after each sign-in, and after a start that restores a signed-in session. */
   onSignIn(listener: () => unknown): Unsubscribe;
   /** Runs, and is awaited, while the tokens are still valid. */
@@ -173,12 +171,6 @@ export function createSession(adapters: Adapters, queryCache: QueryCache): Sessi
     await clearUserData();
   }
 
-  async function forgetServer() {
-    await signOut();
-    await secureStorage.removeItem(PASSWORD_GRANT_KEY);
-    await updateState(EMPTY_SESSION_STATE);
-  }
-
   const api = createApiClient(transport, getEndpoint);
   const restoration = restoreSession();
   networkStatus.subscribe(({ isConnected }) => isConnected && void logoutQueue.flush());
@@ -192,7 +184,6 @@ export function createSession(adapters: Adapters, queryCache: QueryCache): Sessi
     redeemSetupCode,
     signIn,
     signOut,
-    forgetServer,
     onSignIn: signInListeners.add,
     onBeforeSignOut: beforeSignOutListeners.add,
     onClearUserData: clearListeners.add,

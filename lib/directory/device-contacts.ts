@@ -92,5 +92,3 @@ export function createDeviceContacts({
 
   return { store, reloadContacts, setFavorite, shareMoreContacts };
 }
-
-export type DeviceContacts = ReturnType<typeof createDeviceContacts>;

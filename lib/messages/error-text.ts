@@ -1,15 +1,13 @@
 import type { ErrorTexts } from "@/lib/api/error-text";
 import type { Schemas } from "@/lib/api/types";
 
-export const FILE_TOO_LARGE_TEXT = "That file is too large. The limit is 25 MB.";
-
 export const MESSAGE_ERROR_TEXTS: ErrorTexts = {
   conversation_not_found: "You’re no longer in this conversation.",
   recipient_unavailable: "That colleague’s account is no longer active.",
   group_full: "A group can have up to 250 members.",
   message_empty: "Write a message first.",
   message_too_long: "That message is too long.",
-  request_too_large: FILE_TOO_LARGE_TEXT,
+  request_too_large: "That file is too large. The limit is 25 MB.",
   invalid_file_name: "That file’s name can’t be used. Rename it and attach it again.",
   file_not_found: "That file is no longer available.",
   storage_full: "The server has no room for files. Tell your administrator.",

@@ -3,7 +3,7 @@ import type { ApiEndpoint } from "@/lib/api/api-client";
 
 import { type ClientEvent, parseServerEvent, type ServerEvent } from "./events";
 
-export const CONNECT_TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_MS = 10_000;
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const PONG_TIMEOUT_MS = 5_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;

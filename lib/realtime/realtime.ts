@@ -27,8 +27,6 @@ export interface Realtime {
   ): () => void;
   /** Runs on every connect. Events from before it were missed, so refetch here. */
   onConnect(listener: () => unknown): () => void;
-  /** Returns false, and sends nothing, if the socket is not connected. */
-  send(event: ClientEvent): boolean;
   /** Sends `event` and waits for the server's acknowledgement. Rejects with an `ApiError`. */
   request(event: ClientEvent): Promise<void>;
   /** Skips the backoff delay if disconnected, or pings the server if connected. */
@@ -123,11 +121,6 @@ export function createRealtime(adapters: Adapters, session: Session): Realtime {
         if (event.type === type) listener(event as ServerEventOf<typeof type>);
       }),
     onConnect: connectListeners.add,
-    send(event) {
-      const { isConnected } = store.getState();
-      if (isConnected) connection?.send(event);
-      return isConnected;
-    },
     async request(event) {
       if (!store.getState().isConnected)
         throw new ApiError("network_error", "the socket is closed");

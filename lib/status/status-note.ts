@@ -1,4 +1,4 @@
-export const MAX_NOTE_LENGTH = 80;
+const MAX_NOTE_LENGTH = 80;
 
 /** Returns the text that says what is wrong with `note`, if anything. */
 export function validateStatusNote(note: string): string | undefined {

@@ -5,7 +5,7 @@ import type { FileDescription } from "@/lib/adapters/attachment-files";
 import type { Recording, RecordingStatus } from "@/lib/adapters/audio-recorder";
 
 export const MAX_GREETING_SEC = 120;
-export const LEVEL_COUNT = 36;
+const LEVEL_COUNT = 36;
 /** The next draft replaces one that a killed app left behind. iOS needs the extension to play it. */
 export const DRAFT_FILE_ID = "greeting-draft.m4a";
 

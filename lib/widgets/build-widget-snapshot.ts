@@ -4,7 +4,7 @@ import { getInitials } from "@/lib/format/initials";
 
 import type { WidgetBody, WidgetFavorite, WidgetSnapshot } from "./widget-snapshot";
 
-export const MAX_WIDGET_FAVORITES = 4;
+const MAX_WIDGET_FAVORITES = 4;
 export const MAX_WIDGET_MISSED_CALLS = 3;
 
 const TEAM_URL = "deskline://team";

@@ -1,5 +1,3 @@
-import { waitFor } from "@testing-library/react-native";
-
 import { createFakeBackend, type FakeBackend } from "@/dev/fake-backend/fake-backend";
 import { createNetworkError } from "@/dev/fake-backend/router";
 import { createServices, type Services } from "@/lib/services";
@@ -83,8 +81,4 @@ export function restartTestApp(app: TestApp, arrange?: TestAppOptions["arrange"]
   app.services.realtime.stop();
   arrange?.(phone);
   return startApp(phone);
-}
-
-export async function waitUntilConnected({ services }: TestApp) {
-  await waitFor(() => expect(services.realtime.store.getState().isConnected).toBe(true));
 }
