@@ -3,7 +3,7 @@ import { toast } from "sonner-native";
 
 import type { FileDescription } from "@/lib/adapters/attachment-files";
 import type { FilePicker } from "@/lib/adapters/file-picker";
-import { signedUrlQuery } from "@/lib/files/signed-url-query";
+import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
 
 import { showMessageError } from "./use-open-chat";
 import { usePermission } from "./use-permission";
@@ -32,7 +32,7 @@ export function useOpenRemoteFile() {
   const services = useServices();
   return useMutation({
     async mutationFn(file: FileDescription & { fileKey: string }) {
-      const query = signedUrlQuery(services, file.fileKey);
+      const query = getSignedUrlQuery(services, file.fileKey);
       const url = await services.queryClient.fetchQuery({ ...query, staleTime: 0 });
       await services.adapters.attachmentFiles.openRemoteFile(url, file);
     },
@@ -44,7 +44,7 @@ export function useOpenRemoteFile() {
 export function useRemoteMediaSource(fileKey: string | undefined) {
   const services = useServices();
   const { data: uri, isError } = useQuery({
-    ...signedUrlQuery(services, fileKey ?? ""),
+    ...getSignedUrlQuery(services, fileKey ?? ""),
     enabled: fileKey !== undefined,
   });
   // Offline no URL can be signed, but the image cache is searched by `cacheKey` before any request.

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { audioFileQuery } from "@/lib/voicemail/audio-file-query";
+import { getAudioFileQuery } from "@/lib/voicemail/audio-file-query";
 
 import { useAudioPlayer } from "./use-audio-player";
 import { useCalls } from "./use-calls";
@@ -35,7 +35,7 @@ export function useCallAwarePlayer(uri: string | undefined, shouldAutoplay = fal
 /** Plays a voicemail or a greeting from the audio cache, downloading it if needed. */
 export function useStoredAudioPlayer(fileKey: string, shouldAutoplay: boolean) {
   const services = useServices();
-  const query = audioFileQuery(services, fileKey);
+  const query = getAudioFileQuery(services, fileKey);
   const { data: uri, isError } = useQuery(query);
   const player = useCallAwarePlayer(uri, shouldAutoplay);
 

@@ -3,9 +3,9 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import {
-  conversationListQuery,
-  conversationQuery,
-  unreadCountsQuery,
+  getConversationListQuery,
+  getConversationQuery,
+  getUnreadCountsQuery,
 } from "@/lib/messages/queries";
 import type { Conversation, ConversationFilter } from "@/lib/messages/types";
 
@@ -20,7 +20,7 @@ export function useIsSmsEnabled(): boolean {
 
 export function useConversationList(filter: ConversationFilter) {
   const query = useInfiniteQuery({
-    ...conversationListQuery(useServices().api, filter),
+    ...getConversationListQuery(useServices().api, filter),
     // A list that is behind an open conversation would re-render for each of its messages.
     subscribed: useIsFocused(),
   });
@@ -33,13 +33,13 @@ export function useConversationList(filter: ConversationFilter) {
 export function useConversation(conversationId: string) {
   const { api, messages } = useServices();
   return useQuery({
-    ...conversationQuery(api, conversationId),
+    ...getConversationQuery(api, conversationId),
     initialData: () => messages.findConversation(conversationId),
   });
 }
 
 export function useUnreadMessageCounts() {
-  const { chat = 0, sms = 0 } = useQuery(unreadCountsQuery(useServices().api)).data ?? {};
+  const { chat = 0, sms = 0 } = useQuery(getUnreadCountsQuery(useServices().api)).data ?? {};
   return { chat, sms, total: chat + sms };
 }
 

@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { meQuery } from "@/lib/auth/me-query";
+import { getMeQuery } from "@/lib/auth/me-query";
 
 import { useServices } from "./use-services";
 
 /** Sign-in loads this query and the cache persists it, so `data` is normally present at once. */
 export function useMe() {
-  return useQuery(meQuery(useServices().api));
+  return useQuery(getMeQuery(useServices().api));
 }

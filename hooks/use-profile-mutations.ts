@@ -3,7 +3,7 @@ import { toast } from "sonner-native";
 
 import { getErrorText } from "@/lib/api/error-text";
 import type { Schemas } from "@/lib/api/types";
-import { meQuery } from "@/lib/auth/me-query";
+import { getMeQuery } from "@/lib/auth/me-query";
 
 import { useServices } from "./use-services";
 
@@ -13,7 +13,7 @@ export function useSetStatus() {
     mutationFn: (status: Schemas["UserStatus"]) =>
       realtime.request({ type: "presence.set", ...status }),
     onSuccess(_, status) {
-      queryClient.setQueryData(meQuery(api).queryKey, (me) => me && { ...me, status });
+      queryClient.setQueryData(getMeQuery(api).queryKey, (me) => me && { ...me, status });
     },
     onError: (error) =>
       toast.error("Couldn’t change your status", { description: getErrorText(error) }),
@@ -24,7 +24,7 @@ export function useSetForwarding() {
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: (rule: Schemas["ForwardingRule"]) => api.put("/me/forwarding", { body: rule }),
-    onSuccess: (me) => queryClient.setQueryData(meQuery(api).queryKey, me),
+    onSuccess: (me) => queryClient.setQueryData(getMeQuery(api).queryKey, me),
   });
 }
 
@@ -32,7 +32,7 @@ export function useSetDefaultCallerId() {
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: (defaultCallerId: string) => api.patch("/me", { body: { defaultCallerId } }),
-    onSuccess: (me) => queryClient.setQueryData(meQuery(api).queryKey, me),
+    onSuccess: (me) => queryClient.setQueryData(getMeQuery(api).queryKey, me),
     onError: (error) =>
       toast.error("Couldn’t change your caller ID", { description: getErrorText(error) }),
   });

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { messageListQuery } from "@/lib/messages/queries";
+import { getMessageListQuery } from "@/lib/messages/queries";
 import { buildTimeline } from "@/lib/messages/timeline";
 import type { Conversation } from "@/lib/messages/types";
 import { keepFirstPage } from "@/lib/query/query-cache";
@@ -18,7 +18,7 @@ export function useTimeline(conversation: Conversation) {
   const { api, messages, queryClient } = useServices();
   const { id } = conversation;
   const userId = useSession((session) => session.userId);
-  const query = useInfiniteQuery(messageListQuery(api, id));
+  const query = useInfiniteQuery(getMessageListQuery(api, id));
   const { data } = query;
   const outboxItems = useStore(
     messages.outbox.store,
@@ -39,7 +39,7 @@ export function useTimeline(conversation: Conversation) {
 
   // A refetch requests every loaded page, so the older ones are dropped on leaving.
   useEffect(() => {
-    const { queryKey } = messageListQuery(api, id);
+    const { queryKey } = getMessageListQuery(api, id);
     return () => updateQueryData(queryClient, queryKey, keepFirstPage);
   }, [api, id, queryClient]);
 

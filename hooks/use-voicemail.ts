@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { toast } from "sonner-native";
 
-import { audioFileQuery } from "@/lib/voicemail/audio-file-query";
+import { getAudioFileQuery } from "@/lib/voicemail/audio-file-query";
 import { getVoicemailErrorText } from "@/lib/voicemail/error-text";
 import type { Voicemail } from "@/lib/voicemail/voicemail";
 
@@ -38,7 +38,7 @@ export function usePrefetchUnreadAudio(voicemails: Voicemail[]): void {
   useEffect(() => {
     const unreadVoicemails = voicemails.filter(({ read }) => !read);
     for (const { audioKey } of unreadVoicemails.slice(0, PREFETCHED_AUDIO_COUNT)) {
-      void services.queryClient.prefetchQuery(audioFileQuery(services, audioKey));
+      void services.queryClient.prefetchQuery(getAudioFileQuery(services, audioKey));
     }
   }, [services, voicemails]);
 }

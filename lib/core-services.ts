@@ -2,7 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import type { Adapters } from "./adapters/adapters";
 import type { ApiClient } from "./api/api-client";
-import { meQuery } from "./auth/me-query";
+import { getMeQuery } from "./auth/me-query";
 import { createSession, type Session } from "./auth/session";
 import { createPermissionTracker, type PermissionTracker } from "./permissions/permission-tracker";
 import { createQueryCache } from "./query/query-cache";
@@ -31,7 +31,7 @@ export function createCoreServices(adapters: Adapters): CoreServices {
 
   realtime.onConnect(() => queryClient.invalidateQueries());
   // Code that runs without a screen reads `me`, so it is refetched even when nothing observes it.
-  const refetchMe = () => queryClient.prefetchQuery({ ...meQuery(api), staleTime: 0 });
+  const refetchMe = () => queryClient.prefetchQuery({ ...getMeQuery(api), staleTime: 0 });
   realtime.onConnect(refetchMe);
   realtime.on("me.changed", refetchMe);
 

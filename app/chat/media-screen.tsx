@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { ThemeProvider } from "@/components/ui/theme-provider";
 import { useOpenRemoteFile, useRemoteMediaSource } from "@/hooks/use-attachments";
 import { useServices } from "@/hooks/use-services";
-import { signedUrlQuery } from "@/lib/files/signed-url-query";
+import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
 import { getAttachmentKind } from "@/lib/messages/attachment-kind";
 
 import type { RootScreenProps } from "../navigation/routes";
@@ -24,7 +24,7 @@ import type { RootScreenProps } from "../navigation/routes";
 export function MediaScreen({ route }: RootScreenProps<"Media">) {
   const { fileKey, name, mime } = route.params;
   const services = useServices();
-  const signedUrl = useQuery(signedUrlQuery(services, fileKey));
+  const signedUrl = useQuery(getSignedUrlQuery(services, fileKey));
   const source = useRemoteMediaSource(fileKey);
   const openFile = useOpenRemoteFile();
   const [hasFailed, setHasFailed] = useState(false);

@@ -9,12 +9,12 @@ import { useRemoteParty } from "@/hooks/use-remote-party";
 import { useServices } from "@/hooks/use-services";
 import { useStartCall } from "@/hooks/use-start-call";
 import type { Schemas } from "@/lib/api/types";
-import { parkedCallsQuery } from "@/lib/calls/parked-calls";
+import { getParkedCallsQuery } from "@/lib/calls/parked-calls";
 import { formatDuration } from "@/lib/format/duration";
 
 /** Renders nothing while no call is parked. */
 export function ParkedCallsSection() {
-  const { data: parkedCalls = [] } = useQuery(parkedCallsQuery(useServices().api));
+  const { data: parkedCalls = [] } = useQuery(getParkedCallsQuery(useServices().api));
   if (parkedCalls.length === 0) return null;
   return (
     <View className="px-4 pb-1 pt-2">

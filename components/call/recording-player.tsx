@@ -8,11 +8,11 @@ import { CardGroup } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { useCallAwarePlayer } from "@/hooks/use-call-aware-player";
 import { useServices } from "@/hooks/use-services";
-import { signedUrlQuery } from "@/lib/files/signed-url-query";
+import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
 
 export function RecordingPlayer({ fileKey }: { fileKey: string }) {
   const services = useServices();
-  const urlQuery = signedUrlQuery(services, fileKey);
+  const urlQuery = getSignedUrlQuery(services, fileKey);
   const { data: url, isError } = useQuery(urlQuery);
   const [attemptIndex, setAttemptIndex] = useState(0);
 

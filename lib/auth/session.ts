@@ -8,7 +8,7 @@ import type { QueryCache } from "@/lib/query/query-cache";
 
 import { getDeviceName } from "./device-name";
 import { createLogoutQueue } from "./logout-queue";
-import { meQuery } from "./me-query";
+import { getMeQuery } from "./me-query";
 import { parseSetupCode } from "./parse-setup-code";
 import {
   EMPTY_SESSION_STATE,
@@ -152,7 +152,7 @@ export function createSession(adapters: Adapters, queryCache: QueryCache): Sessi
     const tokens = createTokens(response);
     await saveTokens(secureStorage, tokens);
     openEndpoint(serverUrl, tokens);
-    queryCache.queryClient.setQueryData(meQuery(api).queryKey, me);
+    queryCache.queryClient.setQueryData(getMeQuery(api).queryKey, me);
     await updateState({
       status: "signed_in",
       hasExpired: false,

@@ -1,4 +1,4 @@
-import { meQuery } from "@/lib/auth/me-query";
+import { getMeQuery } from "@/lib/auth/me-query";
 import type { CoreServices } from "@/lib/core-services";
 import { type DialTarget, parseDialTarget } from "@/lib/phone-number/parse-dial-target";
 
@@ -6,7 +6,7 @@ import { CallError } from "./call-errors";
 
 /** Returns "" before the account is loaded, in which case only international numbers parse. */
 function getRegionCode({ api, queryClient }: CoreServices): string {
-  return queryClient.getQueryData(meQuery(api).queryKey)?.companySettings.regionCode ?? "";
+  return queryClient.getQueryData(getMeQuery(api).queryKey)?.companySettings.regionCode ?? "";
 }
 
 export function parseCallTarget(core: CoreServices, text: string): DialTarget {

@@ -3,7 +3,7 @@ import { queryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "@/lib/api/api-client";
 import type { CoreServices } from "@/lib/core-services";
 
-export function parkedCallsQuery(api: ApiClient) {
+export function getParkedCallsQuery(api: ApiClient) {
   return queryOptions({
     queryKey: ["parked-calls"],
     queryFn: () => api.get("/parked-calls"),
@@ -13,6 +13,6 @@ export function parkedCallsQuery(api: ApiClient) {
 
 export function subscribeToParkedCalls({ api, queryClient, realtime }: CoreServices): void {
   realtime.on("parking.changed", ({ parkedCalls }) =>
-    queryClient.setQueryData(parkedCallsQuery(api).queryKey, parkedCalls),
+    queryClient.setQueryData(getParkedCallsQuery(api).queryKey, parkedCalls),
   );
 }

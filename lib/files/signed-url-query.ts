@@ -6,7 +6,7 @@ import type { CoreServices } from "@/lib/core-services";
 const REUSE_DURATION_MS = 10 * 60_000;
 
 /** A URL that loads a stored file without a header, for images, players and downloads. */
-export function signedUrlQuery({ api, session, adapters }: CoreServices, fileKey: string) {
+export function getSignedUrlQuery({ api, session, adapters }: CoreServices, fileKey: string) {
   return queryOptions({
     queryKey: ["signed-url", fileKey],
     async queryFn() {

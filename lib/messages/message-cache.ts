@@ -9,10 +9,10 @@ import {
 } from "./page-updates";
 import {
   CONVERSATION_LIST_KEY,
-  conversationListQuery,
-  conversationQuery,
-  messageListQuery,
-  unreadCountsQuery,
+  getConversationListQuery,
+  getConversationQuery,
+  getMessageListQuery,
+  getUnreadCountsQuery,
 } from "./queries";
 import { type Conversation, getConversationFilter, type Message } from "./types";
 
@@ -24,7 +24,7 @@ const UNREAD_REFETCH_DELAY_MS = 300;
 export function createMessageCache({ api, queryClient, realtime, session }: CoreServices) {
   let unreadRefetchTimer: ReturnType<typeof setTimeout> | undefined;
   const getListKey = (filter: (typeof FILTERS)[number]) =>
-    conversationListQuery(api, filter).queryKey;
+    getConversationListQuery(api, filter).queryKey;
 
   function listConversations(): Conversation[] {
     const pages = FILTERS.flatMap((filter) => queryClient.getQueryData(getListKey(filter))?.pages);
@@ -34,12 +34,12 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
   function findConversation(conversationId: string): Conversation | undefined {
     return (
       listConversations().find(({ id }) => id === conversationId) ??
-      queryClient.getQueryData(conversationQuery(api, conversationId).queryKey)
+      queryClient.getQueryData(getConversationQuery(api, conversationId).queryKey)
     );
   }
 
   function storeConversation(conversation: Conversation) {
-    const { queryKey } = conversationQuery(api, conversation.id);
+    const { queryKey } = getConversationQuery(api, conversation.id);
     if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, conversation);
     updateQueryData(queryClient, queryKey, (current) =>
       isOutdated(conversation, current) ? current : conversation,
@@ -58,14 +58,14 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
       );
     }
     // An open screen refetches, and shows that the user is no longer a member.
-    void queryClient.invalidateQueries(conversationQuery(api, conversationId));
-    void queryClient.resetQueries({ queryKey: messageListQuery(api, conversationId).queryKey });
+    void queryClient.invalidateQueries(getConversationQuery(api, conversationId));
+    void queryClient.resetQueries({ queryKey: getMessageListQuery(api, conversationId).queryKey });
     refetchUnreadCounts();
   }
 
   function storeMessage(message: Message, unread?: number) {
     const { conversationId, sentAt } = message;
-    const { queryKey } = messageListQuery(api, conversationId);
+    const { queryKey } = getMessageListQuery(api, conversationId);
     updateQueryData(queryClient, queryKey, (data) => upsertMessage(data, message));
 
     const conversation = findConversation(conversationId);
@@ -75,7 +75,7 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
   }
 
   async function refetchConversation(conversationId: string) {
-    const query = conversationQuery(api, conversationId);
+    const query = getConversationQuery(api, conversationId);
     await queryClient.cancelQueries(query);
     await queryClient.fetchQuery(query).then(storeConversation, () => undefined);
   }
@@ -83,7 +83,7 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
   function refetchUnreadCounts() {
     unreadRefetchTimer ??= setTimeout(() => {
       unreadRefetchTimer = undefined;
-      void queryClient.invalidateQueries(unreadCountsQuery(api));
+      void queryClient.invalidateQueries(getUnreadCountsQuery(api));
     }, UNREAD_REFETCH_DELAY_MS);
   }
 

@@ -8,7 +8,7 @@ export const CONVERSATION_LIST_KEY = "conversations";
 export const CONVERSATION_KEY = "conversation";
 export const MESSAGE_LIST_KEY = "messages";
 
-export function conversationListQuery(api: ApiClient, filter: ConversationFilter) {
+export function getConversationListQuery(api: ApiClient, filter: ConversationFilter) {
   return infiniteQueryOptions({
     queryKey: [CONVERSATION_LIST_KEY, filter],
     queryFn: ({ pageParam }) => api.get("/conversations", { query: { filter, cursor: pageParam } }),
@@ -17,7 +17,7 @@ export function conversationListQuery(api: ApiClient, filter: ConversationFilter
   });
 }
 
-export function conversationQuery(api: ApiClient, conversationId: string) {
+export function getConversationQuery(api: ApiClient, conversationId: string) {
   const path = { conversation_id: conversationId };
   return queryOptions({
     queryKey: [CONVERSATION_KEY, conversationId],
@@ -26,7 +26,7 @@ export function conversationQuery(api: ApiClient, conversationId: string) {
 }
 
 /** The pages, and the messages in each, are ordered newest first. */
-export function messageListQuery(api: ApiClient, conversationId: string) {
+export function getMessageListQuery(api: ApiClient, conversationId: string) {
   const path = { conversation_id: conversationId };
   return infiniteQueryOptions({
     queryKey: [MESSAGE_LIST_KEY, conversationId],
@@ -37,7 +37,7 @@ export function messageListQuery(api: ApiClient, conversationId: string) {
   });
 }
 
-export function unreadCountsQuery(api: ApiClient) {
+export function getUnreadCountsQuery(api: ApiClient) {
   return queryOptions({
     queryKey: ["unread-messages"],
     queryFn: () => api.get("/conversations/unread"),

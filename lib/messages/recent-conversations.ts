@@ -3,9 +3,9 @@ import type { CoreServices } from "@/lib/core-services";
 import type { MessageCache } from "./message-cache";
 import {
   CONVERSATION_KEY,
-  conversationListQuery,
+  getConversationListQuery,
+  getMessageListQuery,
   MESSAGE_LIST_KEY,
-  messageListQuery,
 } from "./queries";
 import type { Conversation } from "./types";
 
@@ -16,7 +16,7 @@ export function syncRecentConversations(core: CoreServices, cache: MessageCache)
   const { api, queryClient, realtime } = core;
 
   async function prefetchMessages({ id, lastMessage }: Conversation) {
-    const query = messageListQuery(api, id);
+    const query = getMessageListQuery(api, id);
     const messages = queryClient.getQueryData(query.queryKey)?.pages[0]?.items ?? [];
     const lastSequence = lastMessage?.sequence ?? 0;
     const isComplete = messages.every(({ sequence }, index) => sequence === lastSequence - index);
@@ -26,8 +26,8 @@ export function syncRecentConversations(core: CoreServices, cache: MessageCache)
 
   realtime.onConnect(async () => {
     await Promise.all([
-      queryClient.prefetchInfiniteQuery(conversationListQuery(api, "chat")),
-      queryClient.prefetchInfiniteQuery(conversationListQuery(api, "sms")),
+      queryClient.prefetchInfiniteQuery(getConversationListQuery(api, "chat")),
+      queryClient.prefetchInfiniteQuery(getConversationListQuery(api, "sms")),
     ]);
     const recentConversations = cache
       .listConversations()

@@ -1,10 +1,10 @@
 import { queryOptions } from "@tanstack/react-query";
 
 import type { CoreServices } from "@/lib/core-services";
-import { signedUrlQuery } from "@/lib/files/signed-url-query";
+import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
 
 /** The local URI of a voicemail or a greeting, which is downloaded on first use. */
-export function audioFileQuery(core: CoreServices, fileKey: string) {
+export function getAudioFileQuery(core: CoreServices, fileKey: string) {
   const { audioCache } = core.adapters;
   return queryOptions({
     queryKey: ["audio-file", fileKey],
@@ -13,7 +13,7 @@ export function audioFileQuery(core: CoreServices, fileKey: string) {
       if (cachedUri) return cachedUri;
       // The URL is used once, so it is not kept.
       const url = await core.queryClient.fetchQuery({
-        ...signedUrlQuery(core, fileKey),
+        ...getSignedUrlQuery(core, fileKey),
         gcTime: 0,
       });
       return audioCache.downloadFile(fileKey, url);

@@ -1,4 +1,4 @@
-import { meQuery } from "@/lib/auth/me-query";
+import { getMeQuery } from "@/lib/auth/me-query";
 import { type ActiveCall, findForegroundCall, isInProgress } from "@/lib/calls/active-call";
 import { getCallStatus } from "@/lib/calls/call-texts";
 import type { Calls } from "@/lib/calls/calls";
@@ -38,7 +38,7 @@ export function buildWatchState(
   { api, queryClient, session }: CoreServices,
   { calls, colleagues }: WatchDependencies,
 ): WatchState {
-  const me = queryClient.getQueryData(meQuery(api).queryKey);
+  const me = queryClient.getQueryData(getMeQuery(api).queryKey);
   if (!me || session.store.getState().status !== "signed_in") {
     return { user: null, favorites: [], call: null };
   }

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { messageListQuery } from "@/lib/messages/queries";
+import { getMessageListQuery } from "@/lib/messages/queries";
 import { restartTestApp } from "@/test/support/test-app";
 
 import { createAppWithConversation, getCachedBodies, getListedConversations } from "./support";
@@ -39,7 +39,7 @@ describe("the message cache", () => {
   it("keeps a message that arrives during a refetch", async () => {
     const app = await createAppWithConversation();
     const { api, queryClient } = app.services;
-    const query = messageListQuery(api, app.conversationId);
+    const query = getMessageListQuery(api, app.conversationId);
     const page = queryClient.getQueryData(query.queryKey).pages[0];
     app.backend.router.handle("get", "/conversations/{conversation_id}/messages", () => {
       app.backend.messages.addMessage(app.conversationId, { body: "During" });

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { conversationListQuery, messageListQuery } from "@/lib/messages/queries";
+import { getConversationListQuery, getMessageListQuery } from "@/lib/messages/queries";
 import { createTestApp, type TestApp } from "@/test/support/test-app";
 
 export const PDF_FILE = {
@@ -27,13 +27,13 @@ export async function createAppWithConversation(overrides = {}, messageCount = 1
 
 /** Oldest first. */
 export function getCachedBodies({ services }: TestApp, conversationId: string): string[] {
-  const { queryKey } = messageListQuery(services.api, conversationId);
+  const { queryKey } = getMessageListQuery(services.api, conversationId);
   const pages = services.queryClient.getQueryData(queryKey)?.pages ?? [];
   return pages.flatMap((page) => page.items.map(({ body }) => body)).reverse();
 }
 
 export function getListedConversations({ services }: TestApp) {
-  const { queryKey } = conversationListQuery(services.api, "chat");
+  const { queryKey } = getConversationListQuery(services.api, "chat");
   return services.queryClient.getQueryData(queryKey)?.pages.flatMap((page) => page.items) ?? [];
 }
 

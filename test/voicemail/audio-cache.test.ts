@@ -1,9 +1,9 @@
-import { audioFileQuery } from "@/lib/voicemail/audio-file-query";
+import { getAudioFileQuery } from "@/lib/voicemail/audio-file-query";
 
 import { createTestApp, type TestApp } from "../support/test-app";
 
 function loadAudio({ services }: TestApp) {
-  return services.queryClient.fetchQuery(audioFileQuery(services, "file-key"));
+  return services.queryClient.fetchQuery(getAudioFileQuery(services, "file-key"));
 }
 
 describe("the audio cache", () => {
