@@ -17,13 +17,18 @@ export function splitTextSpans(body: string, regionCode: string): TextSpan[] {
   let offset = 0;
   for (const match of body.matchAll(URL_PATTERN)) {
     const text = trimUrl(match[0]);
-    const target = /^www\./i.test(text) ? `https://${text}` : text;
     spans.push(...splitPhoneNumbers(body.slice(offset, match.index), regionCode));
-    spans.push({ kind: "url", text, target });
+    spans.push({ kind: "url", text, target: normalizeUrl(text) });
     offset = match.index + text.length;
   }
   spans.push(...splitPhoneNumbers(body.slice(offset), regionCode));
   return spans.filter((span) => span.text !== "");
+}
+
+/** A keyboard capitalizes a message's first letter, and Android matches a scheme by its case. */
+function normalizeUrl(url: string): string {
+  if (/^www\./i.test(url)) return `https://${url}`;
+  return url.replace(/^https?/i, (scheme) => scheme.toLowerCase());
 }
 
 /** Removes the sentence's punctuation, and closing parentheses that the URL did not open. */

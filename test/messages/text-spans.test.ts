@@ -5,6 +5,7 @@ const getTargets = (body) => splitTextSpans(body, "US").flatMap((span) => span.t
 describe("splitTextSpans", () => {
   it.each([
     ["See https://example.com/a?b=1.", ["https://example.com/a?b=1"]],
+    ["Https://example.com/Menu", ["https://example.com/Menu"]],
     ["(www.example.com)", ["https://www.example.com"]],
     ["https://example.com/wiki/Queue_(data)", ["https://example.com/wiki/Queue_(data)"]],
     ["Call (202) 555-0143 or +44 20 7946 0018", ["+12025550143", "+442079460018"]],
