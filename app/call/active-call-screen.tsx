@@ -1,5 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { Keyboard } from "react-native";
 
 import { EndedCallView } from "@/components/call/ended-call-view";
 import { LiveCallView } from "@/components/call/live-call-view";
@@ -15,6 +17,11 @@ export function ActiveCallScreen({ navigation }: RootScreenProps<"ActiveCall">) 
   const endedCall = useCalls((state) => state.endedCall);
   const isFocused = useIsFocused();
   const closeScreen = useCloseScreen();
+
+  // A call can be answered while the user types, and the keyboard would cover the End button.
+  useEffect(() => {
+    if (isFocused) Keyboard.dismiss();
+  }, [isFocused]);
 
   function renderContent() {
     if (!call) return endedCall && <EndedCallView call={endedCall} onClose={closeScreen} />;

@@ -37,7 +37,8 @@ export function renderSignedInScreens(needsPermissionStep: boolean) {
       <Stack.Screen
         name="CallDetails"
         getComponent={() => CallDetailsScreen}
-        options={{ title: "Call details" }}
+        // On iOS, a swipe back from anywhere on the screen would take over the scrubber's drag.
+        options={{ title: "Call details", fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="Colleague" getComponent={() => ColleagueScreen} options={{ title: "" }} />
       <Stack.Screen

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAdapters } from "@/hooks/use-services";
 import { useStartCall } from "@/hooks/use-start-call";
 import { ApiError } from "@/lib/api/api-error";
@@ -28,6 +29,7 @@ export function EndedCallView({ call, onClose }: EndedCallViewProps) {
   // The name stays where it was during the call.
   const gridHeight = useControlGridLayout().height;
 
+  useAnnouncement(title);
   useEffect(() => {
     if (message) return;
     const timer = setTimeout(onClose, AUTO_CLOSE_DELAY_MS);

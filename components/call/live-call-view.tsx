@@ -1,8 +1,10 @@
 import { useState } from "react";
 
 import { Button } from "@/components/ui/button";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCallMedia, useCalls } from "@/hooks/use-calls";
 import { type ActiveCall, isInProgress } from "@/lib/calls/active-call";
+import { getCallStatus } from "@/lib/calls/call-texts";
 
 import { CallStatusText } from "./call-status-text";
 import { CallTopBar } from "./call-top-bar";
@@ -26,6 +28,7 @@ export function LiveCallView({ call, onHide, onOpenTransfer }: LiveCallViewProps
   );
   const [isKeypadVisible, setIsKeypadVisible] = useState(false);
   const [isVideoHidden, setIsVideoHidden] = useState(false);
+  useAnnouncement(getCallStatus(call, media?.status)?.text);
   const hasCamera = call.isCameraEnabled || call.isRemoteCameraOn;
   if (!hasCamera && isVideoHidden) setIsVideoHidden(false);
   const hasPicture = hasCamera && !call.isHeld && !call.isHeldByRemote;

@@ -1,9 +1,12 @@
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
+
 import { Icon } from "./icon";
 import { Text } from "./text";
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <View className="flex-row gap-1.5 px-1">
       <View className="pt-px">
