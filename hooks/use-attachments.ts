@@ -5,7 +5,7 @@ import type { FileDescription } from "@/lib/adapters/attachment-files";
 import type { FilePicker } from "@/lib/adapters/file-picker";
 import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
 
-import { showMessageError } from "./use-open-chat";
+import { showMessageError } from "./show-message-error";
 import { usePermission } from "./use-permission";
 import { useServices } from "./use-services";
 

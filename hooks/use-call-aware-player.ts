@@ -4,13 +4,8 @@ import { useEffect, useEffectEvent } from "react";
 import { getAudioFileQuery } from "@/lib/voicemail/audio-file-query";
 
 import { useAudioPlayer } from "./use-audio-player";
-import { useCalls } from "./use-calls";
+import { useHasCall } from "./use-calls";
 import { useServices } from "./use-services";
-
-/** Whether a call is ringing or in progress. */
-export function useHasCall(): boolean {
-  return useCalls(({ calls }) => calls.length > 0);
-}
 
 /** A player that pauses for a call. With `shouldAutoplay` it starts as soon as it has a `uri`. */
 export function useCallAwarePlayer(uri: string | undefined, shouldAutoplay = false) {

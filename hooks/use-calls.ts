@@ -20,6 +20,11 @@ export function useCalls<T>(selector: (state: CallsState) => T): T {
   return useStore(useServices().calls.store, selector);
 }
 
+/** Whether a call is ringing or in progress. */
+export function useHasCall(): boolean {
+  return useCalls(({ calls }) => calls.length > 0);
+}
+
 export function useCallParty({ remoteNumber, remoteName, remoteUserId }: ActiveCall) {
   return useRemoteParty({ number: remoteNumber, name: remoteName, userId: remoteUserId });
 }

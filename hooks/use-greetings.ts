@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { createGreetingRecorder } from "@/lib/voicemail/greeting-recorder";
 
-import { useHasCall } from "./use-call-aware-player";
+import { useHasCall } from "./use-calls";
 import { useServices } from "./use-services";
 import { showVoicemailError } from "./use-voicemail";
 

@@ -2,14 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { toast } from "sonner-native";
 
-import { getErrorText } from "@/lib/api/error-text";
-import { MESSAGE_ERROR_TEXTS } from "@/lib/messages/error-text";
-
+import { showMessageError } from "./show-message-error";
 import { useServices } from "./use-services";
-
-export function showMessageError(error: unknown): void {
-  toast.error(getErrorText(error, MESSAGE_ERROR_TEXTS));
-}
 
 /** Opens the chat with a colleague, creating it if necessary. A failure is shown as a toast. */
 export function useOpenChat() {

@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { KeyboardScreen } from "@/components/messages/keyboard-screen";
 import { MemberPicker } from "@/components/messages/member-picker";
 import { Button } from "@/components/ui/button";
 import { Divider } from "@/components/ui/divider";
+import { KeyboardScreen } from "@/components/ui/screen";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useConversation } from "@/hooks/use-conversations";
-import { showMessageError } from "@/hooks/use-open-chat";
 import { useServices } from "@/hooks/use-services";
 import { formatMemberCount } from "@/lib/messages/format-member-count";
 

@@ -1,11 +1,11 @@
 import { Composer } from "@/components/messages/composer";
-import { ConversationHeader, HeaderBar } from "@/components/messages/conversation-header";
-import { KeyboardScreen } from "@/components/messages/keyboard-screen";
+import { ConversationHeader } from "@/components/messages/conversation-header";
 import { MessageList } from "@/components/messages/message-list";
 import { LoadingPlaceholder } from "@/components/messages/message-list-states";
 import { OfflineBanner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
+import { HeaderBar } from "@/components/ui/header-bar";
+import { KeyboardScreen, Screen } from "@/components/ui/screen";
 import { useConversation } from "@/hooks/use-conversations";
 import { hasErrorCode } from "@/lib/api/api-error";
 

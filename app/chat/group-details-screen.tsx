@@ -13,10 +13,10 @@ import { QueryList } from "@/components/ui/query-list";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useConversation } from "@/hooks/use-conversations";
 import { useDirectorySearch } from "@/hooks/use-directory";
 import { useMe } from "@/hooks/use-me";
-import { showMessageError } from "@/hooks/use-open-chat";
 import { useServices } from "@/hooks/use-services";
 import { formatMemberCount } from "@/lib/messages/format-member-count";
 

@@ -5,9 +5,9 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { CallAwareVideo } from "@/components/messages/call-aware-video";
-import { HeaderBar } from "@/components/messages/conversation-header";
 import { ZoomView } from "@/components/messages/zoom-view";
 import { ErrorState } from "@/components/ui/empty-state";
+import { HeaderBar } from "@/components/ui/header-bar";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { Spinner } from "@/components/ui/spinner";

@@ -3,15 +3,15 @@ import { useState } from "react";
 
 import { DirectoryRow } from "@/components/directory/directory-row";
 import { getColleagueEmptyState } from "@/components/messages/colleague-empty-state";
-import { KeyboardScreen } from "@/components/messages/keyboard-screen";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryList } from "@/components/ui/query-list";
+import { KeyboardScreen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Spinner } from "@/components/ui/spinner";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useDirectorySearch } from "@/hooks/use-directory";
-import { showMessageError } from "@/hooks/use-open-chat";
 import { useServices } from "@/hooks/use-services";
 
 import type { RootScreenProps } from "../navigation/routes";

@@ -9,7 +9,7 @@ import { Divider } from "@/components/ui/divider";
 import { DiscardDialog } from "@/components/ui/discard-dialog";
 import { FieldError } from "@/components/ui/field-error";
 import { Screen } from "@/components/ui/screen";
-import { showMessageError } from "@/hooks/use-open-chat";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useServices } from "@/hooks/use-services";
 
 import type { RootScreenProps } from "../navigation/routes";

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { DirectoryRow } from "@/components/directory/directory-row";
-import { KeyboardScreen } from "@/components/messages/keyboard-screen";
 import { SmsSenderPicker } from "@/components/messages/sms-sender-picker";
 import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryList } from "@/components/ui/query-list";
+import { KeyboardScreen } from "@/components/ui/screen";
 import { Spinner } from "@/components/ui/spinner";
 import { TextField } from "@/components/ui/text-field";
 import { useDirectorySearch } from "@/hooks/use-directory";

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { GroupNameField } from "@/components/messages/group-name-field";
 import { Button } from "@/components/ui/button";
 import { ScrollScreen } from "@/components/ui/screen";
-import { showMessageError } from "@/hooks/use-open-chat";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useServices } from "@/hooks/use-services";
 
 import type { RootScreenProps } from "../navigation/routes";

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 
 import type { SheetAction } from "@/components/ui/action-sheet";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useMe } from "@/hooks/use-me";
-import { showMessageError } from "@/hooks/use-open-chat";
 import { useRegionCode } from "@/hooks/use-region-code";
 import { useServices } from "@/hooks/use-services";
 import { parseDialTarget } from "@/lib/phone-number/parse-dial-target";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { useHasCall } from "@/hooks/use-call-aware-player";
+import { useHasCall } from "@/hooks/use-calls";
 import { useAdapters } from "@/hooks/use-services";
 import type { VideoPlayerProps } from "@/lib/adapters/video-player";
 

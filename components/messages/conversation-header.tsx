@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Divider } from "@/components/ui/divider";
+import { HeaderBar } from "@/components/ui/header-bar";
 import { IconButton } from "@/components/ui/icon-button";
 import { PresenceText } from "@/components/ui/presence";
 import { Pressable } from "@/components/ui/pressable";
@@ -17,25 +16,6 @@ import type { Conversation } from "@/lib/messages/types";
 import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
 
 import { ConversationAvatar } from "./conversation-avatar";
-
-/** A native header cannot shorten a two-line title between a back button and two actions. */
-export function HeaderBar({ children }: { children?: ReactNode }) {
-  const navigation = useNavigation();
-  return (
-    <View>
-      <View className="min-h-14 flex-row items-center pl-1 pr-2">
-        <IconButton
-          icon="back"
-          label="Back"
-          color="foreground"
-          onPress={() => navigation.goBack()}
-        />
-        {children}
-      </View>
-      <Divider />
-    </View>
-  );
-}
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }) {
   const { id, kind, memberIds, externalNumber, companyNumber } = conversation;

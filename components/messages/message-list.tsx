@@ -3,7 +3,7 @@ import { View, VirtualizedList } from "react-native";
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { IconButton } from "@/components/ui/icon-button";
-import { showMessageError } from "@/hooks/use-open-chat";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useServices } from "@/hooks/use-services";
 import { useTimeline } from "@/hooks/use-timeline";
 import type { TimelineRow } from "@/lib/messages/timeline";

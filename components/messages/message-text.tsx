@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 
 import { Text } from "@/components/ui/text";
-import { showMessageError } from "@/hooks/use-open-chat";
+import { showMessageError } from "@/hooks/show-message-error";
 import { useRegionCode } from "@/hooks/use-region-code";
 import { useAdapters } from "@/hooks/use-services";
 import { splitTextSpans } from "@/lib/messages/text-spans";

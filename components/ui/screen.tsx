@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
 import {
+  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
@@ -30,6 +31,17 @@ export function Screen({ edges = ["bottom"], className = "", children }: ScreenP
     >
       <View className={`flex-1 ${className}`}>{children}</View>
     </View>
+  );
+}
+
+/** A screen whose bottom edge follows the keyboard. */
+export function KeyboardScreen({ children, ...screenProps }: ScreenProps) {
+  return (
+    <Screen {...screenProps}>
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </Screen>
   );
 }
 

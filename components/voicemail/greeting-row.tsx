@@ -4,7 +4,8 @@ import { toast } from "sonner-native";
 
 import { RadioRow } from "@/components/ui/card-row";
 import { IconButton } from "@/components/ui/icon-button";
-import { useHasCall, useStoredAudioPlayer } from "@/hooks/use-call-aware-player";
+import { useStoredAudioPlayer } from "@/hooks/use-call-aware-player";
+import { useHasCall } from "@/hooks/use-calls";
 import { formatDateTime } from "@/lib/format/date-time";
 import { formatDurationInWords } from "@/lib/format/duration";
 import type { Greeting } from "@/lib/voicemail/greetings";
