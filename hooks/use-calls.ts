@@ -10,6 +10,7 @@ import {
   rateNetworkQuality,
   readNetworkSample,
 } from "@/lib/calls/media/network-quality";
+import { getRemoteIdentity } from "@/lib/directory/remote-party";
 
 import { useRemoteParty } from "./use-remote-party";
 import { useServices } from "./use-services";
@@ -25,8 +26,8 @@ export function useHasCall(): boolean {
   return useCalls(({ calls }) => calls.length > 0);
 }
 
-export function useCallParty({ remoteNumber, remoteName, remoteUserId }: ActiveCall) {
-  return useRemoteParty({ number: remoteNumber, name: remoteName, userId: remoteUserId });
+export function useCallParty(call: ActiveCall) {
+  return useRemoteParty(getRemoteIdentity(call));
 }
 
 /** Returns `undefined` once the call has ended. */

@@ -5,6 +5,7 @@ import { useServices } from "@/hooks/use-services";
 import { useShowCallError } from "@/hooks/use-show-call-error";
 import { isInProgress } from "@/lib/calls/active-call";
 import { getCallOutcome } from "@/lib/calls/call-texts";
+import { getRemoteIdentity } from "@/lib/directory/remote-party";
 
 /** Reports what the call screen cannot: it is hidden, or it has gone on to the user's other call. */
 export function useCallToasts(): void {
@@ -23,10 +24,7 @@ export function useCallToasts(): void {
         if (isCallScreenOpen && !calls.store.getState().calls.some(isInProgress)) return;
 
         const { title } = getCallOutcome(call);
-        const party = directory.getRemoteParty({
-          number: call.remoteNumber,
-          name: call.remoteName,
-        });
+        const party = directory.getRemoteParty(getRemoteIdentity(call));
         const text = call.parkSlot ? `${title} in slot ${call.parkSlot}` : title;
         if (call.error) showCallError(call.error);
         else toast.info(text, { description: party.title });

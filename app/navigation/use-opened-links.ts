@@ -13,11 +13,10 @@ export function useOpenedLinks(): void {
       const link = url && parseOpenedLink(url);
       if (!link) return;
       await session.waitUntilRestored();
-      const isSignedIn = session.store.getState().status === "signed_in";
 
       if (link.kind === "dial") await widgets.openDialLink(link);
       else if (link.kind === "tab") navigation.openRoute("Tabs", { screen: link.tab });
-      else if (isSignedIn)
+      else if (session.isSignedIn())
         toast.info("You’re already signed in. Sign out to use a new setup link.");
       else navigation.openRoute("RedeemCode", { code: url });
     }

@@ -10,12 +10,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useRemoteParty } from "@/hooks/use-remote-party";
 import { useStartCall } from "@/hooks/use-start-call";
-import {
-  getOutcomeLabel,
-  getRemoteIdentity,
-  isMissedCall,
-  type CallRecord,
-} from "@/lib/call-history/call-record";
+import { getOutcomeLabel, isMissedCall, type CallRecord } from "@/lib/call-history/call-record";
+import { getRemoteIdentity } from "@/lib/directory/remote-party";
 import { formatTime } from "@/lib/format/date-time";
 import { formatDurationInWords } from "@/lib/format/duration";
 

@@ -35,6 +35,8 @@ export interface Session {
   /** Rejects with the code `canceled` when no user is signed in. */
   getEndpoint(): Promise<Required<ApiEndpoint>>;
   waitUntilRestored(): Promise<void>;
+  /** False until the session is restored. */
+  isSignedIn(): boolean;
   /** Spends the setup token in a scanned code or a link. Not allowed while signed in. */
   redeemSetupCode(text: string): Promise<void>;
   /** Sets the password first if `needsPassword` is true. */
@@ -181,6 +183,7 @@ export function createSession(adapters: Adapters, queryCache: QueryCache): Sessi
     api,
     getEndpoint,
     waitUntilRestored: () => restoration,
+    isSignedIn: () => store.getState().status === "signed_in",
     redeemSetupCode,
     signIn,
     signOut,

@@ -1,5 +1,4 @@
 import type { Schemas } from "@/lib/api/types";
-import type { RemoteIdentity } from "@/lib/directory/remote-party";
 import { formatDay } from "@/lib/format/date-time";
 
 export type CallRecord = Schemas["CallRecord"];
@@ -24,10 +23,6 @@ export function getOutcomeLabel({ direction, result }: CallRecord): string {
     case "failed":
       return "Failed";
   }
-}
-
-export function getRemoteIdentity(record: CallRecord): RemoteIdentity {
-  return { number: record.remoteNumber, name: record.remoteName, userId: record.remoteUserId };
 }
 
 /** Puts a heading before each day's records. `records` is sorted newest first. */

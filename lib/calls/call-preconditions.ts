@@ -1,12 +1,12 @@
-import { getMeQuery } from "@/lib/auth/me-query";
+import { getCachedMe } from "@/lib/auth/me-query";
 import type { CoreServices } from "@/lib/core-services";
 import { type DialTarget, parseDialTarget } from "@/lib/phone-number/parse-dial-target";
 
 import { CallError } from "./call-errors";
 
 /** Returns "" before the account is loaded, in which case only international numbers parse. */
-function getRegionCode({ api, queryClient }: CoreServices): string {
-  return queryClient.getQueryData(getMeQuery(api).queryKey)?.companySettings.regionCode ?? "";
+function getRegionCode(core: CoreServices): string {
+  return getCachedMe(core)?.companySettings.regionCode ?? "";
 }
 
 export function parseCallTarget(core: CoreServices, text: string): DialTarget {

@@ -61,7 +61,7 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
   }
 
   function openCallScreen() {
-    if (session.store.getState().status === "signed_in") navigation.openRoute("ActiveCall");
+    if (session.isSignedIn()) navigation.openRoute("ActiveCall");
   }
 
   function hasOutgoingCallTo(number: string): boolean {

@@ -78,7 +78,7 @@ export function createCallSync(core: CoreServices, callStore: CallStore): CallSy
   async function reconcileCalls() {
     await session.waitUntilRestored();
     const localCallIds = await listLocalCallIds();
-    if (session.store.getState().status !== "signed_in") {
+    if (!session.isSignedIn()) {
       return localCallIds.forEach((callId) => callStore.endCall(callId, "failed"));
     }
     // After a failure, the next socket connection runs this again.

@@ -52,7 +52,7 @@ export function subscribeToSystemCallEvents(dependencies: SystemCallEventDepende
   async function callBack(number: string, systemCallId: string | null) {
     const callId = systemCallId ?? adapters.randomSource.createUuid();
     await session.waitUntilRestored();
-    if (session.store.getState().status !== "signed_in") return callStore.endCall(callId, "failed");
+    if (!session.isSignedIn()) return callStore.endCall(callId, "failed");
     // On Android the app stays in the background, where an earlier failure still counts as offline.
     realtime.checkConnection();
     await commands.startCall({ number, callId }).catch((error: unknown) => {

@@ -1,5 +1,6 @@
 import type { SystemCall, SystemCallUi, SystemEndReason } from "@/lib/adapters/system-call-ui";
 import type { Directory } from "@/lib/directory/directory";
+import { getRemoteIdentity } from "@/lib/directory/remote-party";
 
 import type { ActiveCall, CallEndReason } from "./active-call";
 import type { CallStore } from "./call-store";
@@ -36,9 +37,8 @@ export function createSystemCallReporter(
   const systemStates = new Map<string, SharedState>();
 
   function describeCall(call: ActiveCall): SystemCall {
-    const { id, remoteNumber, remoteName, remoteUserId, queueName, isVideo } = call;
-    const identity = { number: remoteNumber, name: remoteName, userId: remoteUserId };
-    const { title } = directory.getRemoteParty(identity);
+    const { id, remoteNumber, queueName, isVideo } = call;
+    const { title } = directory.getRemoteParty(getRemoteIdentity(call));
     const displayName = queueName ? `${queueName}: ${title}` : title;
     return { callId: id, number: remoteNumber, displayName, isVideo };
   }

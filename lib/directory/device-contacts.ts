@@ -37,8 +37,7 @@ export function createDeviceContacts({
 }: Pick<CoreServices, "adapters" | "permissions" | "session">) {
   const store = createStore<DeviceContactsState>(() => UNAVAILABLE_STATE);
   const isAllowed = () =>
-    permissions.store.getState().contacts === "granted" &&
-    session.store.getState().status === "signed_in";
+    permissions.store.getState().contacts === "granted" && session.isSignedIn();
 
   async function loadFavoriteIds(): Promise<Set<string>> {
     const text = await keyValueStorage.getItem(FAVORITES_STORAGE_KEY);

@@ -1,4 +1,4 @@
-import { getMeQuery } from "@/lib/auth/me-query";
+import { getCachedMe } from "@/lib/auth/me-query";
 import type { CoreServices } from "@/lib/core-services";
 
 import { createColleagues } from "./colleagues";
@@ -12,11 +12,10 @@ export function createDirectory(core: CoreServices) {
   const deviceContacts = createDeviceContacts(core);
 
   function getRemoteParty(identity: RemoteIdentity): RemoteParty {
-    const me = core.queryClient.getQueryData(getMeQuery(core.api).queryKey);
     return resolveRemoteParty(identity, {
       colleagues: colleagues.store.getState(),
       contactsBySuffix: deviceContacts.store.getState().entriesBySuffix,
-      regionCode: me?.companySettings.regionCode ?? "",
+      regionCode: getCachedMe(core)?.companySettings.regionCode ?? "",
     });
   }
 

@@ -1,3 +1,4 @@
+import type { Schemas } from "@/lib/api/types";
 import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
 
 import type { ColleagueIndex } from "./colleagues";
@@ -25,6 +26,10 @@ export interface DirectoryIndexes {
   colleagues: ColleagueIndex;
   contactsBySuffix: SuffixIndex;
   regionCode: string;
+}
+
+export function getRemoteIdentity(call: Schemas["Call"] | Schemas["CallRecord"]): RemoteIdentity {
+  return { number: call.remoteNumber, name: call.remoteName, userId: call.remoteUserId };
 }
 
 /** Names a party from the company directory, then the device contacts, then the server's name. */

@@ -1,11 +1,11 @@
-import { getMeQuery } from "@/lib/auth/me-query";
+import { getCachedMe } from "@/lib/auth/me-query";
 import { type ActiveCall, findForegroundCall, isInProgress } from "@/lib/calls/active-call";
 import { getCallStatus } from "@/lib/calls/call-texts";
 import type { Calls } from "@/lib/calls/calls";
 import type { CoreServices } from "@/lib/core-services";
 import type { Colleagues } from "@/lib/directory/colleagues";
 import { type Presence, PRESENCE_LABELS } from "@/lib/directory/presence";
-import { resolveRemoteParty } from "@/lib/directory/remote-party";
+import { getRemoteIdentity, resolveRemoteParty } from "@/lib/directory/remote-party";
 
 import type { WatchCall, WatchPerson, WatchState } from "./protocol";
 
@@ -23,10 +23,11 @@ function buildPerson(id: string, name: string, presence: Presence): WatchPerson 
 }
 
 function buildCall(call: ActiveCall, colleagues: Colleagues, regionCode: string): WatchCall {
-  const party = resolveRemoteParty(
-    { number: call.remoteNumber, name: call.remoteName, userId: call.remoteUserId },
-    { colleagues: colleagues.store.getState(), contactsBySuffix: new Map(), regionCode },
-  );
+  const party = resolveRemoteParty(getRemoteIdentity(call), {
+    colleagues: colleagues.store.getState(),
+    contactsBySuffix: new Map(),
+    regionCode,
+  });
   const isIncoming = !isInProgress(call);
   const statusLabel = isIncoming
     ? (call.queueName ?? "Incoming call")
@@ -35,11 +36,11 @@ function buildCall(call: ActiveCall, colleagues: Colleagues, regionCode: string)
 }
 
 export function buildWatchState(
-  { api, queryClient, session }: CoreServices,
+  core: CoreServices,
   { calls, colleagues }: WatchDependencies,
 ): WatchState {
-  const me = queryClient.getQueryData(getMeQuery(api).queryKey);
-  if (!me || session.store.getState().status !== "signed_in") {
+  const me = getCachedMe(core);
+  if (!me || !core.session.isSignedIn()) {
     return { user: null, favorites: [], call: null };
   }
 

@@ -53,7 +53,7 @@ export async function runWatchCommand(
   command: WatchCommand,
 ): Promise<WatchError | null> {
   if (command.type === "get_state") return null;
-  if (core.session.store.getState().status !== "signed_in") return WATCH_ERRORS.signedOut;
+  if (!core.session.isSignedIn()) return WATCH_ERRORS.signedOut;
   if (Date.now() - command.sentAt > MAX_COMMAND_AGE_MS) return WATCH_ERRORS.expired;
   if (command.type === "call") return callFavorite(core, dependencies, command.colleagueId);
 

@@ -1,10 +1,11 @@
 import { queryOptions } from "@tanstack/react-query";
 
-import { getRemoteIdentity, isMissedCall } from "@/lib/call-history/call-record";
+import { isMissedCall } from "@/lib/call-history/call-record";
 import type { Calls } from "@/lib/calls/calls";
 import { createCoalescedPublisher } from "@/lib/coalesced-publisher";
 import type { CoreServices } from "@/lib/core-services";
 import type { Directory } from "@/lib/directory/directory";
+import { getRemoteIdentity } from "@/lib/directory/remote-party";
 import type { Navigation } from "@/lib/navigation/navigation";
 import type { createVoicemail } from "@/lib/voicemail/voicemail";
 
@@ -33,7 +34,6 @@ export function createWidgets(core: CoreServices, dependencies: WidgetDependenci
       api.get("/call-records", { query: { filter: "missed", limit: MAX_WIDGET_MISSED_CALLS } }),
     staleTime: 0,
   });
-  const isSignedIn = () => session.store.getState().status === "signed_in";
 
   function collectData(): WidgetData {
     const records = queryClient.getQueryData(missedCallsQuery.queryKey)?.items ?? [];
@@ -54,7 +54,7 @@ export function createWidgets(core: CoreServices, dependencies: WidgetDependenci
   }
 
   const publisher = createCoalescedPublisher(
-    () => buildWidgetSnapshot(isSignedIn() ? collectData() : null),
+    () => buildWidgetSnapshot(session.isSignedIn() ? collectData() : null),
     (snapshot) => adapters.widgets.publishSnapshot(snapshot),
   );
 
@@ -67,7 +67,7 @@ export function createWidgets(core: CoreServices, dependencies: WidgetDependenci
   /** The socket of a suspended app is closed, so no event announces what the push does. */
   async function handleAlertPush() {
     await session.waitUntilRestored();
-    if (!isSignedIn()) return;
+    if (!session.isSignedIn()) return;
     const unreadQuery = { ...voicemail.unreadQuery, staleTime: 0 };
     await Promise.all([refetchMissedCalls(), queryClient.prefetchQuery(unreadQuery)]);
   }
@@ -87,7 +87,7 @@ export function createWidgets(core: CoreServices, dependencies: WidgetDependenci
     const openDialer = () => navigation.openRoute("Dialer", { number });
     const isFromWidget = await callKey.consumeKey(key);
     // The Dialer shows why a call cannot start, such as a missing connection.
-    if (isFromWidget && isSignedIn()) await calls.startCall({ number }).catch(openDialer);
+    if (isFromWidget && session.isSignedIn()) await calls.startCall({ number }).catch(openDialer);
     else openDialer();
   }
 
