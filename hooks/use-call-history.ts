@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo } from "react";
 
 import type { CallRecordFilter } from "@/lib/call-history/call-history";
 import { groupByDay, type CallRecord } from "@/lib/call-history/call-record";
+import { listPageItems } from "@/lib/query/list-page-items";
 
 import { useEndOfToday } from "./use-end-of-today";
 import { useServices } from "./use-services";
@@ -13,11 +14,8 @@ export function useCallHistory(filter: CallRecordFilter) {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery(callHistory.getRecordsQuery(filter));
   const endOfToday = useEndOfToday();
-  const pages = query.data?.pages;
-  const items = useMemo(
-    () => groupByDay(pages?.flatMap((page) => page.items) ?? [], endOfToday),
-    [pages, endOfToday],
-  );
+  const { data } = query;
+  const items = useMemo(() => groupByDay(listPageItems(data), endOfToday), [data, endOfToday]);
 
   // The other filter then opens at once, and offline too.
   useEffect(() => {
@@ -31,7 +29,7 @@ export function useCallHistory(filter: CallRecordFilter) {
 export function useLoadedCallRecords(): CallRecord[] {
   const query = useServices().callHistory.getRecordsQuery("all");
   const { data } = useInfiniteQuery({ ...query, refetchOnMount: false });
-  return data?.pages.flatMap((page) => page.items) ?? [];
+  return listPageItems(data);
 }
 
 export function useUnseenMissedCallCount(): number {

@@ -8,6 +8,7 @@ import {
   getUnreadCountsQuery,
 } from "@/lib/messages/queries";
 import type { Conversation, ConversationFilter } from "@/lib/messages/types";
+import { listPageItems } from "@/lib/query/list-page-items";
 
 import { useMe } from "./use-me";
 import { useRemoteParty } from "./use-remote-party";
@@ -25,7 +26,7 @@ export function useConversationList(filter: ConversationFilter) {
     subscribed: useIsFocused(),
   });
   const { data } = query;
-  const conversations = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const conversations = useMemo(() => listPageItems(data), [data]);
   return { query, conversations };
 }
 

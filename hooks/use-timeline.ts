@@ -7,6 +7,7 @@ import { useShallow } from "zustand/react/shallow";
 import { getMessageListQuery } from "@/lib/messages/queries";
 import { buildTimeline } from "@/lib/messages/timeline";
 import type { Conversation } from "@/lib/messages/types";
+import { listPageItems } from "@/lib/query/list-page-items";
 import { keepFirstPage } from "@/lib/query/query-cache";
 import { updateQueryData } from "@/lib/query/update-query-data";
 
@@ -31,7 +32,7 @@ export function useTimeline(conversation: Conversation) {
     return { afterSequence: lastReadSequence, lastSequence: lastMessage.sequence };
   });
   const rows = useMemo(() => {
-    const storedMessages = data?.pages.flatMap((page) => page.items) ?? [];
+    const storedMessages = listPageItems(data);
     return buildTimeline({ messages: storedMessages, outboxItems, userId, unreadRange });
   }, [data, outboxItems, userId, unreadRange]);
 

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { toast } from "sonner-native";
 
+import { listPageItems } from "@/lib/query/list-page-items";
 import { getAudioFileQuery } from "@/lib/voicemail/audio-file-query";
 import { getVoicemailErrorText } from "@/lib/voicemail/error-text";
 import type { Voicemail } from "@/lib/voicemail/voicemail";
@@ -27,8 +28,8 @@ export function useUnreadVoicemailCount(): number {
 
 export function useVoicemails() {
   const query = useInfiniteQuery(useServices().voicemail.listQuery);
-  const pages = query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const { data } = query;
+  const items = useMemo(() => listPageItems(data), [data]);
   return { query, items };
 }
 

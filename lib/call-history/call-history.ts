@@ -2,6 +2,7 @@ import { infiniteQueryOptions, queryOptions } from "@tanstack/react-query";
 
 import type { Schemas } from "@/lib/api/types";
 import type { CoreServices } from "@/lib/core-services";
+import { refetchQueries } from "@/lib/query/refetch-queries";
 
 import { isMissedCall, type CallRecord } from "./call-record";
 
@@ -40,12 +41,7 @@ export function createCallHistory({ api, queryClient, realtime }: CoreServices) 
       return { ...data, pages };
     });
     // A response that is already on its way could lack the record, and would overwrite it.
-    if (queryClient.isFetching({ queryKey })) await refetchQuery(queryKey);
-  }
-
-  async function refetchQuery(queryKey: readonly unknown[]) {
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
+    if (queryClient.isFetching({ queryKey })) await refetchQueries(queryClient, queryKey);
   }
 
   function saveToLists(record: CallRecord, isNew: boolean) {
@@ -57,15 +53,15 @@ export function createCallHistory({ api, queryClient, realtime }: CoreServices) 
   async function markMissedCallsSeen(): Promise<void> {
     if (!queryClient.getQueryData(unseenMissedQuery.queryKey)?.count) return;
     await api.post("/call-records/seen").catch(() => undefined);
-    await refetchQuery(unseenMissedQuery.queryKey);
+    await refetchQueries(queryClient, unseenMissedQuery.queryKey);
   }
 
   realtime.on("call_record.new", ({ record }) => {
     saveToLists(record, true);
-    if (isMissedCall(record)) void refetchQuery(unseenMissedQuery.queryKey);
+    if (isMissedCall(record)) void refetchQueries(queryClient, unseenMissedQuery.queryKey);
   });
   realtime.on("call_record.updated", ({ record }) => saveToLists(record, false));
-  realtime.on("call_record.seen", () => refetchQuery(unseenMissedQuery.queryKey));
+  realtime.on("call_record.seen", () => refetchQueries(queryClient, unseenMissedQuery.queryKey));
 
   return { getRecordsQuery, unseenMissedQuery, markMissedCallsSeen };
 }

@@ -1,4 +1,5 @@
 import type { CoreServices } from "@/lib/core-services";
+import { listPageItems } from "@/lib/query/list-page-items";
 import { updateQueryData } from "@/lib/query/update-query-data";
 
 import {
@@ -27,8 +28,7 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
     getConversationListQuery(api, filter).queryKey;
 
   function listConversations(): Conversation[] {
-    const pages = FILTERS.flatMap((filter) => queryClient.getQueryData(getListKey(filter))?.pages);
-    return pages.flatMap((page) => page?.items ?? []);
+    return FILTERS.flatMap((filter) => listPageItems(queryClient.getQueryData(getListKey(filter))));
   }
 
   function findConversation(conversationId: string): Conversation | undefined {

@@ -15,7 +15,7 @@ export const RETRY_DELAY_MS = 2_000;
 const CLIENT_MESSAGE_ID_LENGTH = 21;
 
 /** Whether the same message can succeed later without any change. */
-function isTransientFailure(error: unknown): boolean {
+function isRetryableSendFailure(error: unknown): boolean {
   return hasErrorCode(
     error,
     "network_error",
@@ -60,7 +60,7 @@ export function createOutbox(core: CoreServices) {
 
   async function recordFailure({ clientMessageId, attemptCount }: OutboxItem, error: unknown) {
     if (!outboxStore.findItem(clientMessageId)) return;
-    if (!isTransientFailure(error)) {
+    if (!isRetryableSendFailure(error)) {
       const failureText = getErrorText(error, MESSAGE_ERROR_TEXTS);
       // A retry uploads the file again, since the server deletes an upload that stays unused.
       const changes = { state: "failed", failureText, fileKey: undefined } as const;

@@ -1,6 +1,7 @@
 import type { InfiniteData } from "@tanstack/react-query";
 
 import type { Schemas } from "@/lib/api/types";
+import { listPageItems } from "@/lib/query/list-page-items";
 
 import type { Conversation, Message } from "./types";
 
@@ -51,7 +52,7 @@ export function upsertListedConversation(
   data: ConversationPages,
   conversation: Conversation,
 ): ConversationPages {
-  const listed = data.pages.flatMap((page) => page.items).find(({ id }) => id === conversation.id);
+  const listed = listPageItems(data).find(({ id }) => id === conversation.id);
   if (listed && isOutdated(conversation, listed)) return data;
   const { pages } = removeListedConversation(data, conversation.id);
   const getTime = ({ lastMessageAt }: Conversation) => Date.parse(lastMessageAt);

@@ -2,6 +2,7 @@ import { queryOptions } from "@tanstack/react-query";
 
 import type { Schemas } from "@/lib/api/types";
 import type { CoreServices } from "@/lib/core-services";
+import { refetchQueries } from "@/lib/query/refetch-queries";
 
 /** `receivedAt` is on the phone's clock, which can differ from the server's `updatedAt`. */
 export type QueueStat = Schemas["QueueStat"] & { receivedAt: number };
@@ -38,10 +39,7 @@ export function createQueues({ api, queryClient, realtime }: CoreServices) {
     });
   }
 
-  async function refetchQueues() {
-    await queryClient.cancelQueries({ queryKey: ["queues"] });
-    await queryClient.invalidateQueries({ queryKey: ["queues"] });
-  }
+  const refetchQueues = () => refetchQueries(queryClient, ["queues"]);
 
   realtime.on("queue.stat", ({ stat }) => {
     const cachedStats = getCachedStats();
