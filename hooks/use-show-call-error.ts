@@ -13,7 +13,7 @@ export function useShowCallError(): (error: unknown) => void {
       const permissionName = findDeniedPermission(error);
       toast.error(getCallErrorText(error), {
         action: permissionName && {
-          label: "Open Settings",
+          label: "Open settings",
           onClick: () => void permissions.openSettings(permissionName),
         },
       });

@@ -17,7 +17,7 @@ import { useRemoteParty } from "@/hooks/use-remote-party";
 import { useServices } from "@/hooks/use-services";
 import { useStartCall } from "@/hooks/use-start-call";
 import { showVoicemailError, useDeleteVoicemail, useVoicemail } from "@/hooks/use-voicemail";
-import { ApiError } from "@/lib/api/api-error";
+import { hasErrorCode } from "@/lib/api/api-error";
 import { formatDateTime } from "@/lib/format/date-time";
 import { getVoicemailErrorText } from "@/lib/voicemail/error-text";
 import type { Voicemail } from "@/lib/voicemail/voicemail";
@@ -42,7 +42,7 @@ export function VoicemailDetailsScreen({ navigation, route }: RootScreenProps<"V
       />
     );
   }
-  if (query.error instanceof ApiError && query.error.code === "voicemail_not_found") {
+  if (hasErrorCode(query.error, "voicemail_not_found")) {
     const action = { label: "Go back", onPress: () => navigation.goBack() };
     return (
       <Screen>

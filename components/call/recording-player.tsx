@@ -1,11 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { View } from "react-native";
 
-import { AudioScrubber } from "@/components/ui/audio-scrubber";
 import { Banner } from "@/components/ui/banner";
 import { CardGroup } from "@/components/ui/card";
-import { IconButton } from "@/components/ui/icon-button";
+import { PlayerRow } from "@/components/ui/player-row";
 import { useCallAwarePlayer } from "@/hooks/use-call-aware-player";
 import { useServices } from "@/hooks/use-services";
 import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
@@ -32,9 +30,9 @@ interface PlayerProps {
 }
 
 function Player({ url, hasUrlError, onRetry }: PlayerProps) {
-  const { status, isPlaying, hasCall, play, pause, seekTo } = useCallAwarePlayer(url);
+  const player = useCallAwarePlayer(url);
 
-  if (hasUrlError || status.state === "failed") {
+  if (hasUrlError || player.status.state === "failed") {
     return (
       <Banner
         icon="warning"
@@ -47,18 +45,7 @@ function Player({ url, hasUrlError, onRetry }: PlayerProps) {
 
   return (
     <CardGroup title="Recording">
-      <View className="flex-row items-center gap-4 px-4 pb-3 pt-2">
-        <IconButton
-          icon={isPlaying ? "pause" : "play"}
-          label={isPlaying ? "Pause recording" : "Play recording"}
-          variant="primary"
-          size={48}
-          disabled={hasCall}
-          isPending={status.state === "loading"}
-          onPress={isPlaying ? pause : play}
-        />
-        <AudioScrubber status={status} onSeek={seekTo} />
-      </View>
+      <PlayerRow player={player} />
     </CardGroup>
   );
 }

@@ -4,12 +4,12 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { DirectoryRow } from "@/components/directory/directory-row";
 import { Avatar } from "@/components/ui/avatar";
-import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryList } from "@/components/ui/query-list";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
+import { SelectionIcon } from "@/components/ui/selection-icon";
 import { Text } from "@/components/ui/text";
 import { useCallParty } from "@/hooks/use-calls";
 import { type TransferTarget, useTransferTargets } from "@/hooks/use-transfer-targets";
@@ -34,12 +34,7 @@ export function TransferPicker({ call, onClose }: { call: ActiveCall; onClose():
       role: "radio",
       "aria-checked": isSelected,
       haptic: "light",
-      trailing: (
-        <Icon
-          name={isSelected ? "checkCircle" : "circle"}
-          color={isSelected ? "primary" : "outline"}
-        />
-      ),
+      trailing: <SelectionIcon isSelected={isSelected} />,
       onPress() {
         Keyboard.dismiss();
         setSelectedTarget(target);

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import type { SheetAction } from "@/components/ui/action-sheet";
 import { showMessageError } from "@/hooks/show-message-error";
-import { useMe } from "@/hooks/use-me";
+import { useIsSmsEnabled } from "@/hooks/use-conversations";
 import { useRegionCode } from "@/hooks/use-region-code";
 import { useServices } from "@/hooks/use-services";
 import { parseDialTarget } from "@/lib/phone-number/parse-dial-target";
@@ -13,7 +13,7 @@ export function useSmsAction(number: string): SheetAction | null {
   const navigation = useNavigation();
   const { messages } = useServices();
   const regionCode = useRegionCode();
-  const isSmsEnabled = useMe().data?.companySettings.smsEnabled;
+  const isSmsEnabled = useIsSmsEnabled();
   const { mutate: openThread, isPending } = useMutation({
     mutationFn: () => messages.openSmsThread(number, regionCode),
     onSuccess: ({ id }) => navigation.navigate("Conversation", { conversationId: id }),

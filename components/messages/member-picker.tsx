@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { QueryList } from "@/components/ui/query-list";
 import { SearchField } from "@/components/ui/search-field";
+import { SelectionIcon } from "@/components/ui/selection-icon";
 import { Text } from "@/components/ui/text";
 import { useColleague, useDirectorySearch } from "@/hooks/use-directory";
 
@@ -88,13 +89,7 @@ export function MemberPicker({ selectedIds, excludedIds = [], onChange }: Member
               role="checkbox"
               aria-checked={isSelected}
               haptic="light"
-              trailing={
-                <Icon
-                  name={isSelected ? "checkCircle" : "circle"}
-                  size={24}
-                  color={isSelected ? "primary" : "outline"}
-                />
-              }
+              trailing={<SelectionIcon isSelected={isSelected} />}
               onPress={() => toggleMember(item.id)}
             />
           );

@@ -7,6 +7,7 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Pressable } from "./pressable";
+import { SelectionIcon } from "./selection-icon";
 import { Spinner } from "./spinner";
 import { Text } from "./text";
 
@@ -145,14 +146,7 @@ export function RadioRow({
       onPress={onPress}
     >
       <RowContent {...contentProps} />
-      {isPending ? (
-        <Spinner color="primary" />
-      ) : (
-        <Icon
-          name={isSelected ? "checkCircle" : "circle"}
-          color={isSelected ? "primary" : "outline"}
-        />
-      )}
+      {isPending ? <Spinner color="primary" /> : <SelectionIcon isSelected={isSelected} />}
     </Pressable>
   );
 }
