@@ -42,7 +42,7 @@ export function createAudioPlayback(systemCallUi: SystemCallUi): AudioPlayback {
   return {
     createPlayer(source, onStatus) {
       const player = createAudioPlayer(
-        "url" in source ? { uri: source.url, headers: source.headers } : source.assetId,
+        "url" in source ? { uri: source.url } : source.assetId,
         PLAYER_OPTIONS,
       );
       let state: PlayerState = "loading";

@@ -14,14 +14,6 @@ export function createBrowserAudioPlayback(): AudioPlayback {
   return { createPlayer, setSpeakerEnabled: async () => {} };
 }
 
-/** An audio element cannot send headers, so a protected file is downloaded first. */
-async function resolveSource(source: AudioSource): Promise<string> {
-  if ("assetId" in source) return Asset.fromModule(source.assetId).uri;
-  if (!source.headers) return source.url;
-  const response = await fetch(source.url, { headers: source.headers });
-  return URL.createObjectURL(await response.blob());
-}
-
 function getState(audio: HTMLAudioElement): AudioPlayerStatus["state"] {
   if (audio.error) return "failed";
   if (audio.readyState === HTMLMediaElement.HAVE_NOTHING) return "loading";
@@ -30,7 +22,7 @@ function getState(audio: HTMLAudioElement): AudioPlayerStatus["state"] {
 }
 
 function createPlayer(source: AudioSource, onStatus: (status: AudioPlayerStatus) => void) {
-  const audio = new Audio();
+  const audio = new Audio("url" in source ? source.url : Asset.fromModule(source.assetId).uri);
   const subscription = new AbortController();
   const reportStatus = () =>
     onStatus({
@@ -41,16 +33,11 @@ function createPlayer(source: AudioSource, onStatus: (status: AudioPlayerStatus)
   for (const type of STATUS_EVENTS) {
     audio.addEventListener(type, reportStatus, { signal: subscription.signal });
   }
-  // An empty source makes the element report an error.
-  const loading = resolveSource(source)
-    .catch(() => "")
-    .then((url) => void (audio.src = url));
-  const pause = () => void loading.then(() => audio.pause());
 
   return {
     // The element reports a failure to play as an event too.
-    play: () => void loading.then(() => audio.play()).catch(() => undefined),
-    pause,
+    play: () => void audio.play().catch(() => undefined),
+    pause: () => audio.pause(),
     seekTo: async (positionSec) => void (audio.currentTime = positionSec),
     setRate(rate) {
       audio.defaultPlaybackRate = rate;
@@ -58,7 +45,7 @@ function createPlayer(source: AudioSource, onStatus: (status: AudioPlayerStatus)
     },
     release() {
       subscription.abort();
-      pause();
+      audio.pause();
     },
   } satisfies AudioPlayer;
 }

@@ -1,5 +1,5 @@
-/** A resolved URL with its request headers, or the module ID of a bundled sound file. */
-export type AudioSource = { url: string; headers?: Record<string, string> } | { assetId: number };
+/** A URL that needs no request headers, or the module ID of a bundled sound file. */
+export type AudioSource = { url: string } | { assetId: number };
 
 export interface AudioPlayerStatus {
   state: "loading" | "paused" | "playing" | "finished" | "failed";
