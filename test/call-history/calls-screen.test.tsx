@@ -5,6 +5,7 @@ import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
 import { createMe } from "@/dev/fake-backend/factories";
 import { FakeApiError } from "@/dev/fake-backend/router";
 
+import { expectCallRequest } from "../support/expect-call-request";
 import { renderApp } from "../support/render-app";
 import { openTab, pressButton } from "../support/user-actions";
 
@@ -51,11 +52,7 @@ describe("Calls", () => {
 
     await pressButton(/^Dana Reyes, Missed/);
 
-    await waitFor(() =>
-      expect(backend.router.getRequests("post", "/calls")).toMatchObject([
-        { body: { target: "+12025550143" } },
-      ]),
-    );
+    await expectCallRequest(backend, { target: "+12025550143" });
   });
 
   it("opens the details on a long press", async () => {

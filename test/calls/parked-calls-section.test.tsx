@@ -2,6 +2,7 @@ import { act, waitFor } from "@testing-library/react-native";
 
 import { ParkedCallsSection } from "@/components/call/parked-calls-section";
 
+import { expectCallRequest } from "../support/expect-call-request";
 import { renderScreen } from "../support/render";
 import { pressButton } from "../support/user-actions";
 
@@ -22,10 +23,6 @@ describe("a parked call", () => {
 
     await pressButton("Pick up Dana Reyes from slot 702");
 
-    await waitFor(() =>
-      expect(backend.router.getRequests("post", "/calls")).toMatchObject([
-        { body: { target: "702" } },
-      ]),
-    );
+    await expectCallRequest(backend, { target: "702" });
   });
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createColleague } from "@/dev/fake-backend/directory-routes";
 
+import { expectCallRequest } from "../support/expect-call-request";
 import { renderApp } from "../support/render-app";
 import { enterText, pressButton, pressRadio } from "../support/user-actions";
 
@@ -70,11 +71,7 @@ describe("Dialer", () => {
 
     await pressButton("Call");
 
-    await waitFor(() =>
-      expect(backend.router.getRequests("post", "/calls")).toMatchObject([
-        { body: { target: "+12025550143", callerId: "+12025550101" } },
-      ]),
-    );
+    await expectCallRequest(backend, { target: "+12025550143", callerId: "+12025550101" });
   });
 
   it("closes below the call screen once the call has started", async () => {

@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import * as avatarModule from "@/components/ui/avatar";
 import { createColleague } from "@/dev/fake-backend/directory-routes";
 
+import { expectCallRequest } from "../support/expect-call-request";
 import { renderApp } from "../support/render-app";
 import { enterText, openTab, pressButton } from "../support/user-actions";
 
@@ -26,12 +27,6 @@ async function openTeam(arrange?) {
 function listTeamTexts() {
   const pattern = /^(Favorites|Colleagues|Device contacts|Leo Martins|Zoë Adams|Dentist)$/;
   return screen.getAllByText(pattern).map(({ props }) => props.children);
-}
-
-async function expectCallRequest({ backend }, body) {
-  await waitFor(() =>
-    expect(backend.router.getRequests("post", "/calls")).toMatchObject([{ body }]),
-  );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -77,7 +72,7 @@ describe("Team", () => {
 
     await pressButton("Call Leo Martins");
 
-    await expectCallRequest(app, { target: "102" });
+    await expectCallRequest(app.backend, { target: "102" });
   });
 
   it("lets the user choose among a contact's numbers", async () => {
@@ -86,7 +81,7 @@ describe("Team", () => {
 
     await pressButton("Call (202) 555-0144");
 
-    await expectCallRequest(app, { target: "+12025550144" });
+    await expectCallRequest(app.backend, { target: "+12025550144" });
   });
 
   it("saves a starred colleague on the server", async () => {

@@ -4,6 +4,7 @@ import { FakeApiError } from "@/dev/fake-backend/router";
 import { mountApp } from "@/test/support/render-app";
 import { restartTestApp } from "@/test/support/test-app";
 
+import { pressButton } from "../support/user-actions";
 import { createAppWithConversation, getSendEvents, getSentBodies, PDF_FILE } from "./support";
 
 const SMS_THREAD = { kind: "sms", externalNumber: "+12025550143", memberIds: [] };
@@ -24,7 +25,6 @@ async function renderConversation(overrides?, messageCount?) {
 }
 
 const getInput = () => screen.getByLabelText(/^(Text m|M)essage$/);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("the conversation screen", () => {
   it("marks the messages that it shows as read", async () => {

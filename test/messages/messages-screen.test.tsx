@@ -3,9 +3,8 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createColleague } from "@/dev/fake-backend/directory-routes";
 import { mountApp } from "@/test/support/render-app";
 
+import { pressButton } from "../support/user-actions";
 import { createAppWithConversation } from "./support";
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 async function renderMessagesTab(overrides?) {
   const app = await createAppWithConversation(overrides, 2);

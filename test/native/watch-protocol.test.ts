@@ -1,3 +1,4 @@
+import { parseValue } from "@/lib/parse-value";
 import { watchCommandSchema } from "@/lib/watch/protocol";
 
 import commands from "../watch/fixtures/commands.json";
@@ -35,7 +36,7 @@ function findKotlinDeclaration(pattern) {
 
 describe("TypeScript", () => {
   it.each(commands)("accepts the $type command", (command) => {
-    expect(watchCommandSchema.parse(command)).toEqual(command);
+    expect(parseValue(watchCommandSchema, command)).toEqual(command);
   });
 });
 

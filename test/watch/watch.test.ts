@@ -5,7 +5,7 @@ import { createMe } from "@/dev/fake-backend/factories";
 import { PUBLISH_DELAY_MS } from "@/lib/coalesced-publisher";
 import { MAX_COMMAND_AGE_MS } from "@/lib/watch/run-watch-command";
 
-import { interruptSocket } from "../calls/support";
+import { getCalls, interruptSocket } from "../calls/support";
 import { createTestApp } from "../support/test-app";
 import commands from "./fixtures/commands.json";
 import replies from "./fixtures/replies.json";
@@ -16,7 +16,6 @@ const colleagueId = favorites[0].id;
 
 const getWatch = (app) => app.adapters.watchLink.store.getState();
 const getServerCall = (app) => app.backend.calls.getCall(callId);
-const listCalls = (app) => app.services.calls.store.getState().calls;
 
 /** Sends the fixture of `type`, as if it had just been sent. */
 function sendCommand(app, type, overrides = {}) {
@@ -49,7 +48,7 @@ async function createAppWithWatch() {
 async function createRingingApp(callFields = {}) {
   const app = await createAppWithWatch();
   app.backend.calls.ringUser({ id: callId, ...callFields });
-  await waitFor(() => expect(listCalls(app)).toHaveLength(1));
+  await waitFor(() => expect(getCalls(app)).toHaveLength(1));
   return app;
 }
 
@@ -124,7 +123,7 @@ describe("commands", () => {
   it("calls a favorite", async () => {
     const app = await createAppWithWatch();
     await sendCommand(app, "call");
-    expect(listCalls(app)).toMatchObject([{ direction: "out", remoteNumber: "102" }]);
+    expect(getCalls(app)).toMatchObject([{ direction: "out", remoteNumber: "102" }]);
   });
 
   it("calls a favorite although the socket failed while the app was suspended", async () => {
@@ -162,12 +161,12 @@ describe("rejections", () => {
     ["a call to an unknown colleague", "call", { colleagueId: "other" }, "unknown_favorite"],
   ])("rejects %s and changes nothing", async (_description, type, overrides, expectedCode) => {
     const app = await createRingingApp();
-    const callsBefore = listCalls(app);
+    const callsBefore = getCalls(app);
 
     const reply = await sendCommand(app, type, { ...overrides, requestId: "r9" });
 
     expect(reply).toMatchObject({ requestId: "r9", error: { code: expectedCode } });
-    expect(listCalls(app)).toBe(callsBefore);
+    expect(getCalls(app)).toBe(callsBefore);
   });
 
   it.each([undefined, null, "answer", [], { requestId: 5 }])("replies to %j", async (payload) => {
@@ -179,14 +178,14 @@ describe("rejections", () => {
   it("rejects Answer for a call that has ended", async () => {
     const app = await createRingingApp();
     app.backend.calls.endCall(callId, "missed");
-    await waitFor(() => expect(listCalls(app)).toEqual([]));
+    await waitFor(() => expect(getCalls(app)).toEqual([]));
     expect((await sendCommand(app, "answer")).error.code).toBe("stale_command");
   });
 
   it("keeps a call that was answered on the phone before Decline arrived", async () => {
     const app = await createConnectedApp();
     await sendCommand(app, "decline");
-    expect(listCalls(app)).toMatchObject([{ state: "connected" }]);
+    expect(getCalls(app)).toMatchObject([{ state: "connected" }]);
   });
 
   it("matches the fixture while signed out", async () => {
