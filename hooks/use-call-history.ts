@@ -46,7 +46,7 @@ export function useMarkMissedCallsSeenOnLeave(): void {
       });
       return () => {
         unsubscribe();
-        // A push can mount the screen behind the system's call screen, where nobody sees it.
+        // A push can mount the screen behind the system's call screen, where it is not visible.
         if (adapters.appLifecycle.isForeground()) void callHistory.markMissedCallsSeen();
       };
     }, [adapters, callHistory]),

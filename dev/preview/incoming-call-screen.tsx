@@ -13,7 +13,7 @@ import type { FakeSystemCallUi } from "../fakes/fake-system-call-ui";
 
 const DEMO_REGION_CODE = "US";
 
-/** Stands in for the call screen of iOS and Android, which no app draws. */
+/** Simulates the call screen of iOS and Android, which no app draws. */
 export function IncomingCallScreen({ systemCallUi }: { systemCallUi: FakeSystemCallUi }) {
   const calls = useStore(systemCallUi.store, (state) => state.calls);
   const call = calls.find(({ state }) => state === "ringing");

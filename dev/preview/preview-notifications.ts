@@ -3,7 +3,7 @@ import { toast } from "sonner-native";
 import { FakeNotifications } from "../fakes/fake-notifications";
 import type { StreamedPush } from "../fakes/streamed-push-gateway";
 
-/** Keeps an alert that arrives in a hidden tab as a toast, which stands in for the lock screen's. */
+/** Keeps an alert that arrives in a hidden tab as a toast, which simulates the lock screen's. */
 export class PreviewNotifications extends FakeNotifications {
   override async showAlert({ title, body }: { title: string; body: string }) {
     toast.info(title, { description: body, duration: Infinity, closeButton: true });

@@ -2,7 +2,7 @@ import type { PermissionName, Permissions, PermissionStatus } from "@/lib/adapte
 
 /**
  * Keeps each status in `sessionStorage` under `permission.<name>`. A prompt is accepted, unless
- * `?deny=` lists the permission. A confirmation dialog stands in for system settings.
+ * `?deny=` lists the permission. A confirmation dialog simulates system settings.
  */
 export function createPreviewPermissions(parameters: URLSearchParams): Permissions {
   const deniedNames = parameters.get("deny")?.split(",") ?? [];

@@ -27,7 +27,7 @@ async function readQrCode(file: File): Promise<string | undefined> {
   return decodeQrCode(context.getImageData(0, 0, width, height).data, width, height)?.data;
 }
 
-/** Stands in for the camera: it decodes an image file that the user chooses. */
+/** Simulates the camera: it decodes an image file that the user chooses. */
 export function PreviewQrScanner({ onScan }: QrScannerProps) {
   const [hint, setHint] = useState("Choose an image of a QR code");
 

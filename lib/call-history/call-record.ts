@@ -6,7 +6,7 @@ export type CallRecord = Schemas["CallRecord"];
 /** A day's heading, or a record. */
 export type HistoryItem = string | CallRecord;
 
-/** An outgoing call that nobody answered has the result `missed` too, but is not a missed call. */
+/** An unanswered outgoing call has the result `missed` too, but is not a missed call. */
 export function isMissedCall({ direction, result }: CallRecord): boolean {
   return direction === "in" && result === "missed";
 }

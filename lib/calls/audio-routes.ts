@@ -26,7 +26,7 @@ export function createAudioRoutes(systemCallUi: SystemCallUi, callStore: CallSto
     await refreshRoutes();
   }
 
-  /** Nobody watches a video with the phone at their ear. */
+  /** The user looks at the screen during video, so the earpiece is inaudible. */
   async function leaveEarpiece(callId: string) {
     await refreshRoutes();
     const { routes } = store.getState();

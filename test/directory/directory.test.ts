@@ -33,7 +33,7 @@ describe("getRemoteParty", () => {
       { number: "+12025550143", name: "WIRELESS" },
       "Mom",
     ],
-    ["a stranger by the carrier's name", { number: "+12025550144", name: "Acme" }, "Acme"],
+    ["an unknown number by the carrier's name", { number: "+12025550144", name: "Acme" }, "Acme"],
     ["a number that only ends like a contact's", { number: "+14155550143" }, "(415) 555-0143"],
     ["an extension that equals a saved short code", { number: "611" }, "Ext. 611"],
     ["the former holder of an extension", { number: "102", name: "Ada", userId: "gone" }, "Ada"],

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { View } from "react-native";
 
-/** Stands in for the SwiftUI and Compose sheets, whose dismissal event comes from native code. */
+/** A stub of the SwiftUI and Compose sheets, whose dismissal event comes from native code. */
 export function BottomSheet({ index, onClose, children }) {
   useEffect(() => {
     if (index === -1) onClose();

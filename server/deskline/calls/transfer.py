@@ -13,8 +13,8 @@ from deskline.calls.transaction import CallTransaction
 from deskline.calls.types import CallEndReason
 from deskline.directory.models import User
 
-# What a waiting party passes on to the party that waits in its stead.
-_WAIT_ATTRIBUTES = (
+# The routing state that an unanswered consultation copies to the transferee.
+_ROUTE_ATTRIBUTES = (
     "bridge_id",
     "visited_numbers",
     "voicemail_user_id",
@@ -63,7 +63,7 @@ async def complete_consultation(transaction: CallTransaction, transferor: Party)
         transfer_target.remote = transfer_target.logged_remote = transferee.identity
         connect_parties(transaction, transfer_target, transferee)
     else:
-        await _pass_wait_on(transaction, consultation, transferee)
+        await _move_route_to_transferee(transaction, consultation, transferee)
     consultation.end(CallEndReason.TRANSFERRED, transaction.now)
 
 
@@ -86,12 +86,12 @@ async def close_consultation(transaction: CallTransaction, ended_party: Party) -
             transferor.is_holding = False
 
 
-async def _pass_wait_on(
+async def _move_route_to_transferee(
     transaction: CallTransaction, consultation: Party, transferee: Party
 ) -> None:
     """Makes the transfer blind: whoever rings for the consultation rings for the transferee."""
     transferee.set_state(consultation.state, deadline_at=consultation.deadline_at)
-    for name in _WAIT_ATTRIBUTES:
+    for name in _ROUTE_ATTRIBUTES:
         setattr(transferee, name, getattr(consultation, name))
     offers = await transaction.find_offers(consultation)
     for offer in offers:

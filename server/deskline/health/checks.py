@@ -17,11 +17,11 @@ MIN_ASTERISK_VERSION = 22
 async def create_health_report(context: AppContext) -> HealthReport:
     gateways = context.gateways
     database, phone_server, mail, sms, transcriber, push_healths = await asyncio.gather(
-        _limit_time("Database", _check_database(context)),
-        _limit_time("Phone server", _check_phone_server(gateways.phone_server)),
-        _limit_time("Mail", _check_mail(context)),
-        _limit_time("SMS gateway", _check_sms(context)),
-        _limit_time("Transcriber", _check_transcriber(context)),
+        _run_check("Database", _check_database(context)),
+        _run_check("Phone server", _check_phone_server(gateways.phone_server)),
+        _run_check("Mail", _check_mail(context)),
+        _run_check("SMS gateway", _check_sms(context)),
+        _run_check("Transcriber", _check_transcriber(context)),
         gateways.push_sender.check_health(),
     )
     checks = [database, phone_server, *map(_convert_health, push_healths), mail, sms, transcriber]
@@ -34,7 +34,7 @@ async def create_health_report(context: AppContext) -> HealthReport:
     return HealthReport(status=status, checks=checks)
 
 
-async def _limit_time(name: str, check: Awaitable[tuple[CheckStatus, str]]) -> HealthCheck:
+async def _run_check(name: str, check: Awaitable[tuple[CheckStatus, str]]) -> HealthCheck:
     try:
         status, detail = await asyncio.wait_for(check, CHECK_TIMEOUT_SEC)
     except TimeoutError:

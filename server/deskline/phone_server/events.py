@@ -88,7 +88,7 @@ PhoneEvent = (
 
 
 class PhoneEventPublisher:
-    """Gives each subscriber its own queue, so that a slow one delays nobody else."""
+    """Gives each subscriber its own queue, so that a slow one delays no other."""
 
     def __init__(self) -> None:
         self._queues: list[asyncio.Queue[PhoneEvent]] = []

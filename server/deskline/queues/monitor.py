@@ -10,7 +10,7 @@ from deskline.queues.events import QueueStatEvent
 from deskline.queues.schemas import QueueStat
 from deskline.queues.service import list_stats
 
-# While callers wait although agents are available, those agents ring or have just passed.
+# While callers wait although agents are available, those agents ring or have just declined.
 RETRY_INTERVAL = timedelta(seconds=2)
 
 

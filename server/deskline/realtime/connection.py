@@ -17,7 +17,7 @@ class CloseCode(IntEnum):
 
 @dataclass(eq=False)
 class Connection:
-    """One authenticated socket. Publishers only enqueue, so a slow reader delays nobody."""
+    """One authenticated socket. Publishers only enqueue, so a slow reader blocks no other."""
 
     user_id: UUID
     device_session_id: UUID

@@ -1,6 +1,6 @@
 const listenersByType = new Map();
 
-/** Stands in for react-native-callkeep, which needs its native module on import. */
+/** A stub of react-native-callkeep, which needs its native module on import. */
 export const callKeepStub = {
   addEventListener(type, listener) {
     listenersByType.set(type, listener);

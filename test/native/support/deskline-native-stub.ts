@@ -1,6 +1,6 @@
 const listenersByName = new Map();
 
-/** Stands in for the local Expo module. */
+/** A stub of the local Expo module. */
 export const DesklineNative = {
   addListener(name, listener) {
     listenersByName.set(name, listener);

@@ -8,7 +8,7 @@ from deskline.calls.transaction import CallTransaction
 from deskline.calls.types import FAULT_REASONS, CallDirection, CallEndReason, CallResult
 from deskline.push.schemas import Alert, AlertPush
 
-# Somebody else took the call, so this user has not missed it.
+# Another party took the call, so this user has not missed it.
 _UNLOGGED_REASONS = {CallEndReason.ANSWERED_ELSEWHERE, CallEndReason.FORWARDED}
 _DECLINED_REASONS = {CallEndReason.DECLINED, CallEndReason.BUSY, CallEndReason.REJECTED}
 

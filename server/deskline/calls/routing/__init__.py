@@ -1,1 +1,1 @@
-"""Decides who rings for a call, and where it goes when nobody answers."""
+"""Decides who rings for a call, and where it goes when it is unanswered."""

@@ -67,7 +67,7 @@ async def dispatch_queued_callers(transaction: CallTransaction) -> None:
 
 
 async def _list_idle_agents(transaction: CallTransaction, queue_id: UUID) -> list[User]:
-    has_just_passed = exists().where(
+    has_recently_declined = exists().where(
         _IS_USERS_PARTY,
         Party.ended_at > transaction.now - AGENT_RETRY_DELAY,
         Party.queue_id.is_not(None),
@@ -75,7 +75,7 @@ async def _list_idle_agents(transaction: CallTransaction, queue_id: UUID) -> lis
         Party.end_reason != CallEndReason.MISSED,
     )
     idle_since = select(func.max(Party.ended_at)).where(_IS_USERS_PARTY).scalar_subquery()
-    statement = _select_members(queue_id, ~HAS_LIVE_PARTY, ~has_just_passed)
+    statement = _select_members(queue_id, ~HAS_LIVE_PARTY, ~has_recently_declined)
     agents = list(
         await transaction.session.scalars(
             statement.order_by(idle_since.nulls_first(), User.extension)

@@ -45,7 +45,7 @@ async def start_route(
 async def continue_route(
     transaction: CallTransaction, caller: Party, reason: CallEndReason
 ) -> None:
-    """Follows the end of an offer. If it was the last, `reason` says why nobody answered."""
+    """Follows the end of an offer. If it was the last, `reason` is why the call is unanswered."""
     if caller.is_queued or await transaction.find_offers(caller):
         return
     if caller.queue_id:

@@ -53,7 +53,7 @@ async def find_routed_user_ids(session: DatabaseSession, company_number: str) ->
         return set(await session.scalars(active_user_ids.where(User.extension == extension)))
     supervisor_ids = active_user_ids.where(User.role == Role.SUPERVISOR)
     member_ids = supervisor_ids.join(QueueMember).where(QueueMember.queue_id == queue_id)
-    # Every supervisor monitors every queue, so all stand in for a queue that has none.
+    # Every supervisor monitors every queue, so a queue without one falls back to all.
     return set(await session.scalars(member_ids)) or set(await session.scalars(supervisor_ids))
 
 
