@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from contextlib import suppress
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -87,6 +88,14 @@ def parse_external_number(text: str, region_code: str, *, field: str | None = No
     if not phonenumbers.is_valid_number(number):
         raise error
     return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+
+
+def find_carrier_number(text: str, region_code: str) -> str | None:
+    """Returns `text` in E.164, or None. Carriers may omit an international number's plus sign."""
+    for candidate in (text, f"+{text}"):
+        with suppress(InvalidNumberError):
+            return parse_external_number(candidate, region_code)
+    return None
 
 
 def check_number_allowed(e164_number: str, company: Company, *, field: str | None = None) -> None:

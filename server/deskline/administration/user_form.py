@@ -14,11 +14,11 @@ from deskline.administration.forms import (
     parse_phone_number,
 )
 from deskline.directory.models import Role
+from deskline.phone_server.arguments import ENDPOINT_NAME_PATTERN
 
 MAX_CALLER_ID_COUNT = 20
 # A list separator, or the space before a number that starts with "+".
 CALLER_ID_SEPARATOR_PATTERN = re.compile(r"[,;|\r\n]|\s(?=\+)")
-DESK_PHONE_PATTERN = re.compile(r"[A-Za-z0-9_.-]{1,64}")
 
 
 def parse_email(text: str) -> str:
@@ -48,7 +48,7 @@ def parse_caller_ids(text: str, info: ValidationInfo) -> list[str]:
 
 def parse_desk_phone(text: str) -> str | None:
     endpoint_name = normalize_text(text).removeprefix("PJSIP/")
-    if endpoint_name and not DESK_PHONE_PATTERN.fullmatch(endpoint_name):
+    if endpoint_name and not re.fullmatch(ENDPOINT_NAME_PATTERN, endpoint_name):
         raise ValueError("Enter the endpoint's name from pjsip.conf, such as desk-101.")
     return endpoint_name or None
 

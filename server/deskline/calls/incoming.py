@@ -1,7 +1,6 @@
 """Calls that the company's dialplan hands to Deskline, from a trunk or a desk phone."""
 
 import re
-from contextlib import suppress
 from functools import partial
 from uuid import uuid4
 
@@ -20,9 +19,8 @@ from deskline.directory.models import User
 from deskline.errors import ApiError
 from deskline.phone_numbers import (
     EXTENSION_PATTERN,
-    InvalidNumberError,
+    find_carrier_number,
     normalize_dial_text,
-    parse_external_number,
 )
 from deskline.phone_server.arguments import NUMBER_PATTERN
 from deskline.phone_server.events import IncomingChannel
@@ -97,8 +95,6 @@ def _normalize_number(text: str, region_code: str) -> str | None:
     digits = normalize_dial_text(text)
     if EXTENSION_PATTERN.fullmatch(digits):
         return digits
-    # Carriers differ in whether they send the plus sign of an international number.
-    for candidate in (digits, f"+{digits}"):
-        with suppress(InvalidNumberError):
-            return parse_external_number(candidate, region_code)
+    if number := find_carrier_number(digits, region_code):
+        return number
     return digits if re.fullmatch(NUMBER_PATTERN, digits) else None

@@ -45,6 +45,7 @@ async def test_created_user_has_normalized_values(factory, console):
         ("email", "ana@example.com\r\nBcc: eve@example.com", "is not an email address"),
         ("desk_phone", "desk-102", "desk-102 already belongs to Ben"),
         ("desk_phone", "trunk/sip:1900@host", "name from pjsip.conf"),
+        ("desk_phone", "_desk", "name from pjsip.conf"),
     ],
 )
 async def test_invalid_value_gets_field_error(factory, console, field, value, expected_message):

@@ -1,5 +1,4 @@
 import re
-from contextlib import suppress
 
 from sqlalchemy import exists, select
 
@@ -15,7 +14,7 @@ from deskline.messages.sms.threads import (
     lock_sms_thread,
     remove_former_number_holders,
 )
-from deskline.phone_numbers import InvalidNumberError, parse_external_number
+from deskline.phone_numbers import find_carrier_number
 from deskline.sms.gateway import InboundSms
 
 UNKNOWN_SENDER = "Unknown sender"
@@ -44,8 +43,6 @@ async def receive_sms(context: AppContext, session: DatabaseSession, sms: Inboun
 
 def normalize_sms_address(address: str, region_code: str) -> str:
     """Returns E.164 or, for a short code or an alphanumeric sender, its plain text."""
-    # Carriers also send international numbers without the plus sign.
-    for candidate in address, f"+{address}":
-        with suppress(InvalidNumberError):
-            return parse_external_number(candidate, region_code)
+    if number := find_carrier_number(address, region_code):
+        return number
     return re.sub(r"[^\w .&-]", "", address).strip() or UNKNOWN_SENDER
