@@ -39,9 +39,9 @@ class MediaWatchdog:
                 await self._end_call(channel_id, CallEndReason.HUNG_UP)
         # A cellular call that holds ours stops the phone's audio, so the socket shows it is alive.
         channel_ids = [
-            channel_id
-            for channel_id, is_holding, user_id, device_session_id in legs
-            if not (is_holding and context.hub.is_device_connected(user_id, device_session_id))
+            leg.channel_id
+            for leg in legs
+            if not (leg.is_holding and context.hub.is_device_connected(leg.user_id, leg.id))
         ]
         cutoff_time = context.clock.get_time() - timedelta(
             seconds=context.settings.media_timeout_sec
