@@ -63,4 +63,6 @@ def mount_console(app: FastAPI, context: AppContext, health_monitor: HealthMonit
     console.add_view(AdministratorView(context))
     console.routes.insert(0, Route(f"/{CompanyView.key}/list", redirect_to_company_form))
     console.mount_to(app)
+    # url_for searches the routes in order, and a list page builds a hundred URLs.
+    app.routes.insert(0, app.routes.pop())
     console.app.state.templates = console.templates
