@@ -82,6 +82,18 @@ async def test_bulk_mail_skips_disabled_users(context, factory, console, mailer)
     assert recipients == {users[1].email, users[2].email}
 
 
+async def test_bulk_mail_to_all_matches_skips_users_in_other_states(
+    context, factory, console, device, mailer
+):
+    user = await factory.create_user()
+    parameters = {"name": "mail_codes", "all": "1", "_list_query": "q=Not+invited"}
+
+    await console.submit_form("_api/users/action", params=parameters)
+
+    await context.background_tasks.wait_until_idle()
+    assert [mail.recipient_address for mail in mailer.sent_mails] == [user.email]
+
+
 @pytest.mark.parametrize("mailer", [None])
 async def test_mail_without_mail_server_says_what_to_set(console, device, mailer):
     response = await console.run_row_action("users", "mail_code", device.user)
