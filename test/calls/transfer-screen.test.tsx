@@ -30,6 +30,12 @@ describe("the transfer screen", () => {
     expect(firstRow).toHaveAccessibleName(/Zoe Adams/);
   });
 
+  it("shows each colleague's presence", async () => {
+    await renderTransfer();
+
+    expect(await screen.findByRole("radio", { name: /^Ana Silva, Offline/ })).toBeOnTheScreen();
+  });
+
   it("transfers to a typed number", async () => {
     const { backend } = await renderTransfer();
     await enterText("Name or number", "202.555.0143");

@@ -39,6 +39,15 @@ describe("the Voicemail tab", () => {
     expect(await screen.findByLabelText("Voicemail, 1 new")).toBeOnTheScreen();
   });
 
+  it("names the caller from the device contacts", async () => {
+    await openVoicemailTab(({ adapters, backend }) => {
+      adapters.contacts.contacts = [{ localId: "1", name: "Mom", numbers: ["202.555.0143"] }];
+      backend.voicemail.addVoicemail(createVoicemail({ fromNumber: "+12025550143" }));
+    });
+
+    expect(await screen.findByText("Mom")).toBeOnTheScreen();
+  });
+
   it("stays readable offline", async () => {
     const { setOnline } = await openMailboxWith();
     await screen.findByText("Harbor Dental");

@@ -38,6 +38,17 @@ async def test_caller_does_not_learn_the_external_target(harness, set_forwarding
     assert await call.get_fields("state", "remoteNumber") == ("connected", "102")
 
 
+async def test_parked_external_target_does_not_show_its_number(harness, set_forwarding, alice, bob):
+    await set_forwarding(bob, "always", MOBILE_NUMBER)
+    call = await alice.start_call("102")
+    await harness.answer_channel(MOBILE_NUMBER)
+
+    await call.send_command("park")
+
+    [parked_call] = await alice.send_request("GET", "/parked-calls")
+    assert parked_call["remoteNumber"] == "102"
+
+
 async def test_busy_external_target_leads_to_voicemail(harness, set_forwarding, alice, bob):
     await set_forwarding(bob, "always", MOBILE_NUMBER)
     call = await alice.start_call("102")

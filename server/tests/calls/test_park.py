@@ -59,6 +59,15 @@ async def test_pickup_is_recorded_as_a_call_with_the_parked_party(parked_call, c
     assert await carol.list_results() == [("out", "answered", "101")]
 
 
+async def test_each_party_gets_its_records_after_a_ring_back(harness, parked_call, alice, bob):
+    await harness.advance_time(120)
+
+    await (await bob.answer_call()).hang_up()
+
+    assert await alice.list_results() == [("out", "answered", "102")]
+    assert await bob.list_results() == [("in", "answered", "101")] * 2
+
+
 async def test_one_of_two_simultaneous_pickups_wins(parked_call, bob, carol):
     results = await asyncio.gather(
         bob.start_call("701"), carol.start_call("701"), return_exceptions=True

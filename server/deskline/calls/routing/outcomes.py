@@ -14,9 +14,11 @@ async def accept_offer(transaction: CallTransaction, offer: Party) -> None:
     caller = await transaction.get_peer(offer)
     await suspend_other_calls(transaction, offer)
     is_group_call = offer.queue_id is not None
-    # A caller who was forwarded to somebody's own phone does not learn its number.
     if offer.user_id:
         caller.remote = offer.identity
+    else:
+        # A forwarding target goes by the number that was dialed, also when parked or transferred.
+        offer.identity = caller.remote
     connect_parties(transaction, caller, offer)
     if is_group_call:
         await end_offers(transaction, caller, CallEndReason.ANSWERED_ELSEWHERE)
