@@ -1,4 +1,5 @@
 import gc
+from contextlib import suppress
 
 import uvicorn
 from starlette.types import ASGIApp
@@ -16,7 +17,9 @@ def run_http_server(app: ASGIApp, settings: Settings) -> None:
     # A full collection stops every request. Scanning the imported modules alone takes 100 ms.
     gc.freeze()
     gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
-    create_http_server(app, settings).run()
+    # Uvicorn raises SIGINT again after its graceful shutdown.
+    with suppress(KeyboardInterrupt):
+        create_http_server(app, settings).run()
 
 
 def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
