@@ -143,6 +143,11 @@ async def factory(app):
 
 
 @pytest.fixture
+async def device(factory):
+    return await factory.create_device()
+
+
+@pytest.fixture
 def advance_time(context):
     """`await advance_time(seconds=30)` moves the clock and runs the jobs that become due."""
     return lambda **duration: advance_time_and_run_jobs(context, timedelta(**duration))

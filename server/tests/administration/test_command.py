@@ -71,7 +71,7 @@ async def test_import_reaches_running_apps(factory, run_with_database, users_pat
     assert len((await device.get("/colleagues")).json()) == 2
 
 
-async def test_conflict_in_one_row_imports_nobody(factory, run_with_database, users_path):
+async def test_conflict_in_one_row_imports_no_user(factory, run_with_database, users_path):
     await factory.create_user(name="Cleo", extension="102")
 
     result = await run_with_database("import-users", users_path, "--region", "GB")

@@ -8,12 +8,7 @@ from tests.support.responses import create_bearer_headers, get_error
 
 
 @pytest.fixture
-async def device(factory):
-    return await factory.create_device()
-
-
-@pytest.fixture
-def refresh(client):
+def refresh_tokens(client):
     return lambda token: client.post("/auth/refresh", json={"refreshToken": token})
 
 
@@ -44,47 +39,58 @@ async def test_refresh_token_is_not_an_access_token(client, device):
     assert get_error(await client.get("/me", headers=headers)) == (401, "access_token_invalid")
 
 
-async def test_access_token_is_not_a_refresh_token(device, refresh):
-    assert get_error(await refresh(device.tokens.access_token)) == (401, "refresh_token_invalid")
+async def test_access_token_is_not_a_refresh_token(device, refresh_tokens):
+    assert get_error(await refresh_tokens(device.tokens.access_token)) == (
+        401,
+        "refresh_token_invalid",
+    )
 
 
-async def test_refresh_rotates_tokens(client, device, refresh, clock):
+async def test_refresh_rotates_tokens(client, device, refresh_tokens, clock):
     clock.advance(days=90)
 
-    tokens = (await refresh(device.tokens.refresh_token)).json()
+    tokens = (await refresh_tokens(device.tokens.refresh_token)).json()
 
     assert tokens["refreshToken"] != device.tokens.refresh_token
     assert (await client.get("/me", headers=create_bearer_headers(tokens))).status_code == 200
 
 
-async def test_retry_within_grace_period_returns_same_refresh_token(device, refresh, clock):
-    lost_response = await refresh(device.tokens.refresh_token)
+async def test_retry_within_grace_period_returns_same_refresh_token(device, refresh_tokens, clock):
+    lost_response = await refresh_tokens(device.tokens.refresh_token)
     clock.advance(minutes=10)
 
-    response = await refresh(device.tokens.refresh_token)
+    response = await refresh_tokens(device.tokens.refresh_token)
 
     assert response.json()["refreshToken"] == lost_response.json()["refreshToken"]
 
 
-async def test_concurrent_refreshes_all_succeed(device, refresh):
-    responses = await asyncio.gather(*(refresh(device.tokens.refresh_token) for _ in range(10)))
+async def test_concurrent_refreshes_all_succeed(device, refresh_tokens):
+    responses = await asyncio.gather(
+        *(refresh_tokens(device.tokens.refresh_token) for _ in range(10))
+    )
 
     assert len({response.json()["refreshToken"] for response in responses}) == 1
 
 
-async def test_reuse_after_grace_period_revokes_session(device, refresh, clock):
-    current_token = (await refresh(device.tokens.refresh_token)).json()["refreshToken"]
+async def test_reuse_after_grace_period_revokes_session(device, refresh_tokens, clock):
+    current_token = (await refresh_tokens(device.tokens.refresh_token)).json()["refreshToken"]
     clock.advance(minutes=11)
 
-    assert get_error(await refresh(device.tokens.refresh_token)) == (401, "refresh_token_invalid")
-    assert get_error(await refresh(current_token)) == (401, "refresh_token_invalid")
+    assert get_error(await refresh_tokens(device.tokens.refresh_token)) == (
+        401,
+        "refresh_token_invalid",
+    )
+    assert get_error(await refresh_tokens(current_token)) == (401, "refresh_token_invalid")
 
 
-async def test_token_two_rotations_old_has_no_grace_period(device, refresh):
-    second_token = (await refresh(device.tokens.refresh_token)).json()["refreshToken"]
-    await refresh(second_token)
+async def test_token_two_rotations_old_has_no_grace_period(device, refresh_tokens):
+    second_token = (await refresh_tokens(device.tokens.refresh_token)).json()["refreshToken"]
+    await refresh_tokens(second_token)
 
-    assert get_error(await refresh(device.tokens.refresh_token)) == (401, "refresh_token_invalid")
+    assert get_error(await refresh_tokens(device.tokens.refresh_token)) == (
+        401,
+        "refresh_token_invalid",
+    )
 
 
 async def test_logout_invalidates_access_token(device, log_out):

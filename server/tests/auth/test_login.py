@@ -16,7 +16,7 @@ async def test_login_ignores_case_and_spaces_of_username(client, user, log_in, u
     assert response.json()["account"]["id"] == str(user.id)
 
 
-@pytest.mark.parametrize(("username", "password"), [("ana", "wrong"), ("nobody", PASSWORD)])
+@pytest.mark.parametrize(("username", "password"), [("ana", "wrong"), ("unknown", PASSWORD)])
 async def test_wrong_credentials_get_one_error(user, log_in, username, password):
     assert get_error(await log_in(username, password)) == (401, "invalid_credentials")
 

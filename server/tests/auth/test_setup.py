@@ -8,7 +8,7 @@ from tests.support.responses import create_bearer_headers, get_error
 
 
 @pytest.fixture
-def redeem(client):
+def redeem_code(client):
     return lambda code: client.post("/auth/setup", json={"token": code.token})
 
 
@@ -18,17 +18,17 @@ async def new_user(factory):
 
 
 @pytest.fixture
-async def choose_password(client, new_user, issue_code, redeem):
-    grant = (await redeem(await issue_code(new_user))).json()["passwordGrant"]
+async def choose_password(client, new_user, issue_code, redeem_code):
+    grant = (await redeem_code(await issue_code(new_user))).json()["passwordGrant"]
     return lambda password: client.post(
         "/auth/choose-password", json={"passwordGrant": grant, "password": password}
     )
 
 
-async def test_valid_token_returns_username_and_company(factory, user, issue_code, redeem):
+async def test_valid_token_returns_username_and_company(factory, user, issue_code, redeem_code):
     await factory.update_company(name="Acme")
 
-    response = await redeem(await issue_code(user))
+    response = await redeem_code(await issue_code(user))
 
     assert response.json() == {
         "username": "ana",
@@ -46,54 +46,54 @@ async def test_token_is_stored_only_as_hash(factory, user, issue_code):
     assert code.token not in repr(vars(row))
 
 
-async def test_used_token_is_rejected(user, issue_code, redeem):
+async def test_used_token_is_rejected(user, issue_code, redeem_code):
     code = await issue_code(user)
-    await redeem(code)
+    await redeem_code(code)
 
-    assert get_error(await redeem(code)) == (410, "setup_token_used")
+    assert get_error(await redeem_code(code)) == (410, "setup_token_used")
 
 
-async def test_concurrent_redemptions_have_one_winner(user, issue_code, redeem):
+async def test_concurrent_redemptions_have_one_winner(user, issue_code, redeem_code):
     code = await issue_code(user)
 
-    responses = await asyncio.gather(*(redeem(code) for _ in range(4)))
+    responses = await asyncio.gather(*(redeem_code(code) for _ in range(4)))
 
     assert sorted(response.status_code for response in responses) == [200, 410, 410, 410]
 
 
-async def test_token_is_valid_just_before_24_hours(user, issue_code, redeem, clock):
+async def test_token_is_valid_just_before_24_hours(user, issue_code, redeem_code, clock):
     code = await issue_code(user)
     clock.advance(hours=23, minutes=59)
 
-    assert (await redeem(code)).status_code == 200
+    assert (await redeem_code(code)).status_code == 200
 
 
-async def test_token_expires_after_24_hours(user, issue_code, redeem, clock):
+async def test_token_expires_after_24_hours(user, issue_code, redeem_code, clock):
     code = await issue_code(user)
     clock.advance(hours=24)
 
-    assert get_error(await redeem(code)) == (410, "setup_token_expired")
+    assert get_error(await redeem_code(code)) == (410, "setup_token_expired")
 
 
-async def test_new_token_invalidates_previous_one(user, issue_code, redeem):
+async def test_new_token_invalidates_previous_one(user, issue_code, redeem_code):
     old_code = await issue_code(user)
     await issue_code(user)
 
-    assert get_error(await redeem(old_code)) == (400, "setup_token_invalid")
+    assert get_error(await redeem_code(old_code)) == (400, "setup_token_invalid")
 
 
-async def test_token_of_disabled_user_is_rejected(factory, issue_code, redeem):
+async def test_token_of_disabled_user_is_rejected(factory, issue_code, redeem_code):
     code = await issue_code(await factory.create_user(is_disabled=True))
 
-    assert get_error(await redeem(code)) == (403, "account_disabled")
+    assert get_error(await redeem_code(code)) == (403, "account_disabled")
 
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
-async def test_fetching_link_does_not_consume_token(client, user, issue_code, redeem, method):
+async def test_fetching_link_does_not_consume_token(client, user, issue_code, redeem_code, method):
     code = await issue_code(user)
 
     assert (await client.request(method, code.link)).status_code == 200
-    assert (await redeem(code)).status_code == 200
+    assert (await redeem_code(code)).status_code == 200
 
 
 async def test_choosing_password_signs_device_in(client, choose_password):

@@ -21,7 +21,7 @@ async def test_ringing_does_not_change_presence(list_presences, alice):
     assert await list_presences() == []
 
 
-async def test_on_call_gives_way_to_the_manual_status(list_presences, alice, bob):
+async def test_manual_status_returns_after_a_call(list_presences, alice, bob):
     call, _ = await alice.connect_call(bob)
 
     await call.hang_up()

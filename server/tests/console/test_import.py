@@ -15,7 +15,7 @@ def upload_file(console, path, text):
     return console.submit_form(path, files={"file": ("users.csv", text)})
 
 
-async def test_preview_adds_nobody(factory, console):
+async def test_preview_adds_no_user(factory, console):
     response = await upload_file(console, "import/preview", create_file_text(2))
 
     assert "Import 2 users" in response.text

@@ -1,13 +1,6 @@
 from uuid import uuid4
 
-import pytest
-
 from tests.support.responses import get_error
-
-
-@pytest.fixture
-async def device(factory):
-    return await factory.create_device()
 
 
 async def list_favorite_names(device):

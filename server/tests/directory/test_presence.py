@@ -7,11 +7,6 @@ from deskline.push.schemas import ApnsEnvironment, PushTokenKind
 
 
 @pytest.fixture
-async def device(factory):
-    return await factory.create_device()
-
-
-@pytest.fixture
 async def socket(factory, device):
     return await factory.open_socket(device)
 

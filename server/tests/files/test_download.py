@@ -1,11 +1,7 @@
 import pytest
 
 from tests.files.uploads import create_upload
-
-
-@pytest.fixture
-async def device(factory):
-    return await factory.create_device()
+from tests.support.responses import get_error
 
 
 async def create_signed_path(device, key):
@@ -27,7 +23,7 @@ async def test_another_users_file_is_not_found(factory, device, suffix):
 
     response = await device.get(f"/files/{key}{suffix}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "file_not_found")
+    assert get_error(response) == (404, "file_not_found")
 
 
 @pytest.mark.parametrize(

@@ -6,6 +6,7 @@ from deskline.files.errors import StorageFullError
 from deskline.files.storage import FileStorage
 from deskline.files.upload import MAX_FILE_BYTES
 from tests.files.uploads import list_stored_keys, upload_file
+from tests.support.responses import get_error
 
 MEBIBYTE = 1024 * 1024
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
@@ -22,11 +23,6 @@ class StreamedUpload:
         for _ in range(100):
             self.read_mebibytes += 1
             yield bytes(MEBIBYTE)
-
-
-@pytest.fixture
-async def device(factory):
-    return await factory.create_device()
 
 
 async def test_upload_describes_the_file(device):
@@ -64,7 +60,7 @@ async def test_file_of_exactly_25_mebibytes_is_accepted(device):
 async def test_larger_file_is_refused(device, settings, size_bytes):
     response = await upload_file(device, bytes(size_bytes))
 
-    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+    assert get_error(response) == (413, "request_too_large")
     assert list_stored_keys(settings) == []
 
 
@@ -100,7 +96,7 @@ async def test_anonymous_upload_is_refused_unread(client):
 async def test_hostile_name_is_refused(device, name):
     response = await upload_file(device, name=name)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_file_name")
+    assert get_error(response) == (422, "invalid_file_name")
 
 
 @pytest.mark.parametrize(
@@ -120,7 +116,7 @@ async def test_hostile_name_is_refused(device, name):
 async def test_malformed_body_is_refused(device, arguments):
     response = await device.post("/files", **arguments)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 async def test_full_disk_raises_storage_full_and_leaves_no_partial_file(tmp_path):

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import delete
 
 from deskline.directory.models import User
+from tests.support.responses import get_error
 
 
 async def test_two_colleagues_opening_a_chat_at_once_get_the_same_one(ada, ben):
@@ -52,7 +53,7 @@ async def test_non_member_gets_not_found(ada, ben, cy, method, path, body):
 
     response = await cy.device.request(method, f"/conversations/{group_id}{path}", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (404, "conversation_not_found")
+    assert get_error(response) == (404, "conversation_not_found")
 
 
 async def test_removed_colleagues_messages_keep_their_name(context, ada, ben, chat_id):

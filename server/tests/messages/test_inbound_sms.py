@@ -131,7 +131,7 @@ async def test_former_holder_of_a_number_receives_no_more_sms(context, ada, ben,
     assert await ada.socket.drain_events("message.new") == []
 
 
-async def test_sms_that_reaches_nobody_is_refused(context):
+async def test_sms_without_a_recipient_is_refused(context):
     await route_company_number(context, None)
 
     with pytest.raises(SmsNotRoutedError):

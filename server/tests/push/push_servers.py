@@ -1,4 +1,4 @@
-"""Local stand-ins for APNs and FCM that enforce the documented protocol."""
+"""Local simulators of APNs and FCM that enforce the documented protocol."""
 
 import asyncio
 import socket

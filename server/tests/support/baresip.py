@@ -77,7 +77,7 @@ class BaresipControl:
 
 
 def run_trunk(config):
-    """Stands for the carrier, with one subscriber: `TRUNK_NUMBER`."""
+    """Simulates the carrier, with one subscriber: `TRUNK_NUMBER`."""
     account = f'"Ada Caller" <sip:{TRUNK_NUMBER}@127.0.0.1;transport=tls>;regint=0'
     return run_baresip(config, account, config.trunk_tls_port, TRUNK_TONE_HZ, "baresip is ready")
 

@@ -6,11 +6,6 @@ from tests.support.call_harness import StubCallHarness
 
 
 @pytest.fixture
-async def device(factory):
-    return await factory.create_device()
-
-
-@pytest.fixture
 async def wait_until_idle(app, factory):
     harness = StubCallHarness(app, factory)
     await harness.wait_until_idle()

@@ -37,7 +37,7 @@ async def expire_offer(transaction: CallTransaction, offer: Party) -> None:
     if await _forward_offer(transaction, offer, ForwardingMode.NO_ANSWER, CallEndReason.MISSED):
         return
     caller = await transaction.get_peer(offer)
-    # A queued caller keeps waiting for another agent, so nobody has missed the call yet.
+    # A queued caller keeps waiting for another agent, so the call is not missed yet.
     reason = CallEndReason.FORWARDED if caller.is_queued else CallEndReason.MISSED
     await end_offer(transaction, offer, reason, CallEndReason.NO_ANSWER)
 

@@ -76,5 +76,5 @@ def create_public_values(colleague, queue):
         "target": colleague.extension,
         "token": "invalid",
         "userId": colleague_id,
-        "username": "nobody",
+        "username": "unknown",
     }

@@ -18,11 +18,6 @@ def settings(settings):
     return settings.model_copy(update={"request_limit_per_sec": REQUEST_LIMIT_PER_SEC})
 
 
-@pytest.fixture
-async def device(factory):
-    return await factory.create_device()
-
-
 async def send_burst(device):
     return await asyncio.gather(*(device.get("/me") for _ in range(BURST_SIZE)))
 

@@ -49,7 +49,7 @@ class ProcessHarness(MediaCallHarness):
         return socket
 
     async def expire_deadlines(self):
-        """Stands for an outage that lasts longer than every pending timeout."""
+        """Simulates an outage that lasts longer than every pending timeout."""
         async with self.context.database.open_session() as session:
             await session.execute(
                 update(Party)
