@@ -94,13 +94,27 @@ describe("an expired session", () => {
 });
 
 describe("sign-out", () => {
-  it("revokes the device session and wipes the tokens and the cache", async () => {
-    const { services, backend, adapters } = await createTestApp();
+  it("revokes the device session", async () => {
+    const { services, backend } = await createTestApp();
+
+    await services.session.signOut();
+
+    await waitFor(() => expect(backend.auth.deviceSessionIds.size).toBe(0));
+  });
+
+  it("wipes the tokens", async () => {
+    const { services, adapters } = await createTestApp();
 
     await services.session.signOut();
 
     await waitFor(() => expect(adapters.secureStorage.items.size).toBe(0));
-    expect(backend.auth.deviceSessionIds.size).toBe(0);
+  });
+
+  it("wipes the cache", async () => {
+    const { services } = await createTestApp();
+
+    await services.session.signOut();
+
     expect(services.queryClient.getQueryData(["me"])).toBeUndefined();
   });
 

@@ -23,12 +23,19 @@ async function openNewSms() {
 }
 
 describe("the Messages tab", () => {
-  it("shows unread counts on the row and on the tab", async () => {
+  it("shows the unread count on the row", async () => {
     const { backend, conversationId } = await renderMessagesTab();
 
     act(() => void backend.messages.addMessage(conversationId, { body: "Lunch?" }));
 
     expect(await screen.findByRole("button", { name: /3 unread, Lunch\?/ })).toBeOnTheScreen();
+  });
+
+  it("shows the unread count on the tab", async () => {
+    const { backend, conversationId } = await renderMessagesTab();
+
+    act(() => void backend.messages.addMessage(conversationId));
+
     expect(await screen.findByLabelText("Messages, 3 new")).toBeOnTheScreen();
   });
 

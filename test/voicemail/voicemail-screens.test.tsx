@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createVoicemail } from "@/dev/fake-backend/voicemail-routes";
 import type { Voicemail } from "@/lib/voicemail/voicemail";
 
+import { expectCallRequest } from "../support/expect-call-request";
 import { pressButton } from "../support/user-actions";
 import { openMailboxWith, openVoicemailTab, waitForPlayer } from "./support";
 
@@ -29,13 +30,21 @@ describe("the Voicemail tab", () => {
     expect(await screen.findByText("Default greeting")).toBeOnTheScreen();
   });
 
-  it("shows a new voicemail at once, with its transcript and a badge", async () => {
+  it("shows a new voicemail's transcript at once", async () => {
     const { backend } = await openVoicemailTab();
     await screen.findByText("No voicemail");
 
     backend.voicemail.addVoicemail(createVoicemail({ transcript: "Call me back" }));
 
     expect(await screen.findByText("Call me back")).toBeOnTheScreen();
+  });
+
+  it("counts a new voicemail on its badge", async () => {
+    const { backend } = await openVoicemailTab();
+    await screen.findByText("No voicemail");
+
+    backend.voicemail.addVoicemail(createVoicemail());
+
     expect(await screen.findByLabelText("Voicemail, 1 new")).toBeOnTheScreen();
   });
 
@@ -83,11 +92,7 @@ describe("the details of a voicemail", () => {
 
     await pressButton("Call back");
 
-    await waitFor(() =>
-      expect(backend.router.getRequests("post", "/calls")).toMatchObject([
-        { body: { target: "+12025550143" } },
-      ]),
-    );
+    await expectCallRequest(backend, { target: "+12025550143" });
   });
 
   it("have no call back for a withheld number", async () => {

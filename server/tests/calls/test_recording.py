@@ -29,16 +29,25 @@ async def get_recording_duration_sec(phone):
     return round(len(read_samples(BytesIO(response.content))) / SAMPLE_RATE)
 
 
-async def test_both_parties_get_the_tone_and_the_indicator(harness, calls):
+@pytest.mark.usefixtures("calls")
+async def test_start_of_a_recording_plays_the_tone(harness):
     assert harness.phone_server.played_sources == [BuiltInSound.BEEP]
+
+
+async def test_both_parties_get_the_indicator(calls):
     assert await calls[0].get_fields("isRecording", "isRemoteRecording") == (True, False)
     assert await calls[1].get_fields("isRecording", "isRemoteRecording") == (False, True)
 
 
-async def test_recording_is_stored_and_then_deleted_from_the_phone_server(harness, calls, alice):
+async def test_recording_is_stored_when_the_call_ends(calls, alice):
     await calls[1].hang_up()
 
     assert await get_recording_duration_sec(alice) == SEGMENT_SEC
+
+
+async def test_stored_recording_is_deleted_from_the_phone_server(harness, calls):
+    await calls[1].hang_up()
+
     assert harness.phone_server.finished_recording_names == set()
 
 

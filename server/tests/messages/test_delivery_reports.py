@@ -13,6 +13,7 @@ from tests.messages.actions import COMPANY_NUMBER, CUSTOMER_NUMBER
 from tests.messages.kannel_process import CALLBACK_SECRET, create_kannel_settings
 
 KANNEL_AUTH = ("kannel", CALLBACK_SECRET)
+INVALID_CREDENTIALS = [None, ("kannel", "wrong"), ("kannel", "é")]
 
 
 @pytest.fixture
@@ -157,12 +158,14 @@ async def test_sms_pending_at_a_restart_becomes_unconfirmed(context, ada, messag
     assert await get_state(ada, message) == ("failed", "unconfirmed")
 
 
-@pytest.mark.parametrize("auth", [None, ("kannel", "wrong"), ("kannel", "é")])
-async def test_callbacks_need_the_secret(client, message, auth):
-    report_response = await post_report(client, message, 1, auth=auth)
-    inbound_response = await post_inbound_sms(client, auth=auth)
+@pytest.mark.parametrize("auth", INVALID_CREDENTIALS)
+async def test_report_callback_needs_the_secret(client, message, auth):
+    assert (await post_report(client, message, 1, auth=auth)).status_code == 401
 
-    assert (report_response.status_code, inbound_response.status_code) == (401, 401)
+
+@pytest.mark.parametrize("auth", INVALID_CREDENTIALS)
+async def test_inbound_callback_needs_the_secret(client, auth):
+    assert (await post_inbound_sms(client, auth=auth)).status_code == 401
 
 
 async def test_binary_sms_is_ignored(client, ada, thread_id):

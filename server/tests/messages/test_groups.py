@@ -88,10 +88,15 @@ async def test_group_over_the_member_limit_is_refused(context, ada):
     assert response.json()["code"] == "group_full"
 
 
-async def test_leaving_tells_the_leaver_and_the_others(ada, ben, group_id):
+async def test_member_who_left_gets_a_removal_event(ben, group_id):
     await ben.post_json(f"/{group_id}/leave")
 
     assert (await ben.socket.receive_event("conversation.removed"))["conversationId"] == group_id
+
+
+async def test_remaining_members_get_the_new_member_list(ada, ben, group_id):
+    await ben.post_json(f"/{group_id}/leave")
+
     assert (await get_last_change(ada))["memberIds"] == [ada.user_id]
 
 
