@@ -65,7 +65,12 @@ export function DialerScreen({ navigation, route }: RootScreenProps<"Dialer">) {
         onChange={(text) => setDialText(text.slice(0, MAX_DIAL_TEXT_LENGTH))}
       />
       {isEmergency ? (
-        <Text role="alert" color="danger" className="max-w-[260px] flex-1 self-center text-center">
+        <Text
+          role="alert"
+          color="danger"
+          maxFontSizeMultiplier={1.3}
+          className="max-w-[260px] flex-1 self-center text-center"
+        >
           Emergency calls go through your phone’s own dialer.
         </Text>
       ) : (

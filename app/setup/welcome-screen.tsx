@@ -20,7 +20,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<"Welcome">) {
             variant="rowTitle"
             weight="regular"
             color="muted"
-            className="max-w-[290px] text-center"
+            className="max-w-[290px] self-center text-center"
           >
             Your office extension, wherever you are. Start with the setup code from your
             administrator.

@@ -17,7 +17,7 @@ export function HeldCallCard({ call }: { call: ActiveCall }) {
   const swap = useCallCommand(() => calls.resumeCall(call.id));
 
   return (
-    <View className="mx-4 min-h-[60px] flex-row items-center gap-3 rounded-card bg-foreground/10 py-2 pl-3 pr-2">
+    <View className="mx-4 min-h-[60px] flex-row items-center gap-3 rounded-card border border-muted/30 bg-surface py-2 pl-3 pr-2">
       <Avatar id={avatarId} name={name} size={40} />
       <View className="flex-1">
         <Text variant="rowTitle" numberOfLines={1}>

@@ -35,7 +35,7 @@ export function SmsSenderPicker({ callerId, onChange }: SmsSenderPickerProps) {
     <>
       <Pressable
         disabled={!hasChoice}
-        className="min-h-touch flex-row items-center gap-1 self-start"
+        className="min-h-touch flex-row items-center gap-1 self-start px-1"
         onPress={() => {
           Keyboard.dismiss();
           setIsSheetVisible(true);

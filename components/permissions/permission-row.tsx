@@ -23,8 +23,12 @@ export function PermissionRow({ name, title, reason, icon, color }: PermissionRo
     <View className="flex-row items-center gap-3 p-4">
       <IconTile icon={icon} color={color} size={40} />
       <View accessible className="flex-1">
-        <Text variant="rowTitle">{title}</Text>
-        <Text variant="secondary">{reason}</Text>
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+          {reason}
+        </Text>
       </View>
       {status === "granted" ? (
         <View

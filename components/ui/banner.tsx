@@ -7,6 +7,9 @@ import { Icon, type IconName } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 
+/** A banner also sits on screens that do not scroll, such as the Dialer. */
+const MAX_FONT_SCALE = 1.4;
+
 interface BannerProps {
   icon: IconName;
   title: string;
@@ -33,11 +36,16 @@ export function Banner({
     >
       <Icon name={icon} size={20} color={color} />
       <View accessible role="alert" aria-live="polite" className="flex-1 py-2.5">
-        <Text variant="secondary" weight="semibold" color="foreground">
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color="foreground"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {message ? (
-          <Text variant="secondary" color="foreground">
+          <Text variant="secondary" color="foreground" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {message}
           </Text>
         ) : null}
@@ -47,7 +55,12 @@ export function Banner({
           className="min-h-touch justify-center self-stretch pl-1 pr-3.5"
           onPress={action.onPress}
         >
-          <Text variant="secondary" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="secondary"
+            weight="bold"
+            color={color}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </Pressable>

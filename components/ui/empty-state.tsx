@@ -18,8 +18,9 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, color, action }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
   // A list does not stretch its placeholder, so the padding is what brings it toward the middle.
-  const paddingVertical = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 104 : 32;
+  const paddingVertical = height / fontScale >= MIN_TALL_WINDOW_HEIGHT ? 88 : 32;
   return (
     <View className="grow items-center justify-center gap-2 px-8" style={{ paddingVertical }}>
       <IconTile icon={icon} color={color} size={72} />
