@@ -1,9 +1,10 @@
-import type MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { SFSymbol } from "expo-symbols";
+
+import type { MaterialIconName } from "./material-icon";
 
 interface IconGlyphs {
   ios: SFSymbol;
-  material: keyof typeof MaterialIcons.glyphMap;
+  material: MaterialIconName;
 }
 
 export const ICONS = {

@@ -1,4 +1,3 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { SymbolView } from "expo-symbols";
 import { memo } from "react";
 import { Platform } from "react-native";
@@ -6,6 +5,7 @@ import { Platform } from "react-native";
 import { useColors, type ColorToken } from "@/hooks/use-colors";
 
 import { ICONS, type IconName } from "./icon-names";
+import { MaterialIcon } from "./material-icon";
 
 export type { IconName };
 
@@ -22,6 +22,6 @@ export const Icon = memo(function Icon({ name, size = 22, color = "foreground" }
   return Platform.OS === "ios" ? (
     <SymbolView aria-hidden name={ios} size={size} tintColor={tintColor} />
   ) : (
-    <MaterialIcons aria-hidden name={material} size={size} color={tintColor} />
+    <MaterialIcon aria-hidden name={material} size={size} color={tintColor} />
   );
 });
