@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { toast } from "sonner-native";
 
 import { showMessageError } from "./show-message-error";
 import { useServices } from "./use-services";
