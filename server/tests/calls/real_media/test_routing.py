@@ -36,6 +36,16 @@ async def test_forwarding_on_no_answer_reaches_a_colleague(harness, alice, bob, 
     await harness.wait_for_two_way_audio(call, await carol.answer_call())
 
 
+async def test_forwarding_to_a_number_that_the_dialplan_lacks_reaches_voicemail(
+    harness, alice, bob
+):
+    await harness.update_user(bob, forwarding_mode="always", forwarding_target="9999")
+
+    call = await alice.start_call("102")
+
+    await wait_until(lambda: call.get_fields("hasReachedVoicemail"))
+
+
 async def test_queued_caller_hears_music_and_then_the_agent(harness, alice, bob):
     await harness.create_queue([bob])
     call = await alice.start_call("600")
