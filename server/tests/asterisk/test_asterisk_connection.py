@@ -15,7 +15,8 @@ from tests.support.asterisk import create_asterisk_config, create_asterisk_setti
 from tests.support.asterisk_fixtures import has_no_channels
 from tests.support.phone_server_harness import PhoneServerHarness, connect_harness
 from tests.support.programs import require_program
-from tests.support.tones import wait_for_tone, wait_until
+from tests.support.tones import wait_for_tone
+from tests.support.waiting import wait_until
 
 
 def test_settings_refuse_plain_http_to_another_host():

@@ -7,7 +7,7 @@ from pydantic import SecretStr, ValidationError
 
 from deskline.settings import Settings
 from tests.support.programs import find_free_port, require_program, run_program
-from tests.support.tones import wait_until
+from tests.support.waiting import wait_until
 
 SECRET = "turn-test-secret"
 

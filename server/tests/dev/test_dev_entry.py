@@ -10,7 +10,8 @@ from dev.seed.people import PEOPLE
 from dev.seed.steps import seed_demo_company
 from dev.settings import DevSettings
 from tests.support.media_call_harness import MediaCallHarness
-from tests.support.tones import wait_for_tone, wait_until
+from tests.support.tones import wait_for_tone
+from tests.support.waiting import wait_until
 
 SIMULATED_TONE_HZ = 2200
 

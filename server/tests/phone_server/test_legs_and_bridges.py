@@ -4,7 +4,8 @@ from deskline.phone_server.errors import InvalidSdpOfferError, PhoneResourceNotF
 from deskline.phone_server.events import ChannelEnded, ConnectionEstablished
 from deskline.phone_server.types import BridgeInfo, ChannelInfo
 from dev.media.sounds import HOLD_MUSIC_BASS_HZ, RINGBACK_HZ
-from tests.support.tones import wait_for_packets, wait_for_tone, wait_for_tone_to_end, wait_until
+from tests.support.tones import wait_for_packets, wait_for_tone, wait_for_tone_to_end
+from tests.support.waiting import wait_until
 
 
 async def test_connect_publishes_connection_established(harness):

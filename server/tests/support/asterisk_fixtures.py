@@ -6,7 +6,7 @@ from deskline.asterisk.ari_client import AriClient
 from tests.support import baresip
 from tests.support.asterisk import create_asterisk_config, create_asterisk_settings, run_asterisk
 from tests.support.programs import require_program
-from tests.support.tones import wait_until
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture(scope="session")

@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 
 import uvicorn
 
-from tests.support.tones import wait_until
+from tests.support.waiting import wait_until
 
 
 @asynccontextmanager

@@ -4,7 +4,8 @@ from itertools import count
 from dev.media.headless_phone import HeadlessPhone
 from dev.media.samples import create_tone
 from tests.support.call_harness import CallHarness
-from tests.support.tones import wait_for_tone, wait_until
+from tests.support.tones import wait_for_tone
+from tests.support.waiting import wait_until
 
 
 class MediaCallHarness(CallHarness):

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from dev.media.headless_phone import HeadlessPhone
 from dev.media.samples import create_tone, read_samples
-from tests.support.tones import wait_until
+from tests.support.waiting import wait_until
 
 
 class PhoneServerHarness:

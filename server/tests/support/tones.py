@@ -1,10 +1,8 @@
-import asyncio
-
 import numpy as np
 
 from dev.media.samples import SAMPLE_RATE
+from tests.support.waiting import wait_until
 
-CONDITION_TIMEOUT_SEC = 20
 MIN_TONE_AMPLITUDE = 0.02
 
 
@@ -16,19 +14,6 @@ def has_tone(samples, frequency_hz):
     reference = np.exp(-2j * np.pi * frequency_hz * np.arange(window_length) / SAMPLE_RATE)
     amplitudes = 2 * np.abs(windows @ (weights * reference)) / weights.sum()
     return bool((amplitudes > MIN_TONE_AMPLITUDE).any())
-
-
-async def wait_until(get_result, description="the condition"):
-    """Polls `get_result`, which may be a coroutine function, and returns its first true result."""
-    try:
-        async with asyncio.timeout(CONDITION_TIMEOUT_SEC):
-            while True:
-                result = get_result()
-                if result := await result if asyncio.iscoroutine(result) else result:
-                    return result
-                await asyncio.sleep(0.02)
-    except TimeoutError:
-        raise AssertionError(f"timed out waiting for {description}") from None
 
 
 async def wait_for_tone(listener, frequency_hz, *, without_hz=None):

@@ -1,7 +1,7 @@
 import pytest
 
 from deskline.voicemail.transcription.transcriber import TranscriptionError
-from tests.support.tones import wait_until
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture(autouse=True)

@@ -2,7 +2,8 @@ from io import BytesIO
 
 from dev.media.samples import read_samples
 from dev.media.sounds import BEEP_HZ, HOLD_MUSIC_BASS_HZ, RINGBACK_HZ
-from tests.support.tones import has_tone, wait_for_tone, wait_for_tone_to_end, wait_until
+from tests.support.tones import has_tone, wait_for_tone, wait_for_tone_to_end
+from tests.support.waiting import wait_until
 
 
 async def connect_with_audio(harness, caller, callee):

@@ -3,7 +3,8 @@ import pytest
 from deskline.company.models import CompanyNumber
 from dev.phone_server import simulated_numbers
 from tests.support import baresip
-from tests.support.tones import wait_for_tone, wait_until
+from tests.support.tones import wait_for_tone
+from tests.support.waiting import wait_until
 
 on_asterisk = pytest.mark.parametrize("phone_server", ["asterisk"], indirect=True)
 

@@ -3,7 +3,8 @@ import pytest
 from deskline.phone_server.types import CallerId
 from dev.media.sounds import HOLD_MUSIC_BASS_HZ
 from dev.phone_server.simulated_numbers import SIMULATED_TONE_HZ, TONE_NUMBER
-from tests.support.tones import wait_for_tone, wait_until
+from tests.support.tones import wait_for_tone
+from tests.support.waiting import wait_until
 
 pytestmark = pytest.mark.parametrize("phone_server", ["asterisk"], indirect=True)
 

@@ -8,7 +8,8 @@ from dev.media.samples import create_tone, read_samples, write_wav
 from dev.media.sounds import BEEP_HZ
 from dev.phone_server.simulated_numbers import SIMULATED_TONE_HZ, TONE_NUMBER
 from tests.support.http_server import serve_app
-from tests.support.tones import has_tone, wait_for_packets, wait_for_tone, wait_until
+from tests.support.tones import has_tone, wait_for_packets, wait_for_tone
+from tests.support.waiting import wait_until
 
 GREETING_TONE_HZ = 2200
 MESSAGE_PACKET_COUNT = 75

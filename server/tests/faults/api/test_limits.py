@@ -7,7 +7,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from deskline.paging import PAGE_SIZE
 from tests.faults.api.openapi import OPERATIONS
 from tests.support.responses import get_error
-from tests.support.tones import wait_until
+from tests.support.waiting import wait_until
 
 REQUEST_LIMIT_PER_SEC = 5
 BURST_SIZE = 10 * REQUEST_LIMIT_PER_SEC

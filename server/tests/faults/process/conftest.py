@@ -15,7 +15,7 @@ from tests.faults.process.processes import AsteriskProcess, ServerProcess
 from tests.support.asterisk import create_asterisk_config, create_asterisk_settings
 from tests.support.databases import create_temporary_database
 from tests.support.programs import require_program
-from tests.support.tones import wait_until
+from tests.support.waiting import wait_until
 
 SECRET_KEY = "test-secret-key-of-at-least-32-characters"
 RTP_PORT_COUNT = 50

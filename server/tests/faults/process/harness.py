@@ -9,7 +9,8 @@ from websockets.asyncio.client import connect
 from deskline.calls.models import Party
 from tests.support.call_clients import PhoneClient
 from tests.support.media_call_harness import MediaCallHarness
-from tests.support.tones import CONDITION_TIMEOUT_SEC, wait_for_tone, wait_until
+from tests.support.tones import wait_for_tone
+from tests.support.waiting import CONDITION_TIMEOUT_SEC, wait_until
 
 # One second. `wait_for_tone` inspects fewer frames, so it then hears only audio that is new.
 FRESH_FRAME_COUNT = 50

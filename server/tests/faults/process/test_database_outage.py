@@ -10,7 +10,8 @@ from tests.faults.process.harness import receive_event, wait_for_call_end
 from tests.support.programs import find_free_port
 from tests.support.responses import get_error
 from tests.support.tcp_proxy import TcpProxy
-from tests.support.tones import wait_for_tone, wait_until
+from tests.support.tones import wait_for_tone
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture

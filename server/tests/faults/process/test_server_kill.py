@@ -11,7 +11,8 @@ from tests.faults.process.harness import (
     wait_for_call_end,
     wait_for_continued_tone,
 )
-from tests.support.tones import has_tone, wait_for_tone, wait_until
+from tests.support.tones import has_tone, wait_for_tone
+from tests.support.waiting import wait_until
 
 
 async def test_connected_call_keeps_its_audio_and_is_recorded_once(harness, server, alice, bob):

@@ -9,7 +9,7 @@ from websockets import CloseCode
 from deskline.app import MAX_BODY_BYTES
 from deskline.files.upload import MAX_UPLOAD_BODY_BYTES
 from deskline.http_server import MAX_SOCKET_FRAME_BYTES
-from tests.support.tones import CONDITION_TIMEOUT_SEC, wait_until
+from tests.support.waiting import CONDITION_TIMEOUT_SEC, wait_until
 
 
 @pytest.mark.parametrize(
