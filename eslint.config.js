@@ -30,6 +30,8 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: true } },
     rules: {
       "import/no-restricted-paths": ["error", { zones: importZones }],
+      // A Playwright fixture without dependencies must still destructure its first parameter.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       // tsc covers these three, and each of them parses every imported package.
       "import/namespace": "off",
       "import/no-named-as-default": "off",
