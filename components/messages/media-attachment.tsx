@@ -31,7 +31,7 @@ function Thumbnail({ messageId, attachment }: Omit<MediaAttachmentProps, "kind">
         <Text variant="caption">Couldn’t load the photo</Text>
       ) : (
         <Image
-          alt={attachment.name}
+          accessibilityLabel={attachment.name}
           source={source}
           style={StyleSheet.absoluteFill}
           onError={() => setFailedUri(source?.uri)}
