@@ -27,7 +27,6 @@ export function ToastHost() {
           actionButtonStyle: {
             minHeight: 44,
             justifyContent: "center",
-            marginVertical: -10,
             borderWidth: 0,
             backgroundColor: colors.control,
           },
