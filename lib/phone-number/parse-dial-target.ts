@@ -19,6 +19,8 @@ const LEADING_LABEL = /^(?:[\p{L} .]+:|tel|call|cell|phone|mobile|extension|ext|
 const TRAILING_LABEL = /\s*\([\p{L} ]+\)$/u;
 /** The escapes that a `tel:` link uses for a space, parentheses, "+" and other punctuation. */
 const ESCAPED_PUNCTUATION = /%2[\da-f]/gi;
+/** Commas that group digits, as in "202,555,0143" or a spreadsheet's "2,025,550,143", are no pauses. */
+const COMMA_GROUPED_NUMBER = /^\+?\d{1,3}(?:, ?\d{3,4}){2,}$/;
 /** The far end's own extension or pause digits, as in ";ext=12", " x12" or ",,12". */
 const TRAILING_EXTENSION = /(?:[;,]|(?:extension|ext|x)[\s.:]*\d+$).*/i;
 const SEPARATORS = /[\s()[\]./·•\p{Pd}\u2212]/gu;
@@ -37,6 +39,7 @@ export function normalizeDialText(text: string): string {
     .trim()
     .replace(LEADING_LABEL, "")
     .replace(TRAILING_LABEL, "")
+    .replace(COMMA_GROUPED_NUMBER, (number) => number.replaceAll(",", ""))
     .replace(TRAILING_EXTENSION, "")
     .replace(/^(\+[\d\s]+)\(0\)/, "$1")
     .replace(SEPARATORS, "")

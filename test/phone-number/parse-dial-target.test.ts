@@ -20,6 +20,9 @@ describe("parseDialTarget", () => {
     "٢٠٢٥٥٥٠١٤٣",
     "202-555-0143 x12",
     "tel:+12025550143;ext=12",
+    "202,555,0143",
+    "2,025,550,143",
+    "2025550143,,12",
   ])("reads %j as a US number", (text) => {
     expect(parseDialTarget(text, "US")).toEqual({ kind: "external", number: "+12025550143" });
   });
