@@ -45,8 +45,9 @@ async def _end_missing_channels(
         if party.ended_at or channel_id is None or channel_id in channel_ids:
             continue
         peer = await transaction.get_party(party.peer_id)
-        # Only a hang-up, and no restart of the phone server, leaves the peer's channel alive.
-        has_hung_up = peer is not None and peer.channel_id in channel_ids
+        # A restart of the phone server ends the peer's channel too. A caller who is still waiting
+        # has no peer to tell by, and has most likely given up.
+        has_hung_up = peer is None or peer.channel_id in channel_ids
         cause = HangUpCause.NORMAL if has_hung_up else HangUpCause.FAILED
         await handle_channel_end(transaction, party, channel_id, cause)
 

@@ -81,6 +81,18 @@ async def test_hang_up_during_the_restart_ends_the_call_normally(harness, stop_s
     assert await alice.list_results() == [("in", "answered", "+12025550143")]
 
 
+async def test_desk_phone_that_gave_up_during_the_restart_has_no_failed_call(
+    harness, stop_server, alice, bob
+):
+    await harness.update_user(bob, desk_phone="desk102")
+    channel = await harness.receive_external_call("101", "desk102", endpoint_name="desk102")
+
+    async with stop_server():
+        harness.phone_server.end_channel(channel)
+
+    assert await bob.list_results() == [("out", "missed", "101")]
+
+
 async def test_answer_during_the_restart_connects_the_call(harness, stop_server, alice):
     call = await alice.start_call("+12025550150")
 
