@@ -11,6 +11,8 @@ from deskline.administration.numbering_plan import (
     load_number_owners,
     replace_number_references,
 )
+from deskline.calls.errors import PhoneServerDownError, UnknownNumberError
+from deskline.calls.routing.short_numbers import check_target_exists
 from deskline.company.models import Company
 from deskline.company.service import lock_company
 from deskline.context import AppContext
@@ -34,6 +36,8 @@ MESSAGE_BY_TARGET_ERROR: dict[type[ApiError], str] = {
     EmergencyNumberError: "Calls cannot overflow to an emergency number.",
     PremiumNumberError: "Calls cannot overflow to a premium-rate number.",
     CountryNotAllowedError: "This number is outside the countries that the company allows.",
+    UnknownNumberError: "No extension, queue or dialplan entry has this number.",
+    PhoneServerDownError: "The phone server is unreachable, so this number cannot be checked.",
 }
 
 
@@ -60,7 +64,7 @@ async def save_queue(
     owners = await load_number_owners(session, excluded_id=queue.id)
     if message := find_number_conflict(form.number, company, owners):
         raise FieldError({"number": message})
-    queue.overflow_target = _parse_overflow_target(form, company)
+    queue.overflow_target = await _parse_overflow_target(context, session, form, company)
     if queue in session:
         await replace_number_references(context, session, queue.number, form.number)
     queue.name = form.name
@@ -82,14 +86,18 @@ async def remove_queue(context: AppContext, session: DatabaseSession, queue: Que
     session.run_after_commit(context.calls.notify_queues_changed)
 
 
-def _parse_overflow_target(form: QueueForm, company: Company) -> str | None:
+async def _parse_overflow_target(
+    context: AppContext, session: DatabaseSession, form: QueueForm, company: Company
+) -> str | None:
     if not form.overflow_target:
         return None
     try:
-        number = parse_dial_target(form.overflow_target, company).number
+        target = parse_dial_target(form.overflow_target, company)
+        if target.number != form.number:
+            await check_target_exists(context, session, company, target)
     except ApiError as error:
         raise FieldError({"overflow_target": MESSAGE_BY_TARGET_ERROR[type(error)]}) from None
-    if number == form.number or company.is_park_slot(number):
+    if target.number == form.number or company.is_park_slot(target.number):
         message = "Calls cannot overflow to the same queue or to a park slot."
         raise FieldError({"overflow_target": message})
-    return number
+    return target.number

@@ -103,6 +103,7 @@ async def test_deleting_queue_clears_routes_to_it(factory, console):
         ("number", "110", "110 already belongs to Ana"),
         ("max_wait_sec", 0, "5 to 3600 seconds"),
         ("overflow_target", "600", "same queue"),
+        ("overflow_target", "555", "No extension, queue or dialplan entry"),
         ("overflow_target", "911", "emergency number"),
         ("overflow_target", "+44 20 7946 0018", "outside the countries"),
     ],
@@ -111,3 +112,17 @@ async def test_invalid_queue_gets_field_error(console, field, value, expected_me
     response = await console.submit_form("queues/create", QUEUE | {field: value})
 
     assert expected_message in get_field_errors(response)[field]
+
+
+async def test_queue_can_overflow_to_an_extension(factory, console):
+    await console.submit_form("queues/create", QUEUE | {"overflow_target": "110"})
+
+    assert [queue.overflow_target for queue in await factory.load_rows(Queue)] == ["110"]
+
+
+async def test_queue_cannot_overflow_to_a_premium_rate_short_number(factory, console):
+    await factory.update_company(region_code="FR")
+
+    response = await console.submit_form("queues/create", QUEUE | {"overflow_target": "118218"})
+
+    assert "premium-rate" in get_field_errors(response)["overflow_target"]
