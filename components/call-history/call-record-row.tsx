@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useRemoteParty } from "@/hooks/use-remote-party";
 import { useStartCall } from "@/hooks/use-start-call";
 import { getOutcomeLabel, isMissedCall, type CallRecord } from "@/lib/call-history/call-record";
+import { PRESENCE_LABELS } from "@/lib/directory/presence";
 import { getRemoteIdentity } from "@/lib/directory/remote-party";
 import { formatTime } from "@/lib/format/date-time";
 import { formatDurationInWords } from "@/lib/format/duration";
@@ -26,11 +27,12 @@ export const CallRecordRow = memo(function CallRecordRow({ record }: { record: C
   const outcome = getOutcomeLabel(record);
   const time = formatTime(record.startedAt);
   const duration = record.result === "answered" ? formatDurationInWords(record.durationSec) : null;
+  const presence = party.presence ? PRESENCE_LABELS[party.presence] : null;
   const openDetails = () => navigation.navigate("CallDetails", { record });
 
   return (
     <ListRow
-      aria-label={joinParts([party.title, outcome, duration, time], ", ")}
+      aria-label={joinParts([party.title, outcome, duration, time, presence], ", ")}
       accessibilityHint={number ? "Calls back" : "Opens the details"}
       title={party.title}
       titleColor={isMissedCall(record) ? "danger" : "foreground"}

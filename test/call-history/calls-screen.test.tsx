@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
 import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
+import { createColleague } from "@/dev/fake-backend/directory-routes";
 import { createMe } from "@/dev/fake-backend/factories";
 import { FakeApiError } from "@/dev/fake-backend/router";
 
@@ -45,6 +46,22 @@ describe("Calls", () => {
 
     await screen.findByText("Dana Reyes");
     expect(screen.queryByText("No answer")).not.toBeOnTheScreen();
+  });
+
+  it("follows the presence of a colleague who called", async () => {
+    const leo = createColleague({ presence: "available" });
+    const record = createCallRecord({ remoteUserId: leo.id, remoteNumber: leo.extension });
+    const { socket } = await renderCalls([record], ({ backend }) => {
+      backend.directory.colleagues = [leo];
+    });
+    await screen.findByLabelText(/^Leo Martins, .*, Available$/);
+
+    socket.emit({
+      type: "presence.changed",
+      changes: [{ userId: leo.id, presence: "busy", statusNote: null }],
+    });
+
+    expect(await screen.findByLabelText(/^Leo Martins, .*, Busy$/)).toBeOnTheScreen();
   });
 
   it("calls back on a tap", async () => {

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { createColleague } from "@/dev/fake-backend/directory-routes";
 import { FakeApiError } from "@/dev/fake-backend/router";
 import { mountApp } from "@/test/support/render-app";
-import { restartTestApp } from "@/test/support/test-app";
+import { createTestApp, restartTestApp } from "@/test/support/test-app";
 
 import { pressButton } from "../support/user-actions";
 import { createAppWithConversation, getSendEvents, getSentBodies, PDF_FILE } from "./support";
@@ -34,6 +35,23 @@ describe("the conversation screen", () => {
     await waitFor(() =>
       expect(backend.router.getRequests("post", route)).toMatchObject([{ body: { sequence: 3 } }]),
     );
+  });
+
+  it("follows the colleague's presence and status note", async () => {
+    const leo = createColleague({ presence: "available" });
+    const app = await createTestApp({
+      arrange: ({ backend }) => (backend.directory.colleagues = [leo]),
+    });
+    const memberIds = [app.backend.auth.me.account.id, leo.id];
+    await showConversation(app, app.backend.messages.addConversation({ memberIds }).id);
+    await screen.findByText("Available");
+
+    app.socket.emit({
+      type: "presence.changed",
+      changes: [{ userId: leo.id, presence: "busy", statusNote: "Back at 3" }],
+    });
+
+    expect(await screen.findByText("Busy · Back at 3")).toBeOnTheScreen();
   });
 
   it("leaves a message unread while the app is in the background", async () => {
