@@ -1,6 +1,6 @@
 import { useCallCommand } from "@/hooks/use-call-command";
 import { useServices } from "@/hooks/use-services";
-import { type ActiveCall, isInConversation } from "@/lib/calls/active-call";
+import { type ActiveCall, isInConversation, isTransferable } from "@/lib/calls/active-call";
 
 import { CallButton, type CallButtonProps } from "./call-button";
 
@@ -58,7 +58,7 @@ export function ParkButton({ call }: CommandButtonProps) {
       icon="park"
       label="Park"
       isPending={command.isPending}
-      disabled={!isInConversation(call)}
+      disabled={!isTransferable(call)}
       onPress={() => command.runCommand()}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useMe } from "@/hooks/use-me";
-import { type ActiveCall, isInConversation } from "@/lib/calls/active-call";
+import { type ActiveCall, isTransferable } from "@/lib/calls/active-call";
 
 import { AudioRouteButton } from "./audio-route-button";
 import { CallButton, useCallButtonSize } from "./call-button";
@@ -66,7 +66,7 @@ export function ControlGrid(props: ControlGridProps) {
             <CallButton
               icon="transfer"
               label="Transfer"
-              disabled={!isInConversation(call)}
+              disabled={!isTransferable(call)}
               onPress={onOpenTransfer}
             />
             <ParkButton call={call} />

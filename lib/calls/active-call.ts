@@ -37,6 +37,7 @@ export function createActiveCall(
     startedAt: new Date().toISOString(),
     connectedAt: null,
     isHeldByRemote: false,
+    isParked: false,
     isWaitingInQueue: false,
     hasReachedVoicemail: false,
     isRecording: false,
@@ -88,8 +89,13 @@ export function findForegroundCall(calls: readonly ActiveCall[]): ActiveCall | u
   return newestFirst.find((call) => !call.isHeld) ?? newestFirst[0];
 }
 
-/** Whether a person has answered, which transfer, park and hold require. */
+/** Whether a person has answered, which hold and recording require. */
 export function isInConversation(call: ServerCall): boolean {
   const isEstablished = call.state === "connected" || call.state === "held";
   return isEstablished && call.connectedAt !== null && !call.isWaitingInQueue;
+}
+
+/** Whether `call` has another party to transfer or park. A parked call has none. */
+export function isTransferable(call: ServerCall): boolean {
+  return isInConversation(call) && !call.isParked;
 }

@@ -60,6 +60,14 @@ describe("the call screen", () => {
     expect(await findButton("Record")).toBeDisabled();
   });
 
+  it.each(["Transfer", "Park"])("disables %s while the call is parked", async (name) => {
+    const { backend, callId } = await renderActiveCall();
+
+    act(() => void backend.calls.updateCall(callId, { isHeldByRemote: true, isParked: true }));
+
+    expect(await findButton(name)).toBeDisabled();
+  });
+
   it("says that the call is reconnecting", async () => {
     const { adapters } = await renderActiveCall();
     adapters.webRtc.canConnect = false;

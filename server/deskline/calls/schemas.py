@@ -39,6 +39,7 @@ class Call(ApiModel):
     started_at: datetime
     connected_at: datetime | None
     is_held_by_remote: bool = Field(description="The other party holds, parked or transfers it.")
+    is_parked: bool = Field(description="The other party has parked it.")
     is_waiting_in_queue: bool
     has_reached_voicemail: bool
     is_recording: bool

@@ -24,6 +24,7 @@ def describe_call(party: Party) -> Call:
         is_held_by_remote=party.is_held_by_peer
         or party.state is PartyState.PARKED
         or is_being_transferred,
+        is_parked=party.state is PartyState.PARKED,
         is_waiting_in_queue=party.state is PartyState.QUEUED,
         has_reached_voicemail=party.state in VOICEMAIL_STATES,
         is_recording=party.is_recording,

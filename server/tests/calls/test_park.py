@@ -53,6 +53,10 @@ async def test_dialing_the_slot_picks_the_call_up(harness, parked_call, carol):
     assert await list_slots(carol) == []
 
 
+async def test_parked_party_is_told_that_it_is_parked(parked_call):
+    assert await parked_call.get_fields("isParked")
+
+
 async def test_pickup_is_recorded_as_a_call_with_the_parked_party(parked_call, carol):
     await (await carol.start_call("701")).hang_up()
 
