@@ -75,6 +75,18 @@ describe("hold", () => {
     expect(getCalls(app)).toMatchObject([{ state: "connected", isHeld: false }]);
   });
 
+  it("by a cellular call is sent again when the connection returns", async () => {
+    const app = await createAppInCall();
+    app.setOnline(false);
+    app.adapters.systemCallUi.emit({ type: "hold", callId: app.callId, isHeld: true });
+    await advanceTime();
+
+    app.setOnline(true);
+    await advanceTime();
+
+    expect(app.backend.calls.getCall(app.callId).state).toBe("held");
+  });
+
   it("returns to the system's screen when its resume fails", async () => {
     const app = await createAppInCall();
     await app.services.calls.holdCall(app.callId);
