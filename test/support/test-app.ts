@@ -1,3 +1,5 @@
+import { act } from "@testing-library/react-native";
+
 import { createFakeBackend, type FakeBackend } from "@/dev/fake-backend/fake-backend";
 import { createNetworkError } from "@/dev/fake-backend/router";
 import { createServices, type Services } from "@/lib/services";
@@ -26,9 +28,12 @@ export interface TestAppOptions {
 
 const startedApps: TestApp[] = [];
 
-// The socket's heartbeat and the cache's eviction timers would keep jest from exiting.
+// The calls' timers, the socket's heartbeat and the cache's eviction would keep jest from exiting.
 afterEach(() => {
   for (const { services } of startedApps.splice(0)) {
+    for (const { id } of services.calls.store.getState().calls) {
+      act(() => void services.calls.hangUpCall(id));
+    }
     services.realtime.stop();
     services.queryClient.clear();
   }
