@@ -46,7 +46,6 @@ const config: ExpoConfig = {
     // Libraries and the project template request these, and the app uses none of them.
     blockedPermissions: [
       "android.permission.WRITE_CONTACTS",
-      "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },

@@ -7,6 +7,7 @@ import { Linking } from "react-native";
 
 import type { PermissionName, Permissions, PermissionStatus } from "@/lib/adapters/permissions";
 
+import { overlayPermission } from "./calls/overlay-permission";
 import { phoneAccount } from "./calls/phone-account";
 
 type GetResponse = () => Promise<PermissionResponse>;
@@ -36,6 +37,7 @@ const PERMISSIONS_BY_NAME: Record<PermissionName, ReturnType<typeof createExpoPe
   ),
   contacts: createExpoPermission(Contacts.getPermissionsAsync, Contacts.requestPermissionsAsync),
   phoneAccount,
+  overlay: overlayPermission,
 };
 
 export const permissions: Permissions = {

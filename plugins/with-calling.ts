@@ -24,6 +24,8 @@ const ANDROID_PERMISSIONS = [
   "FOREGROUND_SERVICE_PHONE_CALL",
   "FOREGROUND_SERVICE_MICROPHONE",
   "FOREGROUND_SERVICE_CAMERA",
+  // Once the user grants it, Answer can open the app from the background.
+  "SYSTEM_ALERT_WINDOW",
 ].map((name) => `android.permission.${name}`);
 
 const withIosBackgroundModes: ConfigPlugin = (config) =>

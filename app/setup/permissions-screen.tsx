@@ -58,6 +58,15 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
             icon="contacts"
             color="dnd"
           />
+          {Platform.OS === "android" && (
+            <PermissionRow
+              name="overlay"
+              title="Open Deskline when you answer"
+              reason="Let it display over other apps."
+              icon="earpiece"
+              color="teal"
+            />
+          )}
         </CardGroup>
       </ScrollView>
       <View className="px-gutter pb-gutter pt-2">

@@ -1,11 +1,15 @@
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 
 import { PermissionBanners } from "@/components/permissions/permission-banners";
 import { AccountCard } from "@/components/settings/account-card";
 import { AudioQualityRow } from "@/components/settings/audio-quality-row";
 import { DefaultCallerIdRow } from "@/components/settings/default-caller-id-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
-import { RingtoneRow, SystemRecentsRow } from "@/components/settings/system-call-rows";
+import {
+  OpenOnAnswerRow,
+  RingtoneRow,
+  SystemRecentsRow,
+} from "@/components/settings/system-call-rows";
 import { OfflineBanner } from "@/components/ui/banner";
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
@@ -42,6 +46,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
             <DefaultCallerIdRow />
             <RingtoneRow />
             <SystemRecentsRow />
+            {Platform.OS === "android" && <OpenOnAnswerRow />}
             <AudioQualityRow />
           </CardGroup>
           <CardGroup title="Account">

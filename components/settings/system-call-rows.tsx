@@ -53,3 +53,18 @@ export function SystemRecentsRow() {
     />
   );
 }
+
+/** Android only. */
+export function OpenOnAnswerRow() {
+  const { status, openSettings } = usePermission("overlay");
+  return (
+    <CardRow
+      icon="earpiece"
+      iconColor="success"
+      title="Open Deskline when you answer"
+      subtitle={status === "granted" ? "On" : "Off. Let it display over other apps."}
+      accessory="externalLink"
+      onPress={openSettings}
+    />
+  );
+}

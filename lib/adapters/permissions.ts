@@ -1,10 +1,14 @@
-/** `phoneAccount` is Android's calling account. It is always granted on iOS. */
+/**
+ * `phoneAccount` is Android's calling account, and `overlay` its "Display over other apps". Both are
+ * always granted on iOS.
+ */
 export const PERMISSION_NAMES = [
   "microphone",
   "camera",
   "notifications",
   "contacts",
   "phoneAccount",
+  "overlay",
 ] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];

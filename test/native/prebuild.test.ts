@@ -127,6 +127,7 @@ describe("the Android app", () => {
     "MANAGE_OWN_CALLS",
     "CALL_PHONE",
     "RECORD_AUDIO",
+    "SYSTEM_ALERT_WINDOW",
     "WAKE_LOCK",
   ])("requests %s", (name) => {
     expect(findPermission(name).$).toEqual({ "android:name": `android.permission.${name}` });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 
-import { RingtoneRow } from "@/components/settings/system-call-rows";
+import { OpenOnAnswerRow, RingtoneRow } from "@/components/settings/system-call-rows";
 import { FakeApiError } from "@/dev/fake-backend/router";
 
 import { renderScreen } from "../support/render";
@@ -106,6 +106,16 @@ describe("Settings on Android", () => {
     await pressButton(/Ringtone/);
 
     expect(Linking.sendIntent).toHaveBeenCalledWith("android.settings.SOUND_SETTINGS");
+  });
+
+  it("opens the system's overlay setting while opening on answer is off", async () => {
+    const { adapters } = await renderScreen(<OpenOnAnswerRow />, {
+      arrange: (phone) => (phone.adapters.permissions.statuses.overlay = "undetermined"),
+    });
+
+    await pressButton(/^Off\./);
+
+    expect(adapters.permissions.openedSettings).toEqual(["overlay"]);
   });
 });
 

@@ -10,6 +10,8 @@ export const DesklineNative = {
   setVoipPushEnabled: jest.fn(),
   setCallPreferences: jest.fn(),
   startCallService: jest.fn(),
+  canDrawOverlays: jest.fn(),
+  openOverlaySettings: jest.fn(),
   sendWatchMessage: jest.fn(),
 };
 
