@@ -21,7 +21,10 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+/** A native app sends no CORS preflight, which would add a round trip to a timed request. */
+export const NO_PREFLIGHT_ARG = "--disable-web-security";
+
+export function getLaunchOptions(...extraArgs: string[]): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -32,6 +35,7 @@ export function getLaunchOptions(): LaunchOptions {
       "--webrtc-ip-handling-policy=default_public_interface_only",
       "--disable-features=WebRtcHideLocalIpsWithMdns",
       "--disable-quic",
+      ...extraArgs,
     ],
   };
 }
