@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, suppress
 from pathlib import Path
@@ -243,8 +244,7 @@ class AsteriskPhoneServer:
             )
 
     async def _stop_tones(self, channel_id: str) -> None:
-        await self.stop_ringback(channel_id)
-        await self.stop_hold_music(channel_id)
+        await asyncio.gather(self.stop_ringback(channel_id), self.stop_hold_music(channel_id))
 
     async def _create_channel(self, channel_id: str, endpoint: str, caller_id: CallerId) -> None:
         arguments.check_resource_id(channel_id)
