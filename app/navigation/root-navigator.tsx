@@ -3,6 +3,7 @@ import type { NativeStackNavigationOptions } from "@react-navigation/native-stac
 import { StatusBar } from "expo-status-bar";
 import { View } from "react-native";
 
+import { useIsAnsweringAtLaunch } from "@/hooks/use-is-answering-at-launch";
 import { useNeedsPermissionStep } from "@/hooks/use-needs-permission-step";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
@@ -26,12 +27,14 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export function RootNavigator() {
   const { ref: navigationRef, openPendingRoute } = useServices().navigation;
   const status = useSession((session) => session.status);
+  const isAnsweringAtLaunch = useIsAnsweringAtLaunch();
   const needsPermissionStep = useNeedsPermissionStep();
   const theme = useNavigationTheme();
   useOpenedLinks();
   useCallToasts();
 
-  if (status === "restoring") return <View className="flex-1 bg-background" />;
+  if (status === "restoring" || isAnsweringAtLaunch)
+    return <View className="flex-1 bg-background" />;
 
   return (
     <NavigationContainer
