@@ -6,12 +6,13 @@ import { FakeApiError, type FakeRouter } from "./router";
 
 type Call = Schemas["Call"];
 
-const SDP_ANSWER = "v=0";
+const SDP_ANSWER = "v=0\r\na=sendrecv";
 const PARK_SLOT = 701;
 
 /** Serves one user's calls. A test plays the other party through `ringUser` and `updateCall`. */
 export function addCallRoutes(router: FakeRouter, auth: FakeAuth) {
   const callsById = new Map<string, Call>();
+  let preparedLegCount = 0;
   const getDeviceSessionId = () => [...auth.deviceSessionIds].at(-1) ?? null;
   const listActiveCalls = () => [...callsById.values()].filter(({ state }) => state !== "ended");
 
@@ -25,6 +26,10 @@ export function addCallRoutes(router: FakeRouter, auth: FakeAuth) {
     const call = callsById.get(callId);
     if (!call) throw new FakeApiError(404, "call_not_found");
     return call;
+  }
+
+  function requireRinging(callId: string) {
+    if (getCall(callId).state !== "ringing") throw new FakeApiError(409, "invalid_call_state");
   }
 
   function updateCall(callId: string, changes: Partial<Call>): Call {
@@ -76,6 +81,14 @@ export function addCallRoutes(router: FakeRouter, auth: FakeAuth) {
     const owner = getCall(path.call_id).deviceSessionId;
     if (owner && owner !== deviceSessionId) throw new FakeApiError(409, "call_answered_elsewhere");
     return { call: connectCall(path.call_id, { deviceSessionId }), sdpAnswer: SDP_ANSWER };
+  });
+  router.handle("post", "/calls/{call_id}/prepared-leg", ({ path }) => {
+    requireRinging(path.call_id);
+    return { legId: `leg-${++preparedLegCount}`, sdpAnswer: SDP_ANSWER };
+  });
+  router.handle("post", "/calls/{call_id}/prepared-leg/answer", ({ path }) => {
+    requireRinging(path.call_id);
+    return connectCall(path.call_id, { deviceSessionId: getDeviceSessionId() });
   });
   router.handle("post", "/calls/{call_id}/media", ({ path }) => ({
     call: updateCall(path.call_id, { needsNewLeg: false }),

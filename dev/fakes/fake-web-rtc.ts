@@ -14,6 +14,9 @@ export class FakePeerConnection implements PeerConnection {
   connectionState = "new";
   statsReports: Record<string, unknown>[] = [];
   readonly sentTracks: { audio?: MediaTrack | null; video?: MediaTrack | null } = {};
+  localDescription: SessionDescription | null = null;
+  remoteDescription: SessionDescription | null = null;
+  private readonly transceivers = new Map<string, Transceiver>();
   private readonly stateListeners = createListeners();
 
   constructor(
@@ -30,20 +33,30 @@ export class FakePeerConnection implements PeerConnection {
     const replaceTrack = async (track: MediaTrack | null) => {
       this.sentTracks[kind] = track;
     };
-    return {
+    const transceiver = {
+      direction: "sendrecv",
       sender: { replaceTrack },
       receiver: { track: { id: `remote-${kind}`, enabled: true } },
     };
+    this.transceivers.set(kind, transceiver);
+    return transceiver;
   }
 
   async createOffer() {
-    const mediaLines = Object.keys(this.sentTracks).map((kind) => `m=${kind}`);
+    const mediaLines = [...this.transceivers].flatMap(([kind, { direction }]) => [
+      `m=${kind}`,
+      `a=${direction}`,
+    ]);
     return { sdp: ["v=0", ...mediaLines].join("\r\n") };
   }
 
-  async setLocalDescription(_description: SessionDescription) {}
+  async setLocalDescription(description: SessionDescription) {
+    this.localDescription = description;
+  }
 
-  async setRemoteDescription(_description: SessionDescription) {
+  async setRemoteDescription(description: SessionDescription) {
+    if (this.connectionState === "closed") throw new Error("the peer connection is closed");
+    this.remoteDescription = description;
     this.setConnectionState(this.canConnect() ? "connected" : "connecting");
   }
 

@@ -8,7 +8,11 @@ export interface MediaTrack {
   enabled: boolean;
 }
 
+export type MediaDirection = "sendrecv" | "inactive";
+
 export interface Transceiver {
+  /** Takes effect with the next offer and answer. */
+  direction: string | null;
   readonly sender: { replaceTrack(track: MediaTrack | null): Promise<void> };
   readonly receiver: { readonly track: MediaTrack | null };
 }
@@ -44,7 +48,7 @@ export interface VideoViewProps {
 }
 
 export interface WebRtcAdapter {
-  /** Must not start an audio device: the app prepares an offer while a call is still ringing. */
+  /** Must not start an audio device: the app connects a leg while a call is still ringing. */
   createPeerConnection(iceServers: IceServer[]): PeerConnection;
   captureMicrophone(): Promise<MediaTrack>;
   captureCamera(facing: CameraFacing): Promise<MediaTrack>;

@@ -134,8 +134,14 @@ export function createCallSetup(dependencies: CallSetupDependencies): CallSetup 
     void session.waitUntilRestored().then(() => setTimeout(openCallScreen));
     try {
       await Promise.all([session.waitUntilRestored(), requirePermission(core, "microphone")]);
+      const path = { call_id: callId };
+      const isAnswered = await getMediaSession(callId)?.activatePreparedLeg((legId) =>
+        api.post("/calls/{call_id}/prepared-leg/answer", { path, body: { legId } }),
+      );
+      if (isAnswered) return;
+      // This also repairs a prepared answer whose response was lost, or says why it was refused.
       await connectMedia(callId, (sdpOffer) =>
-        api.post("/calls/{call_id}/answer", { path: { call_id: callId }, body: { sdpOffer } }),
+        api.post("/calls/{call_id}/answer", { path, body: { sdpOffer } }),
       );
     } catch (error) {
       handleAnswerFailure(callId, error);

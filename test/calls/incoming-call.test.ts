@@ -25,7 +25,7 @@ describe("a ringing call", () => {
     expect(app.adapters.systemCallUi.calls).toMatchObject([{ state: "ringing", displayName }]);
   });
 
-  it("has its offer ready but captures nothing", async () => {
+  it("has a leg ready but captures nothing", async () => {
     const app = await createIdleApp();
 
     app.backend.calls.ringUser();

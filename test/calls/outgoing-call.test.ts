@@ -26,7 +26,9 @@ describe("starting a call", () => {
 
     await startCall(app);
 
-    expect(getStartRequests(app)).toMatchObject([{ body: { sdpOffer: "v=0\r\nm=audio" } }]);
+    expect(getStartRequests(app)).toMatchObject([
+      { body: { sdpOffer: "v=0\r\nm=audio\r\na=sendrecv" } },
+    ]);
   });
 
   it("sends the microphone's audio", async () => {

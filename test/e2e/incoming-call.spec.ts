@@ -27,6 +27,43 @@ test("a push starts the closed app, which answers the call @acceptance-03 @aster
   await expect(callee.getButton(new RegExp(`^${caller.user.name}, Incoming`))).toBeVisible();
 });
 
+test("a ringing phone connects its leg but exchanges no audio until Answer @asterisk", async ({
+  openPhone,
+}) => {
+  const [caller, callee] = await Promise.all([openPhone(), openPhone()]);
+  const readLegs = () =>
+    callee.page.evaluate(() =>
+      Promise.all(
+        window.mediaProbe.peerConnections.map(async (connection) => {
+          let sentPacketCount = 0;
+          let decodedSampleCount = 0;
+          (await connection.getStats()).forEach((report) => {
+            if (report.type === "inbound-rtp") decodedSampleCount += report.totalSamplesReceived;
+            if (report.type === "outbound-rtp") sentPacketCount += report.packetsSent;
+          });
+          const direction = connection.getTransceivers()[0]?.currentDirection;
+          return {
+            state: connection.connectionState,
+            direction,
+            sentPacketCount,
+            decodedSampleCount,
+          };
+        }),
+      ),
+    );
+
+  await caller.dialNumber(callee.user.extension);
+  await expect.poll(readLegs).toMatchObject([{ state: "connected" }]);
+  await callee.expectNoTone(caller);
+  expect(await readLegs()).toEqual([
+    { state: "connected", direction: "inactive", sentPacketCount: 0, decodedSampleCount: 0 },
+  ]);
+  await callee.tapButton("Answer");
+
+  await caller.expectTwoWayAudio(callee);
+  expect(await readLegs()).toMatchObject([{ state: "connected", direction: "sendrecv" }]);
+});
+
 test("a second call holds the first, and the two can be swapped", async ({ openPhone }) => {
   const [user, firstCaller, secondCaller] = await Promise.all([
     openPhone(),

@@ -1,18 +1,24 @@
 import type { MediaTrack } from "@/lib/adapters/web-rtc";
 import type { Schemas } from "@/lib/api/types";
 
-import { type ActiveCall, hasVideoMedia, type ServerCall } from "../active-call";
+import { type ActiveCall, hasVideoMedia, isInProgress, type ServerCall } from "../active-call";
 import {
   ATTEMPT_TIMEOUT_MS,
   createConnectionWatchdog,
   RETRY_DELAY_MS,
 } from "./connection-watchdog";
 import type { MediaLeg, SentTracks } from "./media-leg";
+import { type PreparedLeg, prepareLeg, type SendPreparedOffer } from "./prepared-leg";
 
 export type SendOffer = (
   sdpOffer: string,
   signal: AbortSignal,
 ) => Promise<Schemas["CallWithMedia"]>;
+
+/** Returns no `sdpAnswer` for a leg that already has one. */
+type SendLegRequest = (
+  ...parameters: Parameters<SendOffer>
+) => Promise<{ call: ServerCall; sdpAnswer?: string }>;
 
 export type ConnectionStatus = "connecting" | "connected" | "reconnecting";
 
@@ -22,8 +28,10 @@ export interface MediaConnectionState {
 }
 
 export interface MediaConnection {
-  /** Creates the first offer while the call rings, so that answering need not wait for it. */
-  prepareOffer(): void;
+  /** Connects a leg without audio while the call rings, so that answering need not wait for it. */
+  prepareLeg(): void;
+  /** Answers on the prepared leg. Resolves to false if that is not connected, or if it fails. */
+  activatePreparedLeg(sendAnswer: (legId: string) => Promise<ServerCall>): Promise<boolean>;
   /** Negotiates the first leg through `sendOffer`, which starts or answers the call. */
   connect(sendOffer: SendOffer): Promise<void>;
   /** Replaces or closes legs as the server's latest view of the call requires. */
@@ -37,6 +45,7 @@ export interface MediaConnection {
 interface MediaConnectionOptions {
   createLeg(hasVideo: boolean, onConnectionStateChange: () => void): MediaLeg;
   getCall(): ActiveCall | undefined;
+  sendPreparedOffer: SendPreparedOffer;
   sendReplacementOffer: SendOffer;
   onServerCall(serverCall: ServerCall): void;
   onStateChange(changes: Partial<MediaConnectionState>): void;
@@ -49,7 +58,7 @@ export function createMediaConnection(options: MediaConnectionOptions): MediaCon
   const watchdog = createConnectionWatchdog({ onRetry: replaceLeg, onDeadline: handleDeadline });
   /** The open legs. A replaced leg plays on until the server has switched to its successor. */
   const legs = new Set<MediaLeg>();
-  let preparedLeg: MediaLeg | undefined;
+  let preparedLeg: PreparedLeg | undefined;
   let currentLeg: MediaLeg | undefined;
   let pendingRequest: AbortController | undefined;
   let tracks: SentTracks = { microphone: null, camera: null };
@@ -87,13 +96,13 @@ export function createMediaConnection(options: MediaConnectionOptions): MediaCon
   }
 
   /** Cancels the negotiation in flight, if any, in favor of this one. */
-  async function negotiateLeg(leg: MediaLeg, sendOffer: SendOffer) {
+  async function negotiateLeg(leg: MediaLeg, sendRequest: SendLegRequest) {
     pendingRequest?.abort();
     const request = new AbortController();
     pendingRequest = request;
     try {
-      const { call, sdpAnswer } = await sendOffer(await leg.sdpOffer, request.signal);
-      const answerApplication = legs.has(leg) ? leg.applyAnswer(sdpAnswer) : undefined;
+      const { call, sdpAnswer } = await sendRequest(await leg.sdpOffer, request.signal);
+      const answerApplication = sdpAnswer && legs.has(leg) ? leg.applyAnswer(sdpAnswer) : undefined;
       options.onServerCall(call);
       await answerApplication;
     } catch (error) {
@@ -128,22 +137,48 @@ export function createMediaConnection(options: MediaConnectionOptions): MediaCon
     for (const leg of legs) if (leg !== currentLeg) closeLeg(leg);
   }
 
-  function prepareOffer() {
-    preparedLeg = openLeg(false);
+  function discardPreparedLeg() {
+    if (preparedLeg) closeLeg(preparedLeg.leg);
+    preparedLeg = undefined;
+  }
+
+  function replacePreparedLeg() {
+    discardPreparedLeg();
+    const leg = openLeg(false);
+    preparedLeg = prepareLeg(leg, options.sendPreparedOffer, () => {
+      const call = getCall();
+      return call !== undefined && !isInProgress(call) && legs.has(leg);
+    });
   }
 
   return {
-    prepareOffer,
+    prepareLeg: replacePreparedLeg,
     followCall,
+    async activatePreparedLeg(sendAnswer) {
+      const { leg, response } = preparedLeg ?? {};
+      if (!response || leg?.getConnectionState() !== "connected") return false;
+      preparedLeg = undefined;
+      const sendRequest = async () => {
+        const [call] = await Promise.all([
+          sendAnswer(response.legId),
+          leg.setAudioDirection("sendrecv", response.sdpAnswer),
+        ]);
+        return { call };
+      };
+      return negotiateLeg(leg, sendRequest).then(
+        () => true,
+        () => false,
+      );
+    },
     connect(sendOffer) {
-      const leg = preparedLeg ?? openLeg(false);
+      if (preparedLeg?.isOfferSent) discardPreparedLeg();
+      const leg = preparedLeg?.leg ?? openLeg(false);
       preparedLeg = undefined;
       return negotiateLeg(leg, sendOffer);
     },
     handleNetworkChange() {
       if (preparedLeg) {
-        closeLeg(preparedLeg);
-        prepareOffer();
+        replacePreparedLeg();
       } else if (currentLeg) {
         onStateChange({ status: "reconnecting" });
         replaceLeg();

@@ -1,16 +1,21 @@
-import type { IceServer, MediaTrack, WebRtcAdapter } from "@/lib/adapters/web-rtc";
+import type { IceServer, MediaDirection, MediaTrack, WebRtcAdapter } from "@/lib/adapters/web-rtc";
 
 export interface SentTracks {
   microphone: MediaTrack | null;
   camera: MediaTrack | null;
 }
 
-/** One peer connection to the phone server. It is negotiated once, and replaced as a whole. */
+/** One peer connection to the phone server. The server sees one offer, and replaces it as a whole. */
 export interface MediaLeg {
   readonly sdpOffer: Promise<string>;
   readonly remoteVideoTrack: MediaTrack | null;
   getConnectionState(): string;
   applyAnswer(sdpAnswer: string): Promise<void>;
+  /**
+   * Runs an offer and answer on this device alone, with `direction` in both. The server's
+   * `sdpAnswer` is reused, so ICE and DTLS start once and then stay connected.
+   */
+  setAudioDirection(direction: MediaDirection, sdpAnswer: string): Promise<void>;
   sendTracks(tracks: SentTracks): void;
   readStats(): Promise<Record<string, unknown>[]>;
   close(): void;
@@ -48,6 +53,17 @@ export function createMediaLeg(webRtc: WebRtcAdapter, options: MediaLegOptions):
     async applyAnswer(sdp) {
       await offerApplication;
       await connection.setRemoteDescription({ type: "answer", sdp });
+    },
+    async setAudioDirection(direction, sdpAnswer) {
+      await offerApplication;
+      // libwebrtc starts playout by the local direction alone, whatever the answer says.
+      audio.direction = direction;
+      const { sdp = "" } = await connection.createOffer();
+      await connection.setLocalDescription({ type: "offer", sdp });
+      await connection.setRemoteDescription({
+        type: "answer",
+        sdp: sdpAnswer.replace("a=sendrecv", `a=${direction}`),
+      });
     },
     sendTracks({ microphone, camera }) {
       audio.sender.replaceTrack(microphone).catch(ignoreClosedConnection);

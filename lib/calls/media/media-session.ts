@@ -68,6 +68,11 @@ export function createMediaSession(
         onConnectionStateChange,
       }),
     getCall,
+    sendPreparedOffer: (sdpOffer) =>
+      core.api.post("/calls/{call_id}/prepared-leg", {
+        path: { call_id: callId },
+        body: { sdpOffer },
+      }),
     sendReplacementOffer,
     onServerCall: callSync.applyServerCall,
     onStateChange: store.setState,
@@ -117,6 +122,11 @@ export function createMediaSession(
       const negotiation = connection.connect(sendOffer);
       microphone.selectSource("default");
       return negotiation;
+    },
+    activatePreparedLeg(sendAnswer) {
+      const activation = connection.activatePreparedLeg(sendAnswer);
+      microphone.selectSource("default");
+      return activation;
     },
     flipCamera() {
       const isFront = store.getState().cameraFacing === "front";

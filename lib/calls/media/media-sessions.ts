@@ -20,7 +20,7 @@ export function createMediaSessions(dependencies: MediaSessionDependencies): Get
     if (!previousCall) sessions.set(call.id, createMediaSession(call.id, dependencies));
     const session = sessions.get(call.id);
     if (isInProgress(call)) session?.followCall();
-    else if (!previousCall) session?.prepareOffer();
+    else if (!previousCall) session?.prepareLeg();
   });
 
   callStore.onEnd((callId) => {

@@ -3,6 +3,7 @@
 from sqlalchemy import or_
 
 from deskline.calls.incoming import accept_incoming_channel
+from deskline.calls.media.prepared_legs import remove_prepared_leg
 from deskline.calls.media.video_legs import activate_pending_leg
 from deskline.calls.models import Party
 from deskline.calls.routing.outcomes import accept_offer, end_offer
@@ -36,7 +37,11 @@ async def apply_channel_event(transaction: CallTransaction, event: events.PhoneE
                 await accept_offer(transaction, offer)
         case events.ChannelEnded(channel_id, cause):
             if party := await transaction.find_party(
-                or_(Party.channel_id == channel_id, Party.pending_channel_id == channel_id)
+                or_(
+                    Party.channel_id == channel_id,
+                    Party.pending_channel_id == channel_id,
+                    Party.prepared_legs.has_key(channel_id),
+                )
             ):
                 await handle_channel_end(transaction, party, channel_id, cause)
         case events.PlaybackFinished(step_id) | events.RecordingFinished(step_id):
@@ -49,7 +54,9 @@ async def apply_channel_event(transaction: CallTransaction, event: events.PhoneE
 async def handle_channel_end(
     transaction: CallTransaction, party: Party, channel_id: str, cause: HangUpCause
 ) -> None:
-    if channel_id == party.pending_channel_id:
+    if channel_id in party.prepared_legs:
+        remove_prepared_leg(party, channel_id)
+    elif channel_id == party.pending_channel_id:
         party.pending_channel_id = party.deadline_at = None
         party.needs_new_leg = True
     elif party.pending_channel_id:

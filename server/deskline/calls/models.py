@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, MappedAsDataclass, mapped_column
 
 from deskline.calls.identity import Identity, IdentityType
@@ -54,6 +55,8 @@ class Party(MappedAsDataclass, Base, kw_only=True, eq=False):
     # A replacement video leg that waits for the peer's.
     pending_channel_id: Mapped[str | None] = mapped_column(default=None)
     needs_new_leg: Mapped[bool] = mapped_column(default=False)
+    # Device session IDs by channel ID. Empty unless the party rings: see prepared_legs.py.
+    prepared_legs: Mapped[dict[str, str]] = mapped_column(JSONB, default_factory=dict)
 
     # The route of a dialing party.
     visited_numbers: Mapped[list[str]] = mapped_column(default_factory=list)
@@ -118,6 +121,7 @@ class Party(MappedAsDataclass, Base, kw_only=True, eq=False):
             raise InvalidTransitionError(f"party {self.id} cannot go from {self.state} to {state}")
         self.state = state
         self.deadline_at = deadline_at
+        self.prepared_legs = {}
         if state not in (PartyState.DIALING, PartyState.ENDED):
             self.is_established = True
 

@@ -41,7 +41,7 @@ async def reconcile_calls(context: AppContext) -> None:
 async def _end_missing_channels(
     transaction: CallTransaction, party: Party, channel_ids: set[str]
 ) -> None:
-    for channel_id in (party.pending_channel_id, party.channel_id):
+    for channel_id in (*party.prepared_legs, party.pending_channel_id, party.channel_id):
         if party.ended_at or channel_id is None or channel_id in channel_ids:
             continue
         peer = await transaction.get_party(party.peer_id)

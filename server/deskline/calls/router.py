@@ -8,6 +8,7 @@ from deskline.calls import schemas, service
 from deskline.calls.engine import open_call_transaction
 from deskline.calls.guards import get_user_party, require_owner
 from deskline.calls.media.legs import open_leg
+from deskline.calls.media.prepared_legs import add_prepared_leg
 from deskline.calls.media.turn import create_ice_configuration
 from deskline.calls.models import Party
 from deskline.calls.park import list_parked_calls
@@ -60,6 +61,34 @@ async def answer_call(
     ):
         party = await service.answer_call(transaction, device, call_id, leg)
     return CallWithMedia(call=describe_call(party), sdp_answer=leg.sdp_answer)
+
+
+@router.post("/calls/{call_id}/prepared-leg")
+async def prepare_leg(
+    context: ContextDependency,
+    device: CurrentDeviceSession,
+    call_id: UUID,
+    body: schemas.MediaRequest,
+) -> schemas.PreparedLeg:
+    async with (
+        open_leg(context, body.sdp_offer) as leg,
+        open_call_transaction(context) as transaction,
+    ):
+        party = await get_user_party(transaction, device.user_id, call_id)
+        add_prepared_leg(party, device.id, leg.channel_id)
+    return schemas.PreparedLeg(leg_id=UUID(leg.channel_id), sdp_answer=leg.sdp_answer)
+
+
+@router.post("/calls/{call_id}/prepared-leg/answer")
+async def answer_on_prepared_leg(
+    context: ContextDependency,
+    device: CurrentDeviceSession,
+    call_id: UUID,
+    body: schemas.PreparedAnswerRequest,
+) -> Call:
+    async with open_call_transaction(context) as transaction:
+        party = await service.answer_on_prepared_leg(transaction, device, call_id, str(body.leg_id))
+    return describe_call(party)
 
 
 @router.post("/calls/{call_id}/media")

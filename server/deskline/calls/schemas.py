@@ -64,6 +64,15 @@ class MediaRequest(ApiModel):
     sdp_offer: str
 
 
+class PreparedLeg(ApiModel):
+    leg_id: UUID
+    sdp_answer: str
+
+
+class PreparedAnswerRequest(ApiModel):
+    leg_id: UUID
+
+
 class ConsultationRequest(MediaRequest):
     call_id: UUID = Field(description="Chosen by the app. Repeating it repeats no call.")
     target: DialText

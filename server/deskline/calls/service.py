@@ -12,6 +12,7 @@ from deskline.calls.guards import get_connected_peer, get_device_party, get_user
 from deskline.calls.hold import suspend_other_calls
 from deskline.calls.identity import Identity
 from deskline.calls.media.legs import Leg, replace_leg
+from deskline.calls.media.prepared_legs import require_prepared_leg
 from deskline.calls.models import Party
 from deskline.calls.routing.destinations import require_other_user, resolve_destination
 from deskline.calls.routing.outcomes import accept_offer, decline_offer, refuse_offer_as_busy
@@ -77,14 +78,29 @@ async def answer_call(
 ) -> Party:
     party = await get_user_party(transaction, device.user_id, call_id)
     if party.state is PartyState.RINGING:
-        party.device_session_id = device.id
-        party.channel_id = leg.channel_id
-        await accept_offer(transaction, party)
+        await _accept_on_device(transaction, party, device, leg.channel_id)
         return party
     is_on_other_device = party.is_on_call and party.device_session_id != device.id
     if is_on_other_device or party.end_reason is CallEndReason.ANSWERED_ELSEWHERE:
         raise CallAnsweredElsewhereError(f"call {call_id} was answered elsewhere")
     return await replace_device_leg(transaction, device, call_id, leg)
+
+
+async def answer_on_prepared_leg(
+    transaction: CallTransaction, device: DeviceSession, call_id: UUID, channel_id: str
+) -> Party:
+    party = await get_user_party(transaction, device.user_id, call_id)
+    require_prepared_leg(party, device.id, channel_id)
+    await _accept_on_device(transaction, party, device, channel_id)
+    return party
+
+
+async def _accept_on_device(
+    transaction: CallTransaction, party: Party, device: DeviceSession, channel_id: str
+) -> None:
+    party.device_session_id = device.id
+    party.channel_id = channel_id
+    await accept_offer(transaction, party)
 
 
 async def replace_device_leg(

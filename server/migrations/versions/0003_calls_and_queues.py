@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("bridge_id", sa.Text, nullable=True),
         sa.Column("pending_channel_id", sa.Text, nullable=True),
         sa.Column("needs_new_leg", sa.Boolean, nullable=False),
+        sa.Column("prepared_legs", postgresql.JSONB, nullable=False),
         sa.Column("visited_numbers", postgresql.ARRAY(sa.Text), nullable=False),
         sa.Column("voicemail_user_id", sa.Uuid, nullable=True),
         sa.Column("has_rung_voicemail_user", sa.Boolean, nullable=False),

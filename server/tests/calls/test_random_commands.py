@@ -40,10 +40,16 @@ class RandomCommands:
         phones = [phone for phone in self.phones if phone.user.id == party.user_id]
         call = CallClient(self.random.choice(phones), party.id)
         if party.state is PartyState.RINGING and roll < 0.9:
-            return call.answer()
+            return self._choose_answer(call, party)
         if party.consultation_id and roll < 0.7:
             return call.send_command("consultation/complete")
         return self._choose_call_command(call)
+
+    def _choose_answer(self, call, party):
+        if party.prepared_legs and self.random.random() < 0.7:
+            leg_id = next(iter(party.prepared_legs))
+            return call.send_command("prepared-leg/answer", legId=leg_id)
+        return self.random.choice([call.answer, call.prepare_leg])()
 
     def _choose_call_command(self, call):
         target, flag = self.random.choice(TARGETS), self.random.random() < 0.7

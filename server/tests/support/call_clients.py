@@ -89,6 +89,12 @@ class CallClient:
     async def answer(self):
         await self.phone.harness.open_leg(self, f"{self.path}/answer", {})
 
+    async def prepare_leg(self):
+        await self.phone.harness.open_leg(self, f"{self.path}/prepared-leg", {})
+
+    async def answer_on_prepared_leg(self):
+        await self.send_command("prepared-leg/answer", legId=self.leg.id)
+
     async def replace_leg(self, *, is_video=False):
         await self.phone.harness.open_leg(self, f"{self.path}/media", {}, is_video=is_video)
 

@@ -51,6 +51,7 @@ class MediaPlan:
             self.channels[party.channel_id] = _plan_channel(party)
         if party.pending_channel_id:
             self.channels[party.pending_channel_id] = ChannelPlan()
+        self.channels.update(dict.fromkeys(party.prepared_legs, ChannelPlan()))
         if party.bridge_id:
             self.bridge_ids.add(party.bridge_id)
             if party.is_recording:

@@ -59,6 +59,7 @@ def create_public_values(colleague, queue):
         "isCameraOn": True,
         "isRecording": True,
         "kind": "fcm",
+        "legId": str(uuid4()),
         "memberIds": [colleague_id],
         "mode": "off",
         "name": "Sales",
