@@ -4,10 +4,11 @@ import { Asset } from "expo-asset";
 export const MAX_PHONE_WIDTH = 430;
 
 // The transform confines modals to the body. Icons set their font inline, so they keep it.
+// "html > body" outranks the reset of Tailwind, which Metro can add later.
 // The back button gets the size that it has in a phone's native header.
 const PAGE_CSS = `
   html { background: dimgray; }
-  body { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; transform: translateZ(0); }
+  html > body { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; transform: translateZ(0); }
   :is(body, aside) :is(:not([style*="font-family"]), [style*="system-ui"]) {
     font-family: Inter, sans-serif !important;
     letter-spacing: -0.011em;
