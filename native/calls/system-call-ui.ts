@@ -1,9 +1,9 @@
 import { Platform } from "react-native";
 import RNCallKeep, { CONSTANTS, type Events } from "react-native-callkeep";
-import { RTCAudioSession } from "react-native-webrtc";
 
 import type { SystemCallEvent, SystemCallUi } from "@/lib/adapters/system-call-ui";
 
+import { followAudioSession } from "./audio-session";
 import { createAndroidPlatform, createIosPlatform, getCallHandle } from "./call-platform";
 import type { ServiceCall } from "./call-service";
 import { CALLKEEP_EVENT_NAMES, type CallKeepEvent, convertCallKeepEvent } from "./callkeep-events";
@@ -60,8 +60,8 @@ export function createSystemCallUi(): SystemCallUi {
   /** Updates the adapter's own state, and returns the events for the app. */
   function handleEvent(nativeEvent: CallKeepEvent): SystemCallEvent[] {
     const { name, data } = nativeEvent;
-    if (name === "RNCallKeepDidActivateAudioSession") RTCAudioSession.audioSessionDidActivate();
-    if (name === "RNCallKeepDidDeactivateAudioSession") RTCAudioSession.audioSessionDidDeactivate();
+    if (name === "RNCallKeepDidActivateAudioSession") followAudioSession(true);
+    if (name === "RNCallKeepDidDeactivateAudioSession") followAudioSession(false);
     if (name === "RNCallKeepDidChangeAudioRoute") {
       lastAudioOutput = data.output;
       updateScreen();

@@ -126,6 +126,15 @@ describe("on iOS", () => {
     expect(RTCAudioSession.audioSessionDidActivate).toHaveBeenCalledTimes(1);
   });
 
+  it.each([
+    ["RNCallKeepDidActivateAudioSession", true],
+    ["RNCallKeepDidDeactivateAudioSession", false],
+  ])("on %s, sets WebRTC's audio to enabled: %s", (name, isEnabled) => {
+    startCallUi("ios");
+    emitCallKeepEvent("didLoadWithEvents", [{ name }]);
+    expect(DesklineNative.setCallAudioEnabled).toHaveBeenLastCalledWith(isEnabled);
+  });
+
   it("does not ring again for a call that was declined before JavaScript loaded", () => {
     const { callUi } = startCallUi("ios");
     emitCallKeepEvent("didLoadWithEvents", [

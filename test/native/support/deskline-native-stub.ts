@@ -7,6 +7,7 @@ export const DesklineNative = {
     return { remove: () => listenersByName.delete(name) };
   },
   setScreenBehavior: jest.fn(),
+  setCallAudioEnabled: jest.fn(),
   setVoipPushEnabled: jest.fn(),
   setCallPreferences: jest.fn(),
   startCallService: jest.fn(),
