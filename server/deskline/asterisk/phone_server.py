@@ -15,7 +15,7 @@ from deskline.asterisk.channel_tracker import (
 from deskline.asterisk.connection import AsteriskConnection
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.phone_server import arguments, errors
-from deskline.phone_server.events import ChannelEnded, PhoneEvent, RecordingFinished
+from deskline.phone_server.events import ChannelEnded, PhoneEvent
 from deskline.phone_server.sdp import rewrite_sdp_offer
 from deskline.phone_server.types import (
     AudioSource,
@@ -30,6 +30,8 @@ from deskline.phone_server.types import (
 # Asterisk leaves ICE out of its answer to an offer that has no candidate.
 PLACEHOLDER_CANDIDATE_LINE = "a=candidate:1 1 udp 1 127.0.0.1 9 typ host"
 BRIDGE_TYPE = "mixing,dtmf_events,proxy_media"
+MAX_STOP_ATTEMPT_COUNT = 200
+STOP_RETRY_DELAY_SEC = 0.02
 RECORDING_FORMAT = "wav16"
 
 
@@ -215,9 +217,16 @@ class AsteriskPhoneServer:
         await self._ari.post(path, name=_get_file_name(recording_name), format=RECORDING_FORMAT)
 
     async def stop_recording(self, recording_name: str) -> None:
-        with suppress(errors.PhoneResourceNotFoundError):
-            async with self._connection.expect_event(RecordingFinished(recording_name)):
-                await self._ari.post(f"recordings/live/{_get_file_name(recording_name)}/stop")
+        file_name = _get_file_name(recording_name)
+        # Asterisk can lose a stop that arrives while the recording is still starting.
+        for _ in range(MAX_STOP_ATTEMPT_COUNT):
+            await self._ari.post_if_present(f"recordings/live/{file_name}/stop")
+            await asyncio.sleep(STOP_RETRY_DELAY_SEC)
+            if not await self._is_live(file_name):
+                return
+        raise errors.PhoneServerUnavailableError(
+            f"recording {file_name} is still live after {MAX_STOP_ATTEMPT_COUNT} stop requests"
+        )
 
     async def list_recordings(self) -> list[str]:
         file_names = [recording["name"] for recording in await self._ari.get("recordings/stored")]
