@@ -42,6 +42,7 @@ class AsteriskPhoneServer:
         self._outbound_context = settings.outbound_context
         self._connection = AsteriskConnection(settings)
         self._channels = self._connection.channels
+        self._bridge_ids_by_recording_name: dict[str, str] = {}
 
     @property
     def _ari(self) -> AriClient:
@@ -176,6 +177,10 @@ class AsteriskPhoneServer:
             await self._ari.post(path, channel=self._channels.get_asterisk_id(channel_id))
 
     async def destroy_bridge(self, bridge_id: str) -> None:
+        # Asterisk does not always end a recording together with its bridge.
+        for name, recorded_bridge_id in list(self._bridge_ids_by_recording_name.items()):
+            if recorded_bridge_id == bridge_id:
+                await self.stop_recording(name)
         await self._ari.delete_if_present(_get_bridge_path(bridge_id))
 
     async def list_bridges(self) -> list[BridgeInfo]:
@@ -215,9 +220,11 @@ class AsteriskPhoneServer:
     async def record_bridge(self, bridge_id: str, recording_name: str) -> None:
         path = f"{_get_bridge_path(bridge_id)}/record"
         await self._ari.post(path, name=_get_file_name(recording_name), format=RECORDING_FORMAT)
+        self._bridge_ids_by_recording_name[recording_name] = bridge_id
 
     async def stop_recording(self, recording_name: str) -> None:
         file_name = _get_file_name(recording_name)
+        self._bridge_ids_by_recording_name.pop(recording_name, None)
         # Asterisk can lose a stop that arrives while the recording is still starting.
         for _ in range(MAX_STOP_ATTEMPT_COUNT):
             await self._ari.post_if_present(f"recordings/live/{file_name}/stop")
