@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
 
 import type { Adapters } from "@/lib/adapters/adapters";
 import { createTransport } from "@/lib/api/create-transport";
@@ -30,6 +31,7 @@ export function createNativeAdapters(): Adapters {
   registerBackgroundTasks();
   const systemCallUi = createSystemCallUi();
   return {
+    operatingSystem: Platform.OS === "android" ? "android" : "ios",
     transport: createTransport(),
     secureStorage,
     keyValueStorage: AsyncStorage,

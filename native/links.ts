@@ -15,4 +15,5 @@ export const links: Links = {
   async openBrowser(url) {
     await openBrowserAsync(url);
   },
+  openSoundSettings: () => Linking.sendIntent("android.settings.SOUND_SETTINGS"),
 };

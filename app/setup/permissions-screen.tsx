@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { Platform, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { PermissionRow } from "@/components/permissions/permission-row";
 import { SetupHeading } from "@/components/setup/setup-heading";
@@ -12,7 +12,8 @@ import { CALL_PERMISSION_NAMES } from "@/lib/permissions/call-permissions";
 import type { RootScreenProps } from "../navigation/routes";
 
 export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">) {
-  const { permissions } = useServices();
+  const { adapters, permissions } = useServices();
+  const isAndroid = adapters.operatingSystem === "android";
   const finishStep = useMutation({
     async mutationFn() {
       // The system shows one prompt at a time.
@@ -40,7 +41,7 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
             icon="bell"
             color="warning"
           />
-          {Platform.OS === "android" && (
+          {isAndroid && (
             <PermissionRow
               name="phoneAccount"
               title="Calling account"
@@ -58,7 +59,7 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
             icon="contacts"
             color="dnd"
           />
-          {Platform.OS === "android" && (
+          {isAndroid && (
             <PermissionRow
               name="overlay"
               title="Open Deskline when you answer"

@@ -1,4 +1,4 @@
-import { Platform, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { PermissionBanners } from "@/components/permissions/permission-banners";
 import { AccountCard } from "@/components/settings/account-card";
@@ -23,7 +23,7 @@ import { describeForwarding } from "@/lib/status/forwarding";
 import type { TabScreenProps } from "../navigation/routes";
 
 export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
-  const { links } = useAdapters();
+  const { operatingSystem, links } = useAdapters();
   const me = useMe().data;
   const serverUrl = useSession((session) => session.serverUrl);
   const username = useSession((session) => session.username);
@@ -46,7 +46,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
             <DefaultCallerIdRow />
             <RingtoneRow />
             <SystemRecentsRow />
-            {Platform.OS === "android" && <OpenOnAnswerRow />}
+            {operatingSystem === "android" && <OpenOnAnswerRow />}
             <AudioQualityRow />
           </CardGroup>
           <CardGroup title="Account">

@@ -1,24 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
-import { Linking, Platform } from "react-native";
 
 import { CardRow, SwitchRow } from "@/components/ui/card-row";
 import { useCallPreferences } from "@/hooks/use-call-preferences";
 import { usePermission } from "@/hooks/use-permission";
+import { useAdapters } from "@/hooks/use-services";
 import { RINGTONES } from "@/lib/calls/ringtones";
 
 // On Android the system rings and logs the app's calls itself, so these rows open its settings.
 
 export function RingtoneRow() {
   const navigation = useNavigation();
+  const { operatingSystem, links } = useAdapters();
   const { ringtoneId } = useCallPreferences();
   const rowProps = { icon: "ringtone", iconColor: "pink", title: "Ringtone" } as const;
 
-  return Platform.OS === "android" ? (
+  return operatingSystem === "android" ? (
     <CardRow
       {...rowProps}
       subtitle="Your phone’s ringtone"
       accessory="externalLink"
-      onPress={() => Linking.sendIntent("android.settings.SOUND_SETTINGS")}
+      onPress={() => links.openSoundSettings()}
     />
   ) : (
     <CardRow
@@ -30,6 +31,7 @@ export function RingtoneRow() {
 }
 
 export function SystemRecentsRow() {
+  const { operatingSystem } = useAdapters();
   const { isShownInRecents, update } = useCallPreferences();
   const { openSettings } = usePermission("phoneAccount");
   const rowProps = {
@@ -38,10 +40,10 @@ export function SystemRecentsRow() {
     title: "Show in phone’s recents",
   } as const;
 
-  return Platform.OS === "android" ? (
+  return operatingSystem === "android" ? (
     <CardRow
       {...rowProps}
-      subtitle="Android lists calls of your calling accounts"
+      subtitle="On while Deskline is a calling account"
       accessory="externalLink"
       onPress={openSettings}
     />

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type RefObject } from "react";
 import { RefreshControl, View } from "react-native";
@@ -6,17 +7,15 @@ import { useColors } from "@/hooks/use-colors";
 import { useIsOnline } from "@/hooks/use-is-online";
 
 import { Banner, OfflineBanner } from "./banner";
-import { EmptyState, ErrorState, type EmptyStateProps } from "./empty-state";
+import { EmptyState, type EmptyStateProps } from "./empty-state";
+import { QueryPlaceholder, type PlaceholderQuery } from "./query-placeholder";
 import { SkeletonRows } from "./skeleton";
 import { Spinner } from "./spinner";
 import { useAnimatedItems } from "./use-animated-items";
 
 /** The part of a useQuery or useInfiniteQuery result that the list reads. */
-export interface ListQuery {
+export interface ListQuery extends PlaceholderQuery {
   data: unknown;
-  isError: boolean;
-  isFetching: boolean;
-  refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
@@ -50,6 +49,7 @@ export function QueryList<Item>({
   const listRef = callerListRef ?? ownListRef;
   const shownItems = useAnimatedItems(items, listRef);
   const hasData = query.data !== undefined || items.length > 0;
+  useScrollToTop(listRef);
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -59,16 +59,6 @@ export function QueryList<Item>({
 
   function fetchNextPage() {
     if (query.hasNextPage) void query.fetchNextPage?.({ cancelRefetch: false });
-  }
-
-  function renderPlaceholder(): ReactElement {
-    if (hasData) return <EmptyState {...emptyState} />;
-    if (!isOnline) {
-      const message = "This will load when you’re back online.";
-      return <EmptyState icon="offline" color="muted" title="No connection" message={message} />;
-    }
-    if (query.isError) return <ErrorState isRetrying={query.isFetching} onRetry={refreshList} />;
-    return skeleton;
   }
 
   return (
@@ -88,7 +78,13 @@ export function QueryList<Item>({
         keyboardDismissMode="on-drag"
         // New rows arrive at the top, where anchoring would leave them out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={renderPlaceholder()}
+        ListEmptyComponent={
+          hasData ? (
+            <EmptyState {...emptyState} />
+          ) : (
+            <QueryPlaceholder query={query} skeleton={skeleton} />
+          )
+        }
         ListFooterComponent={
           <View className="h-14 justify-center">{query.isFetchingNextPage && <Spinner />}</View>
         }

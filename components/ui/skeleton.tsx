@@ -51,6 +51,48 @@ export function SkeletonRows() {
   );
 }
 
+/** A card of rows, as on a details or settings screen. */
+function CardGroupPlaceholder({ rowCount }: { rowCount: number }) {
+  return (
+    <Card>
+      {TITLE_WIDTHS.slice(0, rowCount).map((titleWidth, index) => (
+        <View key={index} className="h-14 flex-row items-center gap-3 px-4">
+          <View className="size-[34px] rounded-tile bg-muted/15" />
+          <View className={`h-3.5 rounded-full bg-muted/15 ${titleWidth}`} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function SkeletonCardGroups() {
+  return (
+    <Skeleton>
+      <View className="gap-6">
+        <CardGroupPlaceholder rowCount={3} />
+        <CardGroupPlaceholder rowCount={4} />
+      </View>
+    </Skeleton>
+  );
+}
+
+/** A details screen: a large avatar, a name, the action tiles and a card. */
+export function SkeletonProfile() {
+  return (
+    <Skeleton>
+      <View className="gap-6">
+        <View className="items-center gap-3">
+          <View className="size-24 rounded-full bg-muted/15" />
+          <View className="mt-1 h-5 w-1/2 rounded-full bg-muted/15" />
+          <View className="h-3.5 w-1/4 rounded-full bg-muted/15" />
+        </View>
+        <View className="h-[76px] rounded-card bg-muted/15" />
+        <CardGroupPlaceholder rowCount={2} />
+      </View>
+    </Skeleton>
+  );
+}
+
 export function SkeletonCards() {
   return (
     <Skeleton>

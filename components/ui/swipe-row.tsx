@@ -21,7 +21,10 @@ interface SwipeRowProps {
   children: ReactNode;
 }
 
-/** Runs an action when its row is dragged left. It never stays open, so a list can recycle it. */
+/**
+ * Runs an action when its row is dragged left. It never stays open, so a list can recycle it.
+ * Gesture Handler cancels the row's own press as soon as the drag activates.
+ */
 export function SwipeRow({ title, icon, isDestructive, onSwipe, children }: SwipeRowProps) {
   const [isSwiping, setIsSwiping] = useState(false);
   const distance = useSharedValue(0);
@@ -44,7 +47,7 @@ export function SwipeRow({ title, icon, isDestructive, onSwipe, children }: Swip
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View style={rowStyle} pointerEvents={isSwiping ? "box-only" : "auto"}>
+      <Animated.View style={rowStyle}>
         {children}
         {isSwiping && (
           <View

@@ -3,6 +3,7 @@ import { createListeners } from "@/lib/listeners";
 
 export class FakeLinks implements Links {
   initialUrl: string | null = null;
+  isSoundSettingsOpen = false;
   readonly dialedNumbers: string[] = [];
   readonly browsedUrls: string[] = [];
   private readonly listeners = createListeners<[string]>();
@@ -20,5 +21,9 @@ export class FakeLinks implements Links {
 
   async openBrowser(url: string) {
     this.browsedUrls.push(url);
+  }
+
+  async openSoundSettings() {
+    this.isSoundSettingsOpen = true;
   }
 }

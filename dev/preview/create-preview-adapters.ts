@@ -22,6 +22,7 @@ export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOpt
   return {
     ...createPreviewCallAdapters(transport, parameters),
     ...mountCompanionPanels(),
+    operatingSystem: parameters.get("os") === "android" ? "android" : "ios",
     transport,
     secureStorage: createTabStorage("secure."),
     keyValueStorage: createTabStorage("app."),

@@ -14,5 +14,6 @@ export function createPreviewLinks(initialUrl: string | null): Links {
       }),
     openDialer: async (number) => void toast(`The phone’s own dialer opens with ${number}`),
     openBrowser: async (url) => void window.open(url, "_blank", "noopener"),
+    openSoundSettings: async () => void toast("The phone’s sound settings open"),
   };
 }

@@ -22,6 +22,8 @@ import type { Widgets } from "./widgets";
 
 /** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
 export interface Adapters {
+  /** Selects the permissions and call settings that only one system has. */
+  operatingSystem: "ios" | "android";
   transport: Transport;
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;

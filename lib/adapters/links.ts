@@ -7,4 +7,6 @@ export interface Links {
   openDialer(number: string): Promise<void>;
   /** Shows an `http:` or `https:` page in the in-app browser. */
   openBrowser(url: string): Promise<void>;
+  /** Opens the system settings page with the ringtone. Android only. */
+  openSoundSettings(): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { FakeAppLifecycle } from "@/dev/fakes/fake-app-lifecycle";
 import { FakeAttachmentFiles } from "@/dev/fakes/fake-attachment-files";
 import { FakeAudioPlayback } from "@/dev/fakes/fake-audio-playback";
@@ -23,6 +25,7 @@ import type { Transport } from "@/lib/adapters/transport";
 
 export function createFakeAdapters(transport: Transport) {
   return {
+    operatingSystem: Platform.OS === "android" ? "android" : "ios",
     transport,
     secureStorage: new FakeStorage(),
     keyValueStorage: new FakeStorage(),
