@@ -8,7 +8,7 @@ import { getMessageListQuery } from "@/lib/messages/queries";
 import { buildTimeline } from "@/lib/messages/timeline";
 import type { Conversation } from "@/lib/messages/types";
 import { listPageItems } from "@/lib/query/list-page-items";
-import { keepFirstPage } from "@/lib/query/query-cache";
+import { limitPages } from "@/lib/query/limit-pages";
 import { updateQueryData } from "@/lib/query/update-query-data";
 
 import { useServices } from "./use-services";
@@ -41,7 +41,7 @@ export function useTimeline(conversation: Conversation) {
   // A refetch requests every loaded page, so the older ones are dropped on leaving.
   useEffect(() => {
     const { queryKey } = getMessageListQuery(api, id);
-    return () => updateQueryData(queryClient, queryKey, keepFirstPage);
+    return () => updateQueryData(queryClient, queryKey, (data) => limitPages(data, 1));
   }, [api, id, queryClient]);
 
   return { query, rows };

@@ -65,7 +65,6 @@ export function addCallRoutes(router: FakeRouter, auth: FakeAuth) {
   const calls = {
     iceServers: [] as Schemas["IceServer"][],
     parkedCalls: [] as Schemas["ParkedCall"][],
-    pushTokens: [] as string[],
     getCall,
     updateCall,
     connectCall,
@@ -136,7 +135,6 @@ export function addCallRoutes(router: FakeRouter, auth: FakeAuth) {
     iceServers: calls.iceServers,
     expiresAt: new Date().toISOString(),
   }));
-  router.handle("put", "/push-tokens", ({ body }) => void calls.pushTokens.push(body.token));
 
   return calls;
 }

@@ -1,6 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
 
-import type { addAuthRoutes } from "./auth-routes";
+import type { FakeAuth } from "./auth-routes";
 import type { FakeRouter } from "./router";
 
 type Colleague = Schemas["Colleague"];
@@ -19,7 +19,7 @@ export function createColleague(overrides: Partial<Colleague> = {}): Colleague {
   };
 }
 
-export function addDirectoryRoutes(router: FakeRouter, auth: ReturnType<typeof addAuthRoutes>) {
+export function addDirectoryRoutes(router: FakeRouter, auth: FakeAuth) {
   const state = { colleagues: [] as Colleague[] };
 
   function setFavorite(colleagueId: string, isFavorite: boolean) {

@@ -2,7 +2,9 @@ import { addAuthRoutes } from "./auth-routes";
 import { addCallHistoryRoutes } from "./call-history-routes";
 import { addCallRoutes } from "./call-routes";
 import { addDirectoryRoutes } from "./directory-routes";
+import { addFileRoutes } from "./file-routes";
 import { addMessageRoutes } from "./message-routes";
+import { addPushRoutes } from "./push-routes";
 import { addQueueRoutes } from "./queue-routes";
 import { FakeRouter } from "./router";
 import { addVoicemailRoutes } from "./voicemail-routes";
@@ -19,7 +21,8 @@ export function createFakeBackend() {
     voicemail: addVoicemailRoutes(router),
     queues: addQueueRoutes(router),
     calls: addCallRoutes(router, auth),
-    messages: addMessageRoutes(router, auth),
+    messages: addMessageRoutes(router, auth, addFileRoutes(router)),
+    push: addPushRoutes(router),
   };
 }
 

@@ -1,17 +1,16 @@
-import type { Schemas } from "@/lib/api/types";
 import type { Conversation, Message } from "@/lib/messages/types";
 import type { ClientEventOf } from "@/lib/realtime/events";
 
 import type { FakeAuth } from "./auth-routes";
+import type { FakeFiles } from "./file-routes";
 import { FakeApiError, type FakeRouter } from "./router";
 
 const PAGE_SIZE = 50;
 
 /** Serves conversations and messages as the signed-in user sees them. */
-export function addMessageRoutes(router: FakeRouter, auth: FakeAuth) {
+export function addMessageRoutes(router: FakeRouter, auth: FakeAuth, files: FakeFiles) {
   const conversations = new Map<string, Conversation>();
   const storedMessages: Message[] = [];
-  const uploads = new Map<string, Schemas["FileInfo"]>();
   const getUserId = () => auth.me.account.id;
   const listMessages = (id: string) => storedMessages.filter((item) => item.conversationId === id);
 
@@ -93,7 +92,7 @@ export function addMessageRoutes(router: FakeRouter, auth: FakeAuth) {
   function handleSend(event: ClientEventOf<"message.send">) {
     const { conversationId, clientMessageId, body, fileKey } = event;
     const sender = { senderId: getUserId(), senderName: auth.me.extension.displayName };
-    const attachment = uploads.get(fileKey ?? "") ?? null;
+    const attachment = files.uploads.get(fileKey ?? "") ?? null;
     const message =
       storedMessages.find((item) => item.clientMessageId === clientMessageId) ??
       addMessage(conversationId, { ...sender, clientMessageId, body, attachment });
@@ -171,16 +170,6 @@ export function addMessageRoutes(router: FakeRouter, auth: FakeAuth) {
   router.handle("delete", "/conversations/{conversation_id}/messages/{message_id}", ({ path }) =>
     setMessageState(path.message_id, "deleted"),
   );
-  router.handle("post", "/files", ({ body }) => {
-    const fileKey = crypto.randomUUID();
-    const file = { fileKey, name: String(body.get("name")), sizeBytes: 1, mime: "text/plain" };
-    uploads.set(fileKey, file);
-    return file;
-  });
-  router.handle("get", "/files/{key}/signed-url", ({ path }) => ({
-    path: `/signed-files/${path.key}`,
-    expiresAt: new Date().toISOString(),
-  }));
 
   return { addConversation, updateConversation, removeConversation, addMessage, listMessages };
 }

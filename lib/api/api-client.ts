@@ -8,7 +8,13 @@ import type { Method, PathFor, RequestData, ResponseBody } from "./types";
 const REQUEST_TIMEOUT_MS = 15_000;
 const READ_RETRY_DELAYS_MS = [200, 600];
 
-type RequestSettings = Pick<AxiosRequestConfig, "signal" | "timeout" | "onUploadProgress">;
+interface RequestSettings extends Pick<
+  AxiosRequestConfig,
+  "signal" | "timeout" | "onUploadProgress"
+> {
+  /** Set it to false for a read that must fail at its first timeout. */
+  shouldRetryTimeout?: boolean;
+}
 
 interface UntypedRequest extends RequestSettings {
   path?: Record<string, string | number>;
@@ -78,12 +84,12 @@ export function createApiClient(
   }
 
   async function sendRequest(method: Method, template: string, request: UntypedRequest = {}) {
-    const { path, query, body, ...settings } = request;
+    const { path, query, body, shouldRetryTimeout = true, ...settings } = request;
     const { serverUrl, tokens } = await getEndpoint();
     const url = transport.resolveUrl(serverUrl + expandPath(template, path));
     const config = { ...settings, method, url, params: query, data: body };
     const send = () => sendAuthorized(config, tokens);
-    return method === "get" ? retryTransientFailures(send) : send();
+    return method === "get" ? retryRead(send, shouldRetryTimeout) : send();
   }
 
   const bindMethod = <M extends Method>(method: M) =>
@@ -105,20 +111,20 @@ function expandPath(template: string, parameters: UntypedRequest["path"] = {}): 
   );
 }
 
-async function retryTransientFailures(send: () => Promise<unknown>): Promise<unknown> {
+async function retryRead(send: () => Promise<unknown>, shouldRetryTimeout: boolean) {
   for (const delayMs of READ_RETRY_DELAYS_MS) {
     try {
       return await send();
     } catch (error) {
-      if (!isTransientFailure(error)) throw error;
+      const isRetried = hasErrorCode(error, "timeout") ? shouldRetryTimeout : isTransient(error);
+      if (!isRetried) throw error;
       await new Promise((resolve) => setTimeout(resolve, delayMs));
     }
   }
   return send();
 }
 
-/** A timeout is not retried, so that a user never waits for several of them in a row. */
-function isTransientFailure(error: unknown): boolean {
+function isTransient(error: unknown): boolean {
   const isServerError = error instanceof ApiError && (error.status ?? 0) >= 500;
   return isServerError || hasErrorCode(error, "network_error");
 }

@@ -1,8 +1,7 @@
 import * as s from "superstruct";
 
+import { parseJson } from "@/lib/json";
 import { parseValue } from "@/lib/parse-value";
-
-import { parseJson } from "../json";
 
 export interface SetupCode {
   /** An `https` URL without a trailing slash. */

@@ -139,16 +139,20 @@ export function createSession(adapters: Adapters, queryCache: QueryCache): Sessi
     return response;
   }
 
+  /** Loads the account before its session is opened, to learn whose data may stay on the phone. */
+  function fetchMe(serverUrl: string, accessToken: string) {
+    const getAccessToken = async () => accessToken;
+    const tokens = { getAccessToken, replaceAccessToken: getAccessToken };
+    const signInApi = createApiClient(transport, () => ({ serverUrl, tokens }));
+    return signInApi.get("/me", { shouldRetryTimeout: false });
+  }
+
   async function signIn(credentials: Credentials) {
     const { serverUrl, userId: previousUserId } = store.getState();
     if (!serverUrl) throw new Error("signIn was called before setup");
     const username = credentials.username.trim();
     const response = await requestTokens(serverUrl, { ...credentials, username });
-    const getAccessToken = async () => response.accessToken;
-    const me = await createApiClient(transport, () => ({
-      serverUrl,
-      tokens: { getAccessToken, replaceAccessToken: getAccessToken },
-    })).get("/me");
+    const me = await fetchMe(serverUrl, response.accessToken);
     if (me.account.id !== previousUserId) await clearUserData();
 
     const tokens = createTokens(response);

@@ -1,8 +1,10 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { type InfiniteData, QueryClient } from "@tanstack/react-query";
+import { QueryClient } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 
 import type { KeyValueStorage } from "@/lib/adapters/storage";
+
+import { serializeCache } from "./serialize-cache";
 
 /** Increase this when the shape of cached data changes. A stored cache of another version is dropped. */
 const CACHE_FORMAT_VERSION = "1";
@@ -25,7 +27,11 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
       mutations: { networkMode: "always", gcTime: 0 },
     },
   });
-  const persister = createAsyncStoragePersister({ storage, key: STORAGE_KEY });
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: STORAGE_KEY,
+    serialize: serializeCache,
+  });
   const [, restoration] = persistQueryClient({
     queryClient,
     persister,
@@ -35,8 +41,6 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
       // The default drops a query whose last refetch failed, which would empty the cache offline.
       shouldDehydrateQuery: (query) =>
         query.state.data !== undefined && query.meta?.isPersisted !== false,
-      // Bounds the stored size: Android cannot read a storage value above 2 MB.
-      serializeData: (data) => (isInfiniteData(data) ? keepFirstPage(data) : data),
     },
   });
 
@@ -48,15 +52,4 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
       await persister.removeClient();
     },
   };
-}
-
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
-}
-
-export function keepFirstPage<Page, Cursor>({
-  pages,
-  pageParams,
-}: InfiniteData<Page, Cursor>): InfiniteData<Page, Cursor> {
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }

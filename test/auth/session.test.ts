@@ -38,6 +38,15 @@ describe("sign-in", () => {
     expect(session.store.getState().status).toBe("signed_out");
   });
 
+  it("fails at the first timeout while loading the account", async () => {
+    const { services, backend } = await createTestApp({ status: "signed_out" });
+    backend.router.failNext("get", "/me", "timeout");
+
+    const signIn = services.session.signIn(backend.auth.getCredentials());
+
+    await expect(signIn).rejects.toMatchObject({ code: "timeout" });
+  });
+
   it("keeps tokens out of the key-value storage", async () => {
     const { adapters } = await createTestApp();
 

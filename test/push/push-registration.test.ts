@@ -4,7 +4,7 @@ describe("push registration", () => {
   it("sends the push token after sign-in", async () => {
     const app = await createIdleApp();
 
-    expect(app.backend.calls.pushTokens).toEqual([app.adapters.pushGateway.registeredToken]);
+    expect(app.backend.push.tokens).toEqual([app.adapters.pushGateway.registeredToken]);
   });
 
   it("sends a changed token", async () => {
@@ -13,7 +13,7 @@ describe("push registration", () => {
     app.adapters.pushGateway.emitPushToken("rotated");
     await advanceTime();
 
-    expect(app.backend.calls.pushTokens.at(-1)).toBe("rotated");
+    expect(app.backend.push.tokens.at(-1)).toBe("rotated");
   });
 
   it("sends a token that arrived offline when the network returns", async () => {
@@ -25,7 +25,7 @@ describe("push registration", () => {
     app.setOnline(true);
     await advanceTime();
 
-    expect(app.backend.calls.pushTokens.at(-1)).toBe("rotated");
+    expect(app.backend.push.tokens.at(-1)).toBe("rotated");
   });
 
   it("registers again when the push service was unavailable", async () => {
@@ -39,7 +39,7 @@ describe("push registration", () => {
     app.socket.disconnect();
     await advanceTime(1_000);
 
-    expect(app.backend.calls.pushTokens).toHaveLength(1);
+    expect(app.backend.push.tokens).toHaveLength(1);
   });
 
   it("unregisters on sign-out, also offline", async () => {
