@@ -51,6 +51,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "./plugins/with-calling.ts",
+    "./plugins/with-scene-life-cycle.ts",
     "./plugins/with-widgets.ts",
     "./plugins/with-wear-app.ts",
     "@bacons/apple-targets",

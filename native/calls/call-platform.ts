@@ -74,8 +74,8 @@ export function createAndroidPlatform(calls: ReadonlyMap<string, ServiceCall>): 
     listAudioRoutes: async (lastOutput) =>
       convertAndroidRoutes(await RNCallKeep.getAudioRoutes(), lastOutput),
     reportConnected: (callId) => RNCallKeep.setCurrentCallActive(callId),
-    updateCall: (call) =>
-      RNCallKeep.updateDisplay(call.callId, call.displayName, `tel:${call.number ?? ""}`),
+    updateCall: ({ callId, displayName, number }) =>
+      RNCallKeep.updateDisplay(callId, displayName, `tel:${encodeURIComponent(number ?? "")}`),
     // The system's phone app plays its own ringtone and logs every managed call.
     async applyPreferences() {},
   };

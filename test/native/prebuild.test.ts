@@ -22,6 +22,7 @@ beforeAll(async () => {
 afterAll(() => project.remove());
 
 const readInfoPlist = () => project.readPlist("ios/Deskline/Info.plist");
+const readAppDelegate = () => project.readText("ios/Deskline/AppDelegate.swift");
 const readXcodeProject = () => project.readText("ios/Deskline.xcodeproj/project.pbxproj");
 const findByName = (elements, name) => elements.find(({ $ }) => $["android:name"] === name);
 const findService = (name) => findByName(manifest.application[0].service, name);
@@ -36,6 +37,25 @@ describe("the iOS app", () => {
     expect(readInfoPlist().UIBackgroundModes).toEqual(
       expect.arrayContaining(["voip", "audio", "remote-notification"]),
     );
+  });
+
+  it("uses Expo's scene delegate, without which an Xcode 27 build crashes", () => {
+    const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+  });
+
+  it("gives the scene delegate its React Native factory", () => {
+    expect(readAppDelegate()).toContain("ExpoAppDelegate, ExpoReactNativeFactoryProvider {");
+  });
+
+  it("leaves the window to the scene delegate", () => {
+    expect(readAppDelegate()).not.toContain("startReactNative");
+  });
+
+  it("starts JavaScript in a launch without a scene", () => {
+    expect(readAppDelegate()).toContain("initializeReactHost");
   });
 
   it("accepts a call back from Recents", () => {
