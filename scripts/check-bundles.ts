@@ -3,8 +3,14 @@ import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { exportBundles, listBundleFiles, listFiles } from "./export-bundles";
-import { findBundleProblems, PLATFORMS, type Platform } from "./find-bundle-problems";
+import {
+  exportBundles,
+  listBundleFiles,
+  listFiles,
+  type Platform,
+  PLATFORMS,
+} from "./export-bundles";
+import { findBundleProblems } from "./find-bundle-problems";
 
 function listBundledFiles(outputDirectory: string, platform: Platform): string[] {
   return listBundleFiles(outputDirectory, platform)

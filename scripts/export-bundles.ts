@@ -2,7 +2,9 @@ import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 
-import type { Platform } from "./find-bundle-problems";
+export const PLATFORMS = ["ios", "android"] as const;
+
+export type Platform = (typeof PLATFORMS)[number];
 
 /** The Hermes compiler ships for Linux on x64 only. */
 export const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";

@@ -1,6 +1,4 @@
-export const PLATFORMS = ["ios", "android"] as const;
-
-export type Platform = (typeof PLATFORMS)[number];
+import type { Platform } from "./export-bundles";
 
 const FORBIDDEN_PATH_PATTERN = /^(dev|test|bench|node_modules\/react-native-web)\//;
 

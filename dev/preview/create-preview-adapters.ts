@@ -2,8 +2,9 @@ import type { Adapters } from "@/lib/adapters/adapters";
 
 import { createWebCryptoRandomSource } from "../fakes/web-crypto-random-source";
 import { createLocalTransport } from "../local-transport";
+import { createBrowserAppLifecycle } from "./browser-app-lifecycle";
 import { browserAudioRecorder } from "./browser-audio-recorder";
-import { createBrowserLifecycle, createBrowserNetworkStatus } from "./browser-status";
+import { createBrowserNetworkStatus } from "./browser-network-status";
 import { mountCompanionPanels } from "./companions/companion-panels";
 import { createPreviewCallAdapters } from "./create-preview-call-adapters";
 import type { LaunchOptions } from "./launch-options";
@@ -27,7 +28,7 @@ export function createPreviewAdapters({ serverUrl, link, parameters }: LaunchOpt
     secureStorage: createTabStorage("secure."),
     keyValueStorage: createTabStorage("app."),
     networkStatus: createBrowserNetworkStatus(),
-    appLifecycle: createBrowserLifecycle(),
+    appLifecycle: createBrowserAppLifecycle(),
     permissions: createPreviewPermissions(parameters),
     contacts: createPreviewContacts(),
     links: createPreviewLinks(link),

@@ -16,7 +16,7 @@ describe("setup", () => {
     });
   });
 
-  it.each([
+  describe.each([
     ["an expired code", (app) => app.backend.auth.createSetupCode("expired"), /has expired/],
     ["an unknown token", () => '{"server":"https://a.example.com","token":"x"}', /isn’t valid/],
     ["an http server", () => '{"server":"http://a.example.com","token":"x"}', /secure connection/],
@@ -29,14 +29,25 @@ describe("setup", () => {
       },
       /Can’t reach/,
     ],
-  ])("explains %s and changes nothing", async (_, createCode, expectedText) => {
-    const app = await createUnconfiguredApp();
-    const { session } = app.services;
+  ])("with %s", (_, createCode, expectedText) => {
+    it("explains the failure", async () => {
+      const app = await createUnconfiguredApp();
 
-    const error = await session.redeemSetupCode(createCode(app)).catch((reason) => reason);
+      const error = await app.services.session
+        .redeemSetupCode(createCode(app))
+        .catch((reason) => reason);
 
-    expect(getAuthErrorText(error)).toMatch(expectedText);
-    expect(session.store.getState()).toMatchObject({ status: "needs_setup", serverUrl: null });
+      expect(getAuthErrorText(error)).toMatch(expectedText);
+    });
+
+    it("changes nothing", async () => {
+      const app = await createUnconfiguredApp();
+      const { session } = app.services;
+
+      await session.redeemSetupCode(createCode(app)).catch(() => undefined);
+
+      expect(session.store.getState()).toMatchObject({ status: "needs_setup", serverUrl: null });
+    });
   });
 
   it("explains a code that was already used", async () => {

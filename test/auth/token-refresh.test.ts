@@ -4,6 +4,12 @@ import { createTestApp, restartTestApp } from "@/test/support/test-app";
 
 const getRefreshRequests = (backend) => backend.router.getRequests("post", "/auth/refresh");
 
+async function startLockedApp() {
+  return restartTestApp(await createTestApp(), ({ adapters }) => {
+    adapters.secureStorage.isLocked = true;
+  });
+}
+
 afterEach(() => jest.useRealTimers());
 
 describe("token refresh", () => {
@@ -51,16 +57,21 @@ describe("token refresh", () => {
     expect(services.session.store.getState().status).toBe("signed_in");
   });
 
-  it("stays signed in while secure storage is locked, and works once it is unlocked", async () => {
-    const { services, backend, adapters } = restartTestApp(await createTestApp(), (phone) => {
-      phone.adapters.secureStorage.isLocked = true;
-    });
+  it("stays signed in while secure storage is locked", async () => {
+    const { services } = await startLockedApp();
+
     await expect(services.api.get("/me")).rejects.toThrow("locked");
+
+    expect(services.session.store.getState().status).toBe("signed_in");
+  });
+
+  it("reads the tokens once secure storage is unlocked", async () => {
+    const { services, backend, adapters } = await startLockedApp();
+    await services.api.get("/me").catch(() => undefined);
 
     adapters.secureStorage.isLocked = false;
 
     await expect(services.api.get("/me")).resolves.toEqual(backend.auth.me);
-    expect(services.session.store.getState().status).toBe("signed_in");
   });
 
   it("stores tokens that were refreshed while secure storage was locked", async () => {

@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { countPushTokens } from "./support/push-tokens";
 
 test("a push starts the closed app, which answers the call @acceptance-03 @asterisk", async ({
   openPhone,
@@ -6,11 +7,8 @@ test("a push starts the closed app, which answers the call @acceptance-03 @aster
   server,
 }) => {
   const [caller, callee] = await Promise.all([openPhone(), openPhone()]);
-  const listPushTokens = () =>
-    server.database.query("SELECT FROM push_tokens WHERE user_id = $1", [callee.user.id]);
-  const listPushes = () =>
-    devApi.sendRequest<{ payload: object }[]>("GET", `/pushes?userId=${callee.user.id}`);
-  await expect.poll(listPushTokens).toMatchObject({ rowCount: 1 });
+  const listPushes = () => devApi.listCallPushes(callee.user);
+  await expect.poll(() => countPushTokens(server.database, callee.user)).toBe(1);
   await callee.killApp();
 
   await caller.dialNumber(callee.user.extension);

@@ -1,13 +1,9 @@
-import { randomBytes } from "node:crypto";
-
 import { AdminConsole } from "./support/console";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import { ServerProcess } from "./support/server-process";
+import { PUBLIC_URL, type ServerProcess, startProductionServer } from "./support/server-process";
 import { startSmtpServer } from "./support/smtp-server";
 
-/** The preview's transport sends this address to the server under test. */
-const PUBLIC_URL = "https://phone.example.com";
 const PASSWORD = "chosen in the app";
 const USERS = [
   { id: "", name: "Ana Ruiz", username: "ana", extension: "201", password: PASSWORD },
@@ -22,13 +18,10 @@ let productionServer: ServerProcess;
 
 test.beforeAll(async ({ asterisk }) => {
   smtpServer = await startSmtpServer();
-  productionServer = await ServerProcess.create("deskline.main", {
-    PUBLIC_URL,
-    SECRET_KEY: randomBytes(32).toString("hex"),
+  productionServer = await startProductionServer({
     ...asterisk?.environment,
     ...smtpServer.environment,
   });
-  await productionServer.start();
 });
 
 // Neither exists if the test was skipped.

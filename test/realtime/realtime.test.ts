@@ -149,6 +149,14 @@ describe("a socket request", () => {
 });
 
 describe("the online state", () => {
+  async function createAppWithUnreachableServer() {
+    const app = await createTestApp();
+    app.socket.isRefusing = true;
+    app.socket.disconnect();
+    await jest.advanceTimersByTimeAsync(500);
+    return app;
+  }
+
   it("stays online through a brief disconnect", async () => {
     const { services, socket } = await createTestApp();
 
@@ -157,12 +165,14 @@ describe("the online state", () => {
     expect(isOnline(services)).toBe(true);
   });
 
-  it("is offline until an unreachable server returns", async () => {
-    const { services, socket } = await createTestApp();
-    socket.isRefusing = true;
-    socket.disconnect();
-    await jest.advanceTimersByTimeAsync(500);
+  it("is offline while the server is unreachable", async () => {
+    const { services } = await createAppWithUnreachableServer();
+
     expect(isOnline(services)).toBe(false);
+  });
+
+  it("is online again when the server returns", async () => {
+    const { services, socket } = await createAppWithUnreachableServer();
 
     socket.isRefusing = false;
     await jest.advanceTimersByTimeAsync(1000);

@@ -4,9 +4,9 @@ import { useStore } from "zustand";
 
 import { Text } from "@/components/ui/text";
 import { ThemeProvider } from "@/components/ui/theme-provider";
+import { FakeWatchLink } from "@/dev/fakes/fake-watch-link";
+import { FakeWidgets } from "@/dev/fakes/fake-widgets";
 
-import { FakeWatchLink } from "../../fakes/fake-watch-link";
-import { FakeWidgets } from "../../fakes/fake-widgets";
 import { MAX_PHONE_WIDTH } from "../page-style";
 import { WatchPreview } from "./watch-preview";
 import { WidgetPreview } from "./widget-preview";

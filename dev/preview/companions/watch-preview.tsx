@@ -4,9 +4,9 @@ import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import type { FakeWatchLink } from "@/dev/fakes/fake-watch-link";
 import type { WatchReply } from "@/lib/watch/protocol";
 
-import type { FakeWatchLink } from "../../fakes/fake-watch-link";
 import { WatchCallScreen, WatchHome, WatchMessage } from "./watch-screens";
 
 function createCommand(fields: object) {

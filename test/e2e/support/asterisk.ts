@@ -3,19 +3,11 @@ import { createInterface } from "node:readline";
 
 import { startPython } from "./processes";
 
-interface BaresipPhone {
-  controlPort: number;
-  toneHz: number;
-}
-
 export interface AsteriskInstance {
   /** The settings that point the Deskline server at this instance. */
   environment: Record<string, string>;
-  asteriskPid: number;
   /** Holds its configuration in etc/ and its certificate in keys/. */
   directory: string;
-  trunk?: BaresipPhone & { number: string };
-  deskPhone?: BaresipPhone & { endpointName: string };
   stop(): Promise<void>;
 }
 

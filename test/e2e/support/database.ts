@@ -41,7 +41,13 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     url,
     query: (sql, values) => runQuery(url, sql, values),
     async drop() {
-      await runQuery(maintenanceUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`);
+      // FORCE would fail for a role that may not terminate autovacuum. A plain drop waits for it.
+      await runQuery(
+        maintenanceUrl,
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
+        [databaseName],
+      );
+      await runQuery(maintenanceUrl, `DROP DATABASE ${databaseName}`);
     },
   };
 }

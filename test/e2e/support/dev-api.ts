@@ -12,7 +12,6 @@ export interface UserOptions {
   name?: string;
   role?: "employee" | "supervisor";
   callerIds?: string[];
-  deskPhone?: string;
   hasPassword?: boolean;
   /** Gives the user a simulated phone that answers every call and plays this tone. */
   simulatedToneHz?: number;
@@ -23,6 +22,11 @@ export interface SetupCode {
   text: string;
   link: string;
   appLink: string;
+}
+
+export interface SentPush {
+  payload: Schemas["IncomingCallPush"];
+  sentAtMs: number;
 }
 
 /** The routes that the server's dev entry adds for tests. */
@@ -62,6 +66,12 @@ export class DevApi {
     const body = { username, password };
     const tokens = await this.fetchJson<Schemas["TokenPair"]>("POST", "/auth/login", body);
     return tokens.accessToken;
+  }
+
+  /** Returns the call pushes that the server has sent to `user`, oldest first. */
+  async listCallPushes(user: TestUser): Promise<SentPush[]> {
+    const pushes = await this.sendRequest<SentPush[]>("GET", `/pushes?userId=${user.id}`);
+    return pushes.filter(({ payload }) => payload.type === "incoming_call");
   }
 
   updateCompany(settings: Partial<Schemas["CompanySettings"]>): Promise<void> {

@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import type { TestUser } from "./dev-api";
 
-/** Anything that sends a tone: a phone, a simulated colleague or baresip. */
+/** Anything that sends a tone: a phone, a simulated colleague or a prompt. */
 export interface ToneSource {
   toneHz: number;
 }

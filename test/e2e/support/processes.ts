@@ -1,10 +1,10 @@
 import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
 import path from "node:path";
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, "../../..");
 export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, "server");
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, ".venv/bin/python");
 
 export interface PythonProcess {
   child: ChildProcessWithoutNullStreams;
@@ -18,7 +18,7 @@ export function startPython(
   args: string[],
   environment: Record<string, string> = {},
 ): PythonProcess {
-  const child = spawn(path.join(SERVER_DIRECTORY, ".venv/bin/python"), args, {
+  const child = spawn(PYTHON_PATH, args, {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, PYTHONUNBUFFERED: "1", ...environment },
   });
@@ -34,12 +34,4 @@ export function startPython(
       await exitPromise;
     },
   };
-}
-
-export async function findFreePort(): Promise<number> {
-  const server = createServer();
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
 }

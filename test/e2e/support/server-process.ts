@@ -1,12 +1,17 @@
+import { randomBytes } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout } from "node:timers/promises";
 
 import { createTestDatabase, type TestDatabase } from "./database";
-import { findFreePort, startPython, type PythonProcess } from "./processes";
+import { findFreePort } from "./ports";
+import { startPython, type PythonProcess } from "./processes";
 
 const POLL_INTERVAL_MS = 100;
+
+/** The preview's transport sends this address to the server under test. */
+export const PUBLIC_URL = "https://phone.example.com";
 
 /** A server entry point on its own port, database and data directory. */
 export class ServerProcess {
@@ -55,4 +60,15 @@ export class ServerProcess {
       () => false,
     );
   }
+}
+
+/** Starts the production entry on an empty database. `environment` names its Asterisk. */
+export async function startProductionServer(environment: Record<string, string>) {
+  const server = await ServerProcess.create("deskline.main", {
+    PUBLIC_URL,
+    SECRET_KEY: randomBytes(32).toString("hex"),
+    ...environment,
+  });
+  await server.start();
+  return server;
 }

@@ -1,4 +1,3 @@
-import type { AppLifecycle } from "@/lib/adapters/app-lifecycle";
 import type { NetworkStatus } from "@/lib/adapters/network-status";
 
 import { subscribeToWindow } from "./window-events";
@@ -15,14 +14,5 @@ export function createBrowserNetworkStatus(): NetworkStatus {
         reportState();
       });
     },
-  };
-}
-
-export function createBrowserLifecycle(): AppLifecycle {
-  const isForeground = () => document.visibilityState === "visible";
-  return {
-    isForeground,
-    subscribe: (listener) =>
-      subscribeToWindow(["visibilitychange", "focus"], () => listener(isForeground())),
   };
 }
