@@ -9,11 +9,15 @@ import { searchDirectory } from "@/lib/directory/search-directory";
 import { useRegionCode } from "./use-region-code";
 import { useServices } from "./use-services";
 
+export function useColleaguesQuery() {
+  return useQuery(useServices().directory.colleagues.query);
+}
+
 /** Returns the colleagues and device contacts that match `text`, and the query for a QueryList. */
 export function useDirectorySearch(text: string) {
   const { directory } = useServices();
   const regionCode = useRegionCode();
-  const query = useQuery(directory.colleagues.query);
+  const query = useColleaguesQuery();
   const allColleagues = useStore(directory.colleagues.store, (state) => state.entries);
   const allContacts = useStore(directory.deviceContacts.store, (state) => state.entries);
   const matches = useMemo(

@@ -14,7 +14,8 @@ import type { RootScreenProps } from "../navigation/routes";
 export function QueueAgentsScreen({ navigation, route }: RootScreenProps<"QueueAgents">) {
   const { queueId } = route.params;
   const query = useQueueAgents(queueId);
-  const stat = useQueueStats().data?.find((candidate) => candidate.queueId === queueId);
+  const statsQuery = useQueueStats();
+  const stat = statsQuery.data?.find((candidate) => candidate.queueId === queueId);
   const isOnline = useIsOnline();
   const hasQueueAccess = useHasQueueAccess();
 
@@ -34,10 +35,10 @@ export function QueueAgentsScreen({ navigation, route }: RootScreenProps<"QueueA
           <>
             {stat && (
               <Card className="mx-4 mt-2">
-                <QueueFigures stat={stat} isStale={!isOnline} />
+                <QueueFigures stat={stat} isStale={!isOnline || statsQuery.isError} />
               </Card>
             )}
-            <SectionHeader title="Agents" />
+            {Boolean(query.data?.length) && <SectionHeader title="Agents" />}
           </>
         }
         emptyState={{

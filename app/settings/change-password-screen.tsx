@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { toast } from "sonner-native";
 
+import { OfflineBanner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -27,8 +28,10 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<"ChangePass
       if (navigation.isFocused()) navigation.goBack();
     },
     onError(error) {
-      const field = hasErrorCode(error, "wrong_password") ? "currentPassword" : "newPassword";
-      setErrors({ [field]: getAuthErrorText(error) });
+      const description = getAuthErrorText(error);
+      if (hasErrorCode(error, "wrong_password")) setErrors({ currentPassword: description });
+      else if (hasErrorCode(error, "password_too_short")) setErrors({ newPassword: description });
+      else toast.error("Couldn’t change your password", { description });
     },
   });
 
@@ -44,6 +47,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<"ChangePass
 
   return (
     <ScrollScreen className="gap-4 p-gutter">
+      <OfflineBanner message="Changes need a connection." className="" />
       <TextField
         label="Current password"
         value={currentPassword}
@@ -52,7 +56,10 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<"ChangePass
         autoComplete="current-password"
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={setCurrentPassword}
+        onChangeText={(text) => {
+          setCurrentPassword(text);
+          setErrors({ ...errors, currentPassword: undefined });
+        }}
         onSubmitEditing={() => newPasswordInput.current?.focus()}
       />
       <TextField
@@ -64,7 +71,10 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<"ChangePass
         secureTextEntry
         autoComplete="new-password"
         enterKeyHint="done"
-        onChangeText={setNewPassword}
+        onChangeText={(text) => {
+          setNewPassword(text);
+          setErrors({ ...errors, newPassword: undefined });
+        }}
         onSubmitEditing={submitForm}
       />
       <Button

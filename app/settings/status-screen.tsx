@@ -5,13 +5,15 @@ import { ForwardingForm } from "@/components/status/forwarding-form";
 import { StatusForm } from "@/components/status/status-form";
 import { OfflineBanner } from "@/components/ui/banner";
 import { DiscardDialog } from "@/components/ui/discard-dialog";
-import { ErrorState } from "@/components/ui/empty-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollScreen } from "@/components/ui/screen";
+import { SkeletonCardGroups } from "@/components/ui/skeleton";
 import { useMe } from "@/hooks/use-me";
 import type { ForwardingDraft } from "@/lib/status/forwarding";
 
 export function StatusScreen() {
-  const { data: me, isFetching, refetch } = useMe();
+  const meQuery = useMe();
+  const me = meQuery.data;
   const [noteDraft, setNoteDraft] = useState<string | null>(null);
   const [forwardingDraft, setForwardingDraft] = useState<ForwardingDraft | null>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -26,14 +28,14 @@ export function StatusScreen() {
 
   return (
     <ScrollScreen scrollRef={scrollRef}>
-      <OfflineBanner message="Changes need a connection." className="" />
       {me ? (
         <>
+          <OfflineBanner message="Changes need a connection." className="" />
           <StatusForm me={me} noteDraft={noteDraft} onChangeNoteDraft={setNoteDraft} />
           <ForwardingForm me={me} draft={forwardingDraft} onChangeDraft={setForwardingDraft} />
         </>
       ) : (
-        <ErrorState isRetrying={isFetching} onRetry={refetch} />
+        <QueryPlaceholder query={meQuery} skeleton={<SkeletonCardGroups />} />
       )}
       <DiscardDialog hasUnsavedInput={noteDraft !== null || forwardingDraft !== null} />
     </ScrollScreen>

@@ -30,14 +30,14 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
           <PermissionRow
             name="microphone"
             title="Microphone"
-            reason="So that people can hear you."
+            reason="So people can hear you"
             icon="microphone"
             color="primary"
           />
           <PermissionRow
             name="notifications"
             title="Notifications"
-            reason="So that you don’t miss calls or messages."
+            reason="For calls and messages"
             icon="bell"
             color="warning"
           />
@@ -45,7 +45,7 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
             <PermissionRow
               name="phoneAccount"
               title="Calling account"
-              reason="Turn on Deskline in the list, so that calls ring."
+              reason="Turn on Deskline in the list so that calls ring"
               icon="call"
               color="success"
             />
@@ -55,15 +55,15 @@ export function PermissionsScreen({ navigation }: RootScreenProps<"Permissions">
           <PermissionRow
             name="contacts"
             title="Contacts"
-            reason="To see who’s calling, and to call them."
+            reason="To see who’s calling"
             icon="contacts"
             color="dnd"
           />
           {isAndroid && (
             <PermissionRow
               name="overlay"
-              title="Open Deskline when you answer"
-              reason="Let it display over other apps."
+              title="Display over other apps"
+              reason="Opens Deskline when you answer"
               icon="earpiece"
               color="teal"
             />

@@ -9,9 +9,12 @@ import { Button } from "@/components/ui/button";
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { ScrollScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
+import { hasErrorCode } from "@/lib/api/api-error";
 import { getAuthErrorText } from "@/lib/auth/error-text";
 import { NEW_PASSWORD_HINT, validateNewPassword } from "@/lib/auth/new-password";
 import { formatServerUrl } from "@/lib/auth/server-name";
@@ -25,11 +28,17 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   const passwordInput = useRef<TextInput>(null);
   const [username, setUsername] = useState(account.username);
   const [password, setPassword] = useState("");
-  const [errors, setErrors] = useState<{ username?: string; password?: string }>({});
+  const [errors, setErrors] = useState<{ username?: string; password?: string; form?: string }>({});
   const signIn = useMutation({
     mutationFn: session.signIn,
-    onError: (error) => setErrors({ password: getAuthErrorText(error) }),
+    onError(error) {
+      const field = hasErrorCode(error, "invalid_credentials", "password_too_short")
+        ? "password"
+        : "form";
+      setErrors({ [field]: getAuthErrorText(error) });
+    },
   });
+  useAnnouncement(errors.form);
 
   function submitCredentials() {
     if (signIn.isPending) return;
@@ -79,7 +88,10 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
           autoComplete="username"
           enterKeyHint="next"
           submitBehavior="submit"
-          onChangeText={setUsername}
+          onChangeText={(text) => {
+            setUsername(text);
+            setErrors({});
+          }}
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
         <TextField
@@ -91,10 +103,22 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
           secureTextEntry
           autoComplete={needsPassword ? "new-password" : "current-password"}
           enterKeyHint="go"
-          onChangeText={setPassword}
+          onChangeText={(text) => {
+            setPassword(text);
+            setErrors({});
+          }}
           onSubmitEditing={submitCredentials}
         />
       </View>
+      {errors.form && (
+        <Banner
+          icon="error"
+          color="danger"
+          title="Couldn’t sign in"
+          message={errors.form}
+          className=""
+        />
+      )}
       <View className="gap-1">
         <Button
           label={needsPassword ? "Set password and sign in" : "Sign in"}
@@ -106,6 +130,11 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
           variant="plain"
           onPress={() => navigation.navigate("Welcome")}
         />
+        {!needsPassword && (
+          <Text variant="secondary" className="px-4 text-center">
+            Forgot your password? Your administrator can reset it and send you a new code.
+          </Text>
+        )}
       </View>
     </ScrollScreen>
   );

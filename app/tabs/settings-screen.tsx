@@ -1,7 +1,10 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { PermissionBanners } from "@/components/permissions/permission-banners";
 import { AccountCard } from "@/components/settings/account-card";
+import { AccountPlaceholder } from "@/components/settings/account-placeholder";
 import { AudioQualityRow } from "@/components/settings/audio-quality-row";
 import { DefaultCallerIdRow } from "@/components/settings/default-caller-id-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
@@ -24,17 +27,20 @@ import type { TabScreenProps } from "../navigation/routes";
 
 export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
   const { operatingSystem, links } = useAdapters();
-  const me = useMe().data;
+  const meQuery = useMe();
+  const me = meQuery.data;
   const serverUrl = useSession((session) => session.serverUrl);
   const username = useSession((session) => session.username);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <TabScreen title="Settings">
       <OfflineBanner />
-      <ScrollView>
+      <ScrollView ref={scrollRef}>
         <PermissionBanners />
         <View className="gap-6 px-4 pb-6 pt-1">
-          {me && <AccountCard me={me} />}
+          {me ? <AccountCard me={me} /> : <AccountPlaceholder query={meQuery} />}
           <CardGroup title="Calls">
             <CardRow
               icon="callForward"
@@ -43,7 +49,13 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
               subtitle={me && describeForwarding(me.forwarding, me.companySettings.regionCode)}
               onPress={() => navigation.navigate("Status")}
             />
-            <DefaultCallerIdRow />
+            {me && <DefaultCallerIdRow extension={me.extension} />}
+            <CardRow
+              icon="voicemail"
+              iconColor="warning"
+              title="Voicemail greetings"
+              onPress={() => navigation.navigate("Greetings")}
+            />
             <RingtoneRow />
             <SystemRecentsRow />
             {operatingSystem === "android" && <OpenOnAnswerRow />}

@@ -16,6 +16,7 @@ export function TeamScreen() {
 /** Holds the search text, so that a keystroke re-renders nothing above it. */
 function TeamSearch() {
   const [searchText, setSearchText] = useState("");
+  const [isTyping, setIsTyping] = useState(false);
   const deferredText = useDeferredValue(searchText);
   const clearSearch = useCallback(() => setSearchText(""), []);
 
@@ -25,9 +26,11 @@ function TeamSearch() {
         label="Search name or number"
         value={searchText}
         onChangeText={setSearchText}
+        onFocus={() => setIsTyping(true)}
+        onBlur={() => setIsTyping(false)}
         className="mx-4 mb-2"
       />
-      <TeamList searchText={deferredText} onClearSearch={clearSearch} />
+      <TeamList searchText={deferredText} isTyping={isTyping} onClearSearch={clearSearch} />
     </>
   );
 }

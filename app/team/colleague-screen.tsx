@@ -6,8 +6,10 @@ import { CallBlockedBanner } from "@/components/permissions/call-blocked-banner"
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { EmptyState } from "@/components/ui/empty-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollScreen } from "@/components/ui/screen";
-import { useColleague, usePresence } from "@/hooks/use-directory";
+import { SkeletonProfile } from "@/components/ui/skeleton";
+import { useColleague, useColleaguesQuery, usePresence } from "@/hooks/use-directory";
 import { useToggleFavorite } from "@/hooks/use-toggle-favorite";
 import type { DirectoryEntry } from "@/lib/directory/directory-entry";
 
@@ -15,10 +17,13 @@ import type { RootScreenProps } from "../navigation/routes";
 
 export function ColleagueScreen({ navigation, route }: RootScreenProps<"Colleague">) {
   const colleague = useColleague(route.params.colleagueId);
+  const query = useColleaguesQuery();
   return (
     <ScrollScreen>
       {colleague ? (
         <ColleagueDetails colleague={colleague} />
+      ) : query.data === undefined ? (
+        <QueryPlaceholder query={query} skeleton={<SkeletonProfile />} />
       ) : (
         <EmptyState
           icon="person"
@@ -55,6 +60,7 @@ function ColleagueDetails({ colleague }: { colleague: DirectoryEntry }) {
           iconColor="warning"
           title={label}
           accessory={null}
+          haptic="medium"
           onPress={toggleFavorite}
         />
       </CardGroup>

@@ -18,29 +18,36 @@ export function ActionTiles(target: ContactTarget) {
 
   return (
     <View className="flex-row gap-2.5">
-      {actions.map(({ title, icon, iconColor = "primary", disabled, isPending, onPress }) => (
-        <Pressable
-          key={title}
-          aria-label={title}
-          aria-busy={isPending}
-          disabled={disabled || isPending}
-          haptic="light"
-          className={`min-h-[76px] flex-1 items-center justify-center gap-1.5 rounded-card p-2 ${disabled ? "opacity-40" : ""}`}
-          style={{ backgroundColor: getTint(colors[iconColor]) }}
-          onPress={onPress}
-        >
-          <View className="h-6 justify-center">
-            {isPending ? (
-              <Spinner color={iconColor} />
-            ) : (
-              <Icon name={icon} size={24} color={iconColor} />
-            )}
-          </View>
-          <Text variant="secondary" weight="semibold" color={iconColor} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-        </Pressable>
-      ))}
+      {actions.map(
+        ({ title, icon, iconColor = "primary", haptic, disabled, isPending, onPress }) => (
+          <Pressable
+            key={title}
+            aria-label={title}
+            aria-busy={isPending}
+            disabled={disabled || isPending}
+            haptic={haptic}
+            className={`min-h-[76px] flex-1 items-center justify-center gap-1.5 rounded-card p-2 ${disabled ? "opacity-40" : ""}`}
+            style={{ backgroundColor: getTint(colors[iconColor]) }}
+            onPress={onPress}
+          >
+            <View className="h-6 justify-center">
+              {isPending ? (
+                <Spinner color={iconColor} />
+              ) : (
+                <Icon name={icon} size={24} color={iconColor} />
+              )}
+            </View>
+            <Text
+              variant="secondary"
+              weight="semibold"
+              color={iconColor}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+          </Pressable>
+        ),
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import { memo, type ComponentProps } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -8,7 +8,7 @@ import { usePermissionAction } from "@/hooks/use-permission-action";
 import { useServices } from "@/hooks/use-services";
 import { CONTACTS_HEADING } from "@/lib/directory/team-items";
 
-function useNotice(): ComponentProps<typeof Banner> | null {
+function useContactsBanner(): ComponentProps<typeof Banner> | null {
   const { deviceContacts } = useServices().directory;
   const { status, isAccessLimited } = useStore(deviceContacts.store);
   const permissionAction = usePermissionAction("contacts");
@@ -34,12 +34,16 @@ function useNotice(): ComponentProps<typeof Banner> | null {
 }
 
 /** Ends the Team list with the reason that device contacts are missing, if there is one. */
-export function ContactsNotice({ needsHeading }: { needsHeading: boolean }) {
-  const notice = useNotice();
+export const ContactsNotice = memo(function ContactsNotice({
+  needsHeading,
+}: {
+  needsHeading: boolean;
+}) {
+  const notice = useContactsBanner();
   return (
     <View className="pb-4">
       {notice && needsHeading && <SectionHeader title={CONTACTS_HEADING} />}
       {notice && <Banner color="primary" className="mx-4 mt-2" {...notice} />}
     </View>
   );
-}
+});

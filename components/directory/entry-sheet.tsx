@@ -14,7 +14,7 @@ export function EntrySheet({ entry, onClose }: { entry: DirectoryEntry; onClose:
   const { label, toggleFavorite } = useToggleFavorite(entry);
   const contactActions = useContactActions(getContactTarget(entry));
 
-  const reachActions: SheetAction[] =
+  const primaryActions: SheetAction[] =
     entry.kind === "colleague"
       ? Object.values(contactActions).filter((action) => action !== null)
       : entry.numbers.map((number) => ({
@@ -26,6 +26,7 @@ export function EntrySheet({ entry, onClose }: { entry: DirectoryEntry; onClose:
     title: label,
     icon: entry.isFavorite ? "star" : "starOutline",
     iconColor: "warning",
+    haptic: "medium",
     onPress: toggleFavorite,
   };
 
@@ -33,7 +34,7 @@ export function EntrySheet({ entry, onClose }: { entry: DirectoryEntry; onClose:
     <ActionSheet
       isVisible
       title={entry.name}
-      actions={[...reachActions, favoriteAction]}
+      actions={[...primaryActions, favoriteAction]}
       onClose={onClose}
     />
   );

@@ -25,6 +25,7 @@ export const TeamRow = memo(function TeamRow({ entry, onOpenActions }: TeamRowPr
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForMessage = width / fontScale >= MIN_WIDTH_FOR_MESSAGE_BUTTON;
   const openActions = () => onOpenActions(entry);
+  const hasOneNumber = entry.numbers.length === 1;
   const openColleague = () => navigation.navigate("Colleague", { colleagueId: entry.id });
 
   return (
@@ -51,9 +52,9 @@ export const TeamRow = memo(function TeamRow({ entry, onOpenActions }: TeamRowPr
               icon="call"
               label={`Call ${entry.name}`}
               color="success"
-              haptic="success"
+              haptic={hasOneNumber ? call.haptic : undefined}
               disabled={call.disabled}
-              onPress={entry.numbers.length > 1 ? openActions : call.onPress}
+              onPress={hasOneNumber ? call.onPress : openActions}
             />
             <IconButton
               icon="more"

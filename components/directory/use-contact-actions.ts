@@ -1,8 +1,13 @@
 import type { SheetAction } from "@/components/ui/action-sheet";
 import { useMe } from "@/hooks/use-me";
 import { useOpenChat } from "@/hooks/use-open-chat";
-import { useStartCall } from "@/hooks/use-start-call";
+import { useStartCall, type CallBlockedReason } from "@/hooks/use-start-call";
 import type { DirectoryEntry } from "@/lib/directory/directory-entry";
+
+const BLOCKED_REASON_TEXTS: Record<CallBlockedReason, string> = {
+  offline: "No connection",
+  microphone: "Microphone is off",
+};
 
 export interface ContactTarget {
   number: string;
@@ -21,20 +26,24 @@ export function useContactActions({ number, name, colleagueId }: ContactTarget) 
   const { openChat, isPending: isOpeningChat } = useOpenChat();
   const settings = useMe().data?.companySettings;
   const callRequest = { number, name: name ?? undefined };
-  const disabled = blockedReason !== null;
+  const callProps = {
+    haptic: "success",
+    disabled: blockedReason !== null,
+    subtitle: blockedReason ? BLOCKED_REASON_TEXTS[blockedReason] : undefined,
+  } as const;
 
   const call: SheetAction = {
     title: "Call",
     icon: "call",
     iconColor: "success",
-    disabled,
+    ...callProps,
     onPress: () => void startCall(callRequest),
   };
   const video: SheetAction = {
     title: "Video",
     icon: "video",
     iconColor: "dnd",
-    disabled,
+    ...callProps,
     onPress: () => void startCall({ ...callRequest, isVideo: true }),
   };
   const message: SheetAction | null = colleagueId

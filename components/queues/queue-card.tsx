@@ -19,8 +19,9 @@ interface QueueCardProps {
 
 export function QueueCard({ stat, isStale, onPress }: QueueCardProps) {
   const isQueue = stat.kind === "queue";
+  const hasCallers = stat.waiting > 0 && !isStale;
   return (
-    <Card className="mx-4 mb-3">
+    <Card className={`mx-4 mb-3 ${hasCallers ? "border-warning/60" : ""}`}>
       <Pressable feedback="highlight" accessibilityHint="Lists the agents" onPress={onPress}>
         <View className="flex-row items-center gap-3 p-4">
           <IconTile
@@ -41,7 +42,6 @@ export function QueueCard({ stat, isStale, onPress }: QueueCardProps) {
               </View>
             )}
           </View>
-
           <Icon name="chevronRight" size={18} color="outline" />
         </View>
         <Divider />

@@ -1,15 +1,15 @@
 import { useState } from "react";
 
 import { CardRow } from "@/components/ui/card-row";
-import { useMe } from "@/hooks/use-me";
 import { useSetDefaultCallerId } from "@/hooks/use-profile-mutations";
 import { useRegionCode } from "@/hooks/use-region-code";
+import type { Schemas } from "@/lib/api/types";
 import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
 
 import { CallerIdSheet } from "./caller-id-sheet";
 
-export function DefaultCallerIdRow() {
-  const { callerIds = [], defaultCallerId = null } = useMe().data?.extension ?? {};
+export function DefaultCallerIdRow({ extension }: { extension: Schemas["Extension"] }) {
+  const { callerIds, defaultCallerId } = extension;
   const regionCode = useRegionCode();
   const setDefaultCallerId = useSetDefaultCallerId();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -15,16 +15,19 @@ import {
   createForwardingDraft,
   createForwardingRule,
   FORWARDING_ERROR_TEXTS,
-  FORWARDING_MODE_LABELS,
-  MAX_RING_SEC,
-  MIN_RING_SEC,
-  validateForwardingDraft,
+  validateForwardingTarget,
   type ForwardingDraft,
-  type ForwardingErrors,
   type ForwardingMode,
 } from "@/lib/status/forwarding";
 
-const MODES: ForwardingMode[] = ["off", "always", "busy", "no_answer"];
+import { RingTimeStepper } from "./ring-time-stepper";
+
+const MODE_OPTIONS: { mode: ForwardingMode; title: string; subtitle: string }[] = [
+  { mode: "off", title: "Off", subtitle: "Missed calls go to voicemail" },
+  { mode: "always", title: "Always", subtitle: "This phone doesn’t ring" },
+  { mode: "busy", title: "When busy", subtitle: "On a call, busy or do not disturb" },
+  { mode: "no_answer", title: "When I don’t answer", subtitle: "This phone rings first" },
+];
 
 interface ForwardingFormProps {
   me: Schemas["Me"];
@@ -35,21 +38,21 @@ interface ForwardingFormProps {
 
 export function ForwardingForm({ me, draft, onChangeDraft }: ForwardingFormProps) {
   const setForwarding = useSetForwarding();
-  const [errors, setErrors] = useState<ForwardingErrors>({});
+  const [targetError, setTargetError] = useState<string>();
   const savedFields = createForwardingDraft(me.forwarding, me.companySettings.regionCode);
   const fields = draft ?? savedFields;
   const targetName = useRemoteParty({ number: fields.target.trim() }).name;
 
   function changeFields(changes: Partial<ForwardingDraft>) {
     const nextFields = { ...fields, ...changes };
-    setErrors({});
+    setTargetError(undefined);
     onChangeDraft(JSON.stringify(nextFields) === JSON.stringify(savedFields) ? null : nextFields);
   }
 
   function submitForm() {
-    const nextErrors = validateForwardingDraft(fields, me);
-    setErrors(nextErrors);
-    if (nextErrors.target || nextErrors.ringSec) return;
+    const errorText = validateForwardingTarget(fields, me);
+    setTargetError(errorText);
+    if (errorText) return;
     setForwarding.mutate(createForwardingRule(fields, me), {
       onSuccess() {
         onChangeDraft(null);
@@ -58,7 +61,7 @@ export function ForwardingForm({ me, draft, onChangeDraft }: ForwardingFormProps
       onError(error) {
         const description = getErrorText(error, FORWARDING_ERROR_TEXTS);
         if (error instanceof ApiError && error.code in FORWARDING_ERROR_TEXTS)
-          setErrors({ target: description });
+          setTargetError(description);
         else toast.error("Couldn’t save forwarding", { description });
       },
     });
@@ -67,11 +70,11 @@ export function ForwardingForm({ me, draft, onChangeDraft }: ForwardingFormProps
   return (
     <View className="gap-4">
       <CardGroup title="Forward my calls">
-        {MODES.map((mode) => (
+        {MODE_OPTIONS.map(({ mode, title, subtitle }) => (
           <RadioRow
             key={mode}
-            title={FORWARDING_MODE_LABELS[mode]}
-            subtitle={mode === "busy" ? "On a call, busy or do not disturb" : undefined}
+            title={title}
+            subtitle={subtitle}
             isSelected={mode === fields.mode}
             onPress={() => changeFields({ mode })}
           />
@@ -82,21 +85,17 @@ export function ForwardingForm({ me, draft, onChangeDraft }: ForwardingFormProps
           label="Forward to"
           placeholder="Extension or phone number"
           hint={targetName ?? undefined}
-          error={errors.target}
+          error={targetError}
           value={fields.target}
           inputMode="tel"
-          autoComplete="tel"
+          enterKeyHint="done"
           onChangeText={(target) => changeFields({ target })}
         />
       )}
       {fields.mode === "no_answer" && (
-        <TextField
-          label="Ring time in seconds"
-          hint={`How long your phone rings first: ${MIN_RING_SEC} to ${MAX_RING_SEC} seconds.`}
-          error={errors.ringSec}
-          value={fields.ringSec}
-          inputMode="numeric"
-          onChangeText={(ringSec) => changeFields({ ringSec })}
+        <RingTimeStepper
+          ringSec={fields.ringSec}
+          onChange={(ringSec) => changeFields({ ringSec })}
         />
       )}
       {draft && (

@@ -4,13 +4,16 @@ import type { ColorToken } from "@/hooks/use-colors";
 
 import { CardGroup } from "./card";
 import { CardRow } from "./card-row";
+import type { Haptic } from "./haptics";
 import type { IconName } from "./icon";
 import { Sheet, type SheetProps } from "./sheet";
 
 export interface SheetAction {
   title: string;
+  subtitle?: string;
   icon: IconName;
   iconColor?: ColorToken;
+  haptic?: Haptic;
   disabled?: boolean;
   isPending?: boolean;
   onPress: () => void;

@@ -4,6 +4,7 @@ import { Switch, View } from "react-native";
 import { useColors, type ColorToken } from "@/hooks/use-colors";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 
+import type { Haptic } from "./haptics";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Pressable } from "./pressable";
@@ -42,6 +43,7 @@ interface CardRowProps extends RowContentProps {
   value?: string;
   /** The icon at the end of a pressable row; null for an action that opens nothing. */
   accessory?: IconName | null;
+  haptic?: Haptic;
   isPending?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -51,6 +53,7 @@ interface CardRowProps extends RowContentProps {
 export function CardRow({
   value,
   accessory = "chevronRight",
+  haptic,
   isPending = false,
   disabled = false,
   onPress,
@@ -78,6 +81,7 @@ export function CardRow({
   return (
     <Pressable
       feedback="highlight"
+      haptic={haptic}
       aria-busy={isPending}
       disabled={disabled || isPending}
       className={`${ROW_CLASSES} ${disabled ? "opacity-40" : ""}`}

@@ -64,6 +64,7 @@ export const ICONS = {
   qrCode: { ios: "qrcode.viewfinder", material: "qr-code-scanner" },
   queues: { ios: "chart.bar.fill", material: "leaderboard" },
   record: { ios: "record.circle", material: "radio-button-checked" },
+  remove: { ios: "minus", material: "remove" },
   retry: { ios: "arrow.clockwise", material: "refresh" },
   ringtone: { ios: "music.note", material: "music-note" },
   search: { ios: "magnifyingglass", material: "search" },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ColorToken } from "@/hooks/use-colors";
@@ -8,7 +8,10 @@ import { Divider } from "./divider";
 import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
 
-interface ListRowProps extends Omit<PressableProps, "children" | "className"> {
+interface ListRowProps extends Omit<
+  PressableProps,
+  "children" | "className" | "onPressIn" | "onPressOut"
+> {
   title: string;
   titleColor?: ColorToken;
   /** A string is shown as one line of secondary text. */
@@ -31,10 +34,14 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const titleLineCount = useIsLargeText() ? 2 : 1;
+  // The highlight is on the outer view, so that it also spans `actions`.
+  const [isPressed, setIsPressed] = useState(false);
   return (
-    <View className="flex-row items-center">
+    <View className={`flex-row items-center ${isPressed ? "bg-muted/tint" : "bg-transparent"}`}>
       <Pressable
-        feedback="highlight"
+        feedback="none"
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
         className={`min-h-[68px] flex-1 flex-row items-center gap-3 py-2.5 pl-gutter ${actions ? "pr-1" : "pr-gutter"}`}
         {...pressableProps}
       >

@@ -64,6 +64,7 @@ const CODE_POINTS = {
   "radio-button-checked": 0xe837,
   "radio-button-unchecked": 0xe836,
   refresh: 0xe5d5,
+  remove: 0xe15b,
   schedule: 0xe8b5,
   search: 0xe8b6,
   settings: 0xe8b8,

@@ -8,7 +8,7 @@ import {
 
 import { playHaptic, type Haptic } from "./haptics";
 
-const FEEDBACK_CLASSES = { fade: "active:opacity-60", highlight: "active:bg-muted/tint" };
+const FEEDBACK_CLASSES = { fade: "active:opacity-60", highlight: "active:bg-muted/tint", none: "" };
 
 export interface PressableProps extends Omit<NativePressableProps, "style"> {
   haptic?: Haptic;

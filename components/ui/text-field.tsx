@@ -25,16 +25,19 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const validBorderClassName = isFocused ? "border-primary" : "border-outline";
+
+  function getFrameClassName(): string {
+    if (error) return "border-danger bg-surface";
+    if (inputProps.readOnly) return "border-control bg-control";
+    return isFocused ? "border-primary bg-surface" : "border-outline bg-surface";
+  }
 
   return (
     <View className="gap-1.5">
-      <Text aria-hidden variant="secondary" weight="semibold" color="foreground" className="px-1">
+      <Text aria-hidden variant="secondary" weight="semibold" className="px-1">
         {label}
       </Text>
-      <View
-        className={`flex-row items-center rounded-input border bg-surface ${error ? "border-danger" : validBorderClassName}`}
-      >
+      <View className={`flex-row items-center rounded-input border ${getFrameClassName()}`}>
         <TextInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -10,20 +10,11 @@ export type ForwardingMode = ForwardingRule["mode"];
 export interface ForwardingDraft {
   mode: ForwardingMode;
   target: string;
-  ringSec: string;
+  ringSec: number;
 }
-
-export type ForwardingErrors = Partial<Record<"target" | "ringSec", string>>;
 
 export const MIN_RING_SEC = 5;
 export const MAX_RING_SEC = 60;
-
-export const FORWARDING_MODE_LABELS: Record<ForwardingMode, string> = {
-  off: "Off",
-  always: "Always",
-  busy: "When busy",
-  no_answer: "When I don’t answer",
-};
 
 export const FORWARDING_ERROR_TEXTS = {
   forwarding_target_missing: "Enter an extension or a phone number.",
@@ -38,32 +29,20 @@ export const FORWARDING_ERROR_TEXTS = {
 
 export function createForwardingDraft(rule: ForwardingRule, regionCode: string): ForwardingDraft {
   const target = formatSavedNumber(rule.target ?? "", regionCode);
-  return { mode: rule.mode, target, ringSec: String(rule.ringSec) };
+  return { mode: rule.mode, target, ringSec: rule.ringSec };
 }
 
-function validateTarget(text: string, { extension, companySettings }: Schemas["Me"]) {
-  if (text.trim() === "") return FORWARDING_ERROR_TEXTS.forwarding_target_missing;
-  const { kind, number } = parseDialTarget(text, companySettings.regionCode);
+/** Returns the text that says what is wrong with the draft's target, if anything. */
+export function validateForwardingTarget(
+  { mode, target }: ForwardingDraft,
+  { extension, companySettings }: Schemas["Me"],
+): string | undefined {
+  if (mode === "off") return undefined;
+  if (target.trim() === "") return FORWARDING_ERROR_TEXTS.forwarding_target_missing;
+  const { kind, number } = parseDialTarget(target, companySettings.regionCode);
   if (kind === "invalid") return FORWARDING_ERROR_TEXTS.invalid_number;
   if (kind === "emergency") return FORWARDING_ERROR_TEXTS.emergency_number;
   return number === extension.number ? FORWARDING_ERROR_TEXTS.forwarding_to_self : undefined;
-}
-
-function validateRingSec(text: string) {
-  const ringSec = Number(text);
-  const isInRange = Number.isInteger(ringSec) && ringSec >= MIN_RING_SEC && ringSec <= MAX_RING_SEC;
-  return isInRange ? undefined : `Enter ${MIN_RING_SEC} to ${MAX_RING_SEC} seconds.`;
-}
-
-/** Checks only the fields that the draft's mode shows. */
-export function validateForwardingDraft(
-  draft: ForwardingDraft,
-  me: Schemas["Me"],
-): ForwardingErrors {
-  return {
-    target: draft.mode === "off" ? undefined : validateTarget(draft.target, me),
-    ringSec: draft.mode === "no_answer" ? validateRingSec(draft.ringSec) : undefined,
-  };
 }
 
 /** Converts a valid draft. Fields that its mode hides keep their saved values. */
@@ -73,7 +52,7 @@ export function createForwardingRule(draft: ForwardingDraft, me: Schemas["Me"]):
   return {
     mode,
     target: mode === "off" ? me.forwarding.target : number,
-    ringSec: mode === "no_answer" ? Number(draft.ringSec) : me.forwarding.ringSec,
+    ringSec: mode === "no_answer" ? draft.ringSec : me.forwarding.ringSec,
   };
 }
 

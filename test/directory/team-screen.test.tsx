@@ -1,7 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import * as avatarModule from "@/components/ui/avatar";
 import { createColleague } from "@/dev/fake-backend/directory-routes";
+import { FakeApiError } from "@/dev/fake-backend/router";
 
 import { expectCallRequest } from "../support/expect-call-request";
 import { renderApp } from "../support/render-app";
@@ -93,6 +94,36 @@ describe("Team", () => {
     await waitFor(() => expect(backend.directory.colleagues[0].isFavorite).toBe(true));
   });
 
+  it("explains favorites while the user has none", async () => {
+    await openTeam(({ backend }) => (backend.directory.colleagues = [leo]));
+
+    expect(screen.getByText(/^Keep favorites on top/)).toBeOnTheScreen();
+  });
+
+  it("leaves out that explanation once there is a favorite", async () => {
+    await openTeam();
+
+    expect(screen.queryByText(/^Keep favorites on top/)).not.toBeOnTheScreen();
+  });
+
+  it("starts a video call from the row's actions", async () => {
+    const { backend } = await openTeam();
+    await pressButton("More actions for Leo Martins");
+
+    await pressButton("Video");
+
+    await expectCallRequest(backend, { target: "102", isVideo: true });
+  });
+
+  it("says in the row's actions why calls are disabled offline", async () => {
+    const { setOnline } = await openTeam();
+    act(() => setOnline(false));
+
+    await pressButton("More actions for Leo Martins");
+
+    expect(await screen.findByRole("button", { name: "Video" })).toHaveTextContent(/No connection/);
+  });
+
   it("takes a star back when saving it fails", async () => {
     const { backend } = await openTeam();
     backend.router.failNext("put", "/colleagues/{colleague_id}/favorite", "network");
@@ -130,6 +161,20 @@ describe("the colleague screen", () => {
     await pressButton(/^Leo Martins/);
 
     expect(await screen.findByText("“Back at 3”")).toBeOnTheScreen();
+  });
+
+  it("offers a retry, not a removal notice, when the directory failed to load", async () => {
+    const { services } = await renderApp({
+      arrange: ({ backend }) =>
+        backend.router.handle("get", "/colleagues", () => {
+          throw new FakeApiError(403, "forbidden");
+        }),
+    });
+    await screen.findByLabelText("Team");
+
+    act(() => services.navigation.openRoute("Colleague", { colleagueId: leo.id }));
+
+    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
   });
 
   it("drops the video action when the company turns video off", async () => {

@@ -32,6 +32,14 @@ describe("Settings", () => {
     await waitFor(() => expect(backend.auth.me.extension.defaultCallerId).toBe("+12025550101"));
   });
 
+  it("opens Status & Forwarding from the account card", async () => {
+    await openSettings();
+
+    await pressButton(/^Ext\. 101/);
+
+    expect(await screen.findByText("Forward my calls")).toBeOnTheScreen();
+  });
+
   it("shows the audio codec", async () => {
     await openSettings();
 
@@ -136,6 +144,16 @@ describe("Change password", () => {
     expect(backend.router.getRequests("post", "/auth/change-password")).toMatchObject([
       { body: { currentPassword: "old passphrase", newPassword: "new passphrase" } },
     ]);
+  });
+
+  it("reports an unreachable server in a toast", async () => {
+    const { backend } = await openSettings();
+    backend.router.handle("post", "/auth/change-password", () => undefined);
+    backend.router.failNext("post", "/auth/change-password", "network");
+
+    await submitPasswords();
+
+    expect(await screen.findByText("Couldn’t change your password")).toBeOnTheScreen();
   });
 
   it("shows an error for a wrong current password", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "../support/render-app";
 import { enterText, pressButton } from "../support/user-actions";
@@ -23,6 +23,25 @@ describe("Sign-in", () => {
     await signIn("not my password");
 
     expect(await screen.findByRole("alert")).toHaveTextContent(/is incorrect/);
+  });
+
+  it("clears the error when the password is edited", async () => {
+    await renderApp({ status: "signed_out" });
+    await signIn("not my password");
+    await screen.findByRole("alert");
+
+    await enterText("Password", "not my");
+
+    await waitFor(() => expect(screen.queryByRole("alert")).not.toBeOnTheScreen());
+  });
+
+  it("reports an unreachable server apart from the password field", async () => {
+    const { backend } = await renderApp({ status: "signed_out" });
+    backend.router.failNext("post", "/auth/login", "network");
+
+    await signIn(backend.auth.password);
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/^Couldn’t sign in.*Can’t reach/);
   });
 
   describe("without a password on the account", () => {

@@ -1,5 +1,5 @@
 import { test } from "./fixtures";
-import { tapFirstButton, goBack } from "./support/page-state";
+import { goBack, launchWithoutCache, tapFirstButton } from "./support/page-state";
 
 test("screens before a setup code", async ({ createPhone, findDemoUser, inspectScreen }) => {
   const phone = await createPhone(await findDemoUser("maya"));
@@ -28,6 +28,9 @@ test("screens from a setup code to sign-in", async ({ createPhone, devApi, inspe
   await inspectScreen(phone, "setup-code-expired", "That code didn’t work");
 
   const { appLink } = await devApi.createSetupCode(user);
+  await page.route("**/auth/setup", () => {});
+  await phone.launchApp({ link: appLink });
+  await inspectScreen(phone, "setup-code-checking", "Checking your setup code");
   await page.route("**/auth/setup", (route) => route.abort());
   await phone.launchApp({ link: appLink });
   await inspectScreen(phone, "setup-code-offline", "Setup didn’t finish");
@@ -38,6 +41,26 @@ test("screens from a setup code to sign-in", async ({ createPhone, devApi, inspe
   const otherCode = JSON.stringify({ server: "https://other.example.com", token: "unused" });
   await phone.launchApp({ link: `deskline://setup?code=${encodeURIComponent(otherCode)}` });
   await inspectScreen(phone, "setup-other-server", "Switch to another server?");
+});
+
+test("sign-in after an expired session", async ({ openPhone, inspectScreen }) => {
+  const phone = await openPhone({ name: "Ravi Menon" });
+  const { page, user } = phone;
+  const refusal = {
+    status: 401,
+    json: { code: "refresh_token_invalid", message: "the session has ended" },
+  };
+  await page.route(/\/(me|auth\/refresh)$/, (route) => route.fulfill(refusal));
+  await launchWithoutCache(phone);
+  await inspectScreen(phone, "setup-sign-in-expired", "You were signed out");
+
+  await page.getByLabel("Password", { exact: true }).fill(user.password);
+  await page.route("**/auth/login", (route) => route.abort());
+  await phone.tapButton("Sign in");
+  await inspectScreen(phone, "setup-sign-in-offline", "Couldn’t sign in");
+  await page.route("**/auth/login", () => {});
+  await phone.tapButton("Sign in");
+  await inspectScreen(phone, "setup-sign-in-pending", page.getByRole("progressbar"));
 });
 
 test("screens with permissions denied", async ({

@@ -1,8 +1,9 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { Phone } from "../../support/phone";
 
 export const COLOR_SCHEMES = ["dark", "light"] as const;
+const SWIPE_DISTANCE = 130;
 
 /** Waits until finite animations have finished and the DOM is unchanged for three frames. */
 export async function waitForStableLayout(page: Page): Promise<void> {
@@ -37,6 +38,15 @@ export async function closeSheet({ page }: Phone): Promise<void> {
 
 export async function tapFirstButton(phone: Phone, name: string | RegExp): Promise<void> {
   await phone.getButton(name).first().click();
+}
+
+/** Drags `row` left past the distance that triggers its action. The mouse button stays down. */
+export async function swipeRowOpen({ page }: Phone, row: Locator): Promise<void> {
+  await row.hover();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const center = { x: x + width / 2, y: y + height / 2 };
+  await page.mouse.down();
+  await page.mouse.move(center.x - SWIPE_DISTANCE, center.y, { steps: 12 });
 }
 
 /** Restarts the app without its stored query cache, so that no list has data. */

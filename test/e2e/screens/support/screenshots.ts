@@ -43,7 +43,6 @@ async function lengthenNames(page: Page, names: string[]): Promise<() => Promise
 /** Saves each state in both themes, and on a small phone with long names. */
 export const screenshotInspector: ScreenInspector = {
   async inspect(page, stateName, database) {
-    await page.mouse.move(0, 0);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, colorScheme, stateName);
