@@ -29,7 +29,7 @@ export function createCallControls(
   const { api } = core;
   let lastDigitsRequest: Promise<unknown> = Promise.resolve();
 
-  const addressCall = (callId: string) => ({ path: { call_id: callId } });
+  const getCallPath = (callId: string) => ({ path: { call_id: callId } });
 
   async function applyResponse(request: Promise<ServerCall>) {
     callSync.applyServerCall(await request);
@@ -38,7 +38,7 @@ export function createCallControls(
   async function resumeCall(callId: string) {
     const call = callStore.getCall(callId);
     if (call && isHeldOnServer(call)) {
-      await applyResponse(api.post("/calls/{call_id}/resume", addressCall(callId)));
+      await applyResponse(api.post("/calls/{call_id}/resume", getCallPath(callId)));
     }
     // The system can hold a call without the server hearing of it.
     callStore.updateCall(callId, { isHeld: false });
@@ -47,7 +47,7 @@ export function createCallControls(
   /** Waits for the previous request, since concurrent ones can arrive in any order. */
   function sendDigits(callId: string, digits: string) {
     const request = lastDigitsRequest.then(() =>
-      api.post("/calls/{call_id}/dtmf", { ...addressCall(callId), body: { digits } }),
+      api.post("/calls/{call_id}/dtmf", { ...getCallPath(callId), body: { digits } }),
     );
     lastDigitsRequest = request.catch(() => undefined);
     return applyResponse(request);
@@ -55,14 +55,14 @@ export function createCallControls(
 
   async function transferCall(callId: string, number: string) {
     const body = { target: parseTransferTarget(core, number) };
-    await applyResponse(api.post("/calls/{call_id}/transfer", { ...addressCall(callId), body }));
+    await applyResponse(api.post("/calls/{call_id}/transfer", { ...getCallPath(callId), body }));
   }
 
   /** The camera stops before the request is sent, and starts only after it has succeeded. */
   async function setCameraOn(callId: string, isCameraOn: boolean) {
     if (isCameraOn) await requirePermission(core, "camera");
     else callStore.updateCall(callId, { isCameraEnabled: false });
-    const request = { ...addressCall(callId), body: { isCameraOn } };
+    const request = { ...getCallPath(callId), body: { isCameraOn } };
     await applyResponse(api.put("/calls/{call_id}/video", request));
     if (isCameraOn) callStore.updateCall(callId, { isCameraEnabled: true });
   }
@@ -73,15 +73,15 @@ export function createCallControls(
     transferCall,
     setCameraOn,
     setMuted: (callId, isMuted) => callStore.updateCall(callId, { isMuted }),
-    holdCall: (callId) => applyResponse(api.post("/calls/{call_id}/hold", addressCall(callId))),
-    parkCall: (callId) => applyResponse(api.post("/calls/{call_id}/park", addressCall(callId))),
+    holdCall: (callId) => applyResponse(api.post("/calls/{call_id}/hold", getCallPath(callId))),
+    parkCall: (callId) => applyResponse(api.post("/calls/{call_id}/park", getCallPath(callId))),
     completeConsultation: (callId) =>
-      applyResponse(api.post("/calls/{call_id}/consultation/complete", addressCall(callId))),
+      applyResponse(api.post("/calls/{call_id}/consultation/complete", getCallPath(callId))),
     cancelConsultation: (callId) =>
-      applyResponse(api.post("/calls/{call_id}/consultation/cancel", addressCall(callId))),
+      applyResponse(api.post("/calls/{call_id}/consultation/cancel", getCallPath(callId))),
     setRecording: (callId, isRecording) =>
       applyResponse(
-        api.put("/calls/{call_id}/recording", { ...addressCall(callId), body: { isRecording } }),
+        api.put("/calls/{call_id}/recording", { ...getCallPath(callId), body: { isRecording } }),
       ),
   };
 }

@@ -16,6 +16,7 @@ import { subscribeToParkedCalls } from "./parked-calls";
 import { startRingTimeouts } from "./ring-timeout";
 import { subscribeToSystemCallEvents } from "./system-call-events";
 import { createSystemCallReporter } from "./system-call-reporter";
+import { startSystemHoldRequests } from "./system-hold";
 
 /** Connects the call modules to each other, and returns what screens and the watch use. */
 export function createCalls(core: CoreServices, directory: Directory, navigation: Navigation) {
@@ -40,6 +41,7 @@ export function createCalls(core: CoreServices, directory: Directory, navigation
   const commands = { ...callSetup, ...callEnding, ...callControls };
 
   startRingTimeouts(callStore);
+  startSystemHoldRequests(core, callStore, callSync);
   subscribeToParkedCalls(core);
   subscribeToIncomingCallPushes(core, callStore, callSync);
   const onError = errorListeners.emit;

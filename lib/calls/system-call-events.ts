@@ -1,7 +1,7 @@
 import type { SystemCallEvent } from "@/lib/adapters/system-call-ui";
 import type { CoreServices } from "@/lib/core-services";
 
-import { createActiveCall, isHeldOnServer } from "./active-call";
+import { createActiveCall } from "./active-call";
 import type { AudioRoutes } from "./audio-routes";
 import type { CallControls } from "./call-controls";
 import type { CallEnding } from "./call-ending";
@@ -37,23 +37,12 @@ export function subscribeToSystemCallEvents(dependencies: SystemCallEventDepende
     adapters.systemCallUi.bringAppToForeground();
   }
 
-  /** A hold fails if the server has already held the call, or a cellular call has cut the data. */
-  function sendHold(callId: string) {
-    commands.holdCall(callId).catch(() => undefined);
-  }
-
-  /** The server ends a call whose media has stopped, unless it knows that the call is held. */
-  function resendFailedHolds() {
-    for (const call of callStore.store.getState().calls) {
-      if (call.isHeld && !isHeldOnServer(call)) sendHold(call.id);
-    }
-  }
-
   /** The system has already stopped or restored the audio, whatever the server will say. */
   async function setHeld(callId: string, isHeld: boolean) {
     if (!reporter.recordSystemChange(callId, "isHeld", isHeld)) return;
     callStore.updateCall(callId, { isHeld });
-    if (isHeld) return sendHold(callId);
+    // `startSystemHoldRequests` tells the server of a hold.
+    if (isHeld) return;
     await commands.resumeCall(callId).catch((error: unknown) => {
       callStore.updateCall(callId, { isHeld: true });
       throw error;
@@ -97,5 +86,4 @@ export function subscribeToSystemCallEvents(dependencies: SystemCallEventDepende
   }
 
   adapters.systemCallUi.subscribe((event) => void handleEvent(event).catch(onError));
-  realtime.onConnect(resendFailedHolds);
 }

@@ -10,6 +10,11 @@ describe("rateNetworkQuality", () => {
     ["high jitter", { jitterSec: 0.05 }, "fair"],
     ["a long round trip", { roundTripSec: 0.8 }, "poor"],
     ["the counters of a new leg", { packetsReceived: 50, packetsLost: 0 }, "good"],
+    [
+      "the counters of another stream",
+      { ssrc: 2, packetsReceived: 1_050, packetsLost: 250 },
+      "good",
+    ],
   ])("rates %s", (_name, changes, expectedQuality) => {
     expect(rateNetworkQuality({ ...PREVIOUS, ...changes }, PREVIOUS)).toBe(expectedQuality);
   });
@@ -31,5 +36,17 @@ describe("readNetworkSample", () => {
     ]);
 
     expect(sample).toEqual(PREVIOUS);
+  });
+
+  it("reads the audio stream that received a packet last", () => {
+    const audio = { type: "inbound-rtp", kind: "audio" };
+
+    const sample = readNetworkSample([
+      { ...audio, ssrc: 1, lastPacketReceivedTimestamp: 1_000 },
+      { ...audio, ssrc: 2, lastPacketReceivedTimestamp: 3_000 },
+      { ...audio, ssrc: 3, lastPacketReceivedTimestamp: 2_000 },
+    ]);
+
+    expect(sample.ssrc).toBe(2);
   });
 });

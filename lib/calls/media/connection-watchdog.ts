@@ -8,6 +8,11 @@ export const RETRY_DELAY_MS = 200;
 export interface ConnectionWatchdog {
   /** Starts the deadline unless it is running, and schedules the next attempt. */
   expectConnection(retryDelayMs: number): void;
+  /**
+   * A held call has no deadline and retries slowly, since a cellular call can cut the data for
+   * minutes. A resume retries at once, with the full `RECONNECT_TIMEOUT_MS`.
+   */
+  setHeld(isHeld: boolean): void;
   stop(): void;
 }
 
@@ -17,21 +22,35 @@ export function createConnectionWatchdog(handlers: {
 }): ConnectionWatchdog {
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isRunning = false;
+  let isCallHeld = false;
 
   function stop() {
     clearTimeout(deadlineTimer);
     clearTimeout(retryTimer);
     deadlineTimer = undefined;
+    isRunning = false;
+  }
+
+  function handleDeadline() {
+    stop();
+    handlers.onDeadline();
   }
 
   function expectConnection(retryDelayMs: number) {
-    deadlineTimer ??= setTimeout(() => {
-      stop();
-      handlers.onDeadline();
-    }, RECONNECT_TIMEOUT_MS);
+    isRunning = true;
+    if (!isCallHeld) deadlineTimer ??= setTimeout(handleDeadline, RECONNECT_TIMEOUT_MS);
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(handlers.onRetry, retryDelayMs);
+    retryTimer = setTimeout(handlers.onRetry, isCallHeld ? ATTEMPT_TIMEOUT_MS : retryDelayMs);
   }
 
-  return { expectConnection, stop };
+  function setHeld(isHeld: boolean) {
+    if (isHeld === isCallHeld) return;
+    isCallHeld = isHeld;
+    if (!isRunning) return;
+    stop();
+    expectConnection(0);
+  }
+
+  return { expectConnection, setHeld, stop };
 }

@@ -2,6 +2,7 @@ import type { MediaTrack } from "@/lib/adapters/web-rtc";
 import type { Schemas } from "@/lib/api/types";
 
 import { type ActiveCall, hasVideoMedia, isInProgress, type ServerCall } from "../active-call";
+import type { AudioCodec } from "./audio-codec";
 import {
   ATTEMPT_TIMEOUT_MS,
   createConnectionWatchdog,
@@ -49,6 +50,7 @@ interface MediaConnectionOptions {
   sendReplacementOffer: SendOffer;
   onServerCall(serverCall: ServerCall): void;
   onStateChange(changes: Partial<MediaConnectionState>): void;
+  onAudioCodec(codec: AudioCodec): void;
   onTimeout(): void;
 }
 
@@ -113,6 +115,8 @@ export function createMediaConnection(options: MediaConnectionOptions): MediaCon
     }
     if (request.signal.aborted || !legs.has(leg)) return closeLeg(leg);
     currentLeg = leg;
+    const codec = leg.getAudioCodec();
+    if (codec) options.onAudioCodec(codec);
     onStateChange({ remoteVideoTrack: leg.remoteVideoTrack });
     watchdog.expectConnection(ATTEMPT_TIMEOUT_MS);
     checkCurrentLeg();
@@ -130,7 +134,9 @@ export function createMediaConnection(options: MediaConnectionOptions): MediaCon
 
   function followCall() {
     const call = getCall();
-    if (!call || pendingRequest) return;
+    if (!call) return;
+    watchdog.setHeld(call.isHeld);
+    if (pendingRequest) return;
     const isRestored = call.deviceSessionId !== null && !currentLeg;
     if (call.needsNewLeg || isRestored) return replaceLeg();
     if (!currentLeg || call.hasPendingLeg) return;

@@ -1,5 +1,7 @@
 import type { IceServer, MediaDirection, MediaTrack, WebRtcAdapter } from "@/lib/adapters/web-rtc";
 
+import { type AudioCodec, findAudioCodec } from "./audio-codec";
+
 export interface SentTracks {
   microphone: MediaTrack | null;
   camera: MediaTrack | null;
@@ -10,6 +12,8 @@ export interface MediaLeg {
   readonly sdpOffer: Promise<string>;
   readonly remoteVideoTrack: MediaTrack | null;
   getConnectionState(): string;
+  /** Returns `undefined` until an answer is applied. */
+  getAudioCodec(): AudioCodec | undefined;
   applyAnswer(sdpAnswer: string): Promise<void>;
   /**
    * Runs an offer and answer on this device alone, with `direction` in both. The server's
@@ -45,25 +49,27 @@ export function createMediaLeg(webRtc: WebRtcAdapter, options: MediaLegOptions):
   );
   // `applyAnswer` reports this failure. A leg that is closed unused has no caller to tell.
   offerApplication.catch(ignoreClosedConnection);
+  let appliedAnswer = "";
+
+  async function applyAnswer(sdp: string) {
+    await offerApplication;
+    await connection.setRemoteDescription({ type: "answer", sdp });
+    appliedAnswer = sdp;
+  }
 
   return {
     sdpOffer,
     remoteVideoTrack: video?.receiver.track ?? null,
     getConnectionState: () => connection.connectionState,
-    async applyAnswer(sdp) {
-      await offerApplication;
-      await connection.setRemoteDescription({ type: "answer", sdp });
-    },
+    getAudioCodec: () => findAudioCodec(appliedAnswer),
+    applyAnswer,
     async setAudioDirection(direction, sdpAnswer) {
       await offerApplication;
       // libwebrtc starts playout by the local direction alone, whatever the answer says.
       audio.direction = direction;
       const { sdp = "" } = await connection.createOffer();
       await connection.setLocalDescription({ type: "offer", sdp });
-      await connection.setRemoteDescription({
-        type: "answer",
-        sdp: sdpAnswer.replace("a=sendrecv", `a=${direction}`),
-      });
+      await applyAnswer(sdpAnswer.replace("a=sendrecv", `a=${direction}`));
     },
     sendTracks({ microphone, camera }) {
       audio.sender.replaceTrack(microphone).catch(ignoreClosedConnection);

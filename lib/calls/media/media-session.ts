@@ -8,6 +8,7 @@ import type { ActiveCall } from "../active-call";
 import { CallError } from "../call-errors";
 import type { CallStore } from "../call-store";
 import type { CallSync } from "../call-sync";
+import { lastAudioCodecQuery } from "./audio-codec";
 import { createCaptureDevice } from "./capture-device";
 import { getCachedIceServers } from "./ice-servers";
 import {
@@ -76,6 +77,7 @@ export function createMediaSession(
     sendReplacementOffer,
     onServerCall: callSync.applyServerCall,
     onStateChange: store.setState,
+    onAudioCodec: (codec) => core.queryClient.setQueryData(lastAudioCodecQuery.queryKey, codec),
     onTimeout: () => onMediaFailure(callId),
   });
 

@@ -2,6 +2,8 @@ export type NetworkQuality = "good" | "fair" | "poor";
 
 /** The received audio's counters at one moment. */
 export interface NetworkSample {
+  /** Identifies the stream that the counters belong to. */
+  ssrc?: number;
   packetsReceived: number;
   packetsLost: number;
   jitterSec: number;
@@ -14,10 +16,22 @@ const THRESHOLDS = [
   { quality: "fair", lossRatio: 0.02, jitterSec: 0.04, roundTripSec: 0.3 },
 ] as const;
 
-export function readNetworkSample(reports: Record<string, unknown>[]): NetworkSample {
-  const audio = reports.find(({ type, kind }) => type === "inbound-rtp" && kind === "audio");
+type StatsReport = Record<string, unknown>;
+
+/** The phone server starts a new stream at each hold or transfer, and the old ones stay listed. */
+function findCurrentAudioReport(reports: StatsReport[]): StatsReport | undefined {
+  const getLastPacketTime = (report: StatsReport) =>
+    Number(report.lastPacketReceivedTimestamp ?? 0);
+  return reports
+    .filter(({ type, kind }) => type === "inbound-rtp" && kind === "audio")
+    .sort((first, second) => getLastPacketTime(second) - getLastPacketTime(first))[0];
+}
+
+export function readNetworkSample(reports: StatsReport[]): NetworkSample {
+  const audio = findCurrentAudioReport(reports);
   const pair = reports.find(({ type, nominated }) => type === "candidate-pair" && nominated);
   return {
+    ssrc: audio?.ssrc as number | undefined,
     packetsReceived: Number(audio?.packetsReceived ?? 0),
     packetsLost: Number(audio?.packetsLost ?? 0),
     jitterSec: Number(audio?.jitter ?? 0),
@@ -29,9 +43,9 @@ export function readNetworkSample(reports: Record<string, unknown>[]): NetworkSa
 export function rateNetworkQuality(sample: NetworkSample, previous = sample): NetworkQuality {
   const receivedCount = sample.packetsReceived - previous.packetsReceived;
   const lostCount = sample.packetsLost - previous.packetsLost;
-  // The counters restart with each new leg, and stand still while the call is held.
-  const lossRatio =
-    receivedCount > 0 && lostCount > 0 ? lostCount / (receivedCount + lostCount) : 0;
+  // The counters restart with each new stream, and stand still while the call is held.
+  const hasLoss = sample.ssrc === previous.ssrc && receivedCount > 0 && lostCount > 0;
+  const lossRatio = hasLoss ? lostCount / (receivedCount + lostCount) : 0;
   const exceeded = THRESHOLDS.find(
     (threshold) =>
       lossRatio > threshold.lossRatio ||
