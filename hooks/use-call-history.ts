@@ -32,6 +32,11 @@ export function useLoadedCallRecords(): CallRecord[] {
   return listPageItems(data);
 }
 
+/** Returns the server's current version of `record`, which can gain a recording after the call. */
+export function useCurrentCallRecord(record: CallRecord): CallRecord {
+  return useQuery(useServices().callHistory.getRecordQuery(record.id)).data ?? record;
+}
+
 export function useUnseenMissedCallCount(): number {
   return useQuery(useServices().callHistory.unseenMissedQuery).data?.count ?? 0;
 }

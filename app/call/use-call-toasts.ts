@@ -3,13 +3,14 @@ import { toast } from "sonner-native";
 
 import { useServices } from "@/hooks/use-services";
 import { useShowCallError } from "@/hooks/use-show-call-error";
+import { isMissedCall } from "@/lib/call-history/call-record";
 import { isInProgress } from "@/lib/calls/active-call";
 import { getCallOutcome } from "@/lib/calls/call-texts";
 import { getRemoteIdentity } from "@/lib/directory/remote-party";
 
 /** Reports what the call screen cannot: it is hidden, or it has gone on to the user's other call. */
 export function useCallToasts(): void {
-  const { calls, directory, navigation } = useServices();
+  const { calls, directory, navigation, realtime } = useServices();
   const showCallError = useShowCallError();
 
   useEffect(() => calls.onError(showCallError), [calls, showCallError]);
@@ -30,5 +31,16 @@ export function useCallToasts(): void {
         else toast.info(text, { description: party.title });
       }),
     [calls, directory, navigation, showCallError],
+  );
+
+  // A third call does not ring, and the call screen covers the missed-call badge.
+  useEffect(
+    () =>
+      realtime.on("call_record.new", ({ record }) => {
+        if (!isMissedCall(record) || !calls.store.getState().calls.some(isInProgress)) return;
+        const party = directory.getRemoteParty(getRemoteIdentity(record));
+        toast.info("Missed call", { description: party.title });
+      }),
+    [calls, directory, realtime],
   );
 }

@@ -57,7 +57,7 @@ export const CallRecordRow = memo(function CallRecordRow({ record }: { record: C
       }
       disabled={number !== null && blockedReason !== null}
       haptic={number ? "success" : undefined}
-      onPress={number ? () => startCall({ number, name: party.name ?? undefined }) : openDetails}
+      onPress={number ? () => startCall({ number, name: party.name }) : openDetails}
       onLongPress={openDetails}
     />
   );

@@ -1,3 +1,5 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { useLoadedCallRecords } from "@/hooks/use-call-history";
@@ -16,6 +18,7 @@ interface RecentCallsProps {
 
 /** The latest matching calls among the loaded history. Renders nothing if there are none. */
 export function RecentCalls({ title, isIncluded }: RecentCallsProps) {
+  const navigation = useNavigation();
   const records = useLoadedCallRecords().filter(isIncluded).slice(0, MAX_RECORD_COUNT);
   if (records.length === 0) return null;
 
@@ -29,6 +32,7 @@ export function RecentCalls({ title, isIncluded }: RecentCallsProps) {
           titleColor={isMissedCall(record) ? "danger" : "foreground"}
           subtitle={formatDateTime(record.startedAt)}
           value={record.durationSec > 0 ? formatDurationInWords(record.durationSec) : undefined}
+          onPress={() => navigation.dispatch(StackActions.push("CallDetails", { record }))}
         />
       ))}
     </CardGroup>

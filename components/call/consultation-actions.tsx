@@ -3,27 +3,18 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useCallCommand } from "@/hooks/use-call-command";
-import { useCallParty } from "@/hooks/use-calls";
 import { useServices } from "@/hooks/use-services";
-import type { ActiveCall } from "@/lib/calls/active-call";
 
-interface ConsultationActionsProps {
-  transferredCall: ActiveCall;
-  consultationCall: ActiveCall;
-}
-
-export function ConsultationActions(props: ConsultationActionsProps) {
-  const { transferredCall, consultationCall } = props;
+/** `callId` is the held call that the user is about to transfer. */
+export function ConsultationActions({ callId }: { callId: string }) {
   const { calls } = useServices();
-  const transferee = useCallParty(transferredCall);
-  const target = useCallParty(consultationCall);
-  const completion = useCallCommand(() => calls.completeConsultation(transferredCall.id));
-  const cancellation = useCallCommand(() => calls.cancelConsultation(transferredCall.id));
+  const completion = useCallCommand(() => calls.completeConsultation(callId));
+  const cancellation = useCallCommand(() => calls.cancelConsultation(callId));
 
   return (
     <View className="gap-3 px-gutter pt-2">
-      <Text variant="secondary" numberOfLines={2} className="text-center">
-        Transferring {transferee.title} to {target.title}
+      <Text variant="secondary" className="text-center">
+        Complete connects them and ends your call.
       </Text>
       <Button
         label="Complete"

@@ -58,7 +58,7 @@ export function ControlGrid(props: ControlGridProps) {
         <AudioRouteButton callId={call.id} />
       </ControlRow>
       {transferredCall ? (
-        <ConsultationActions transferredCall={transferredCall} consultationCall={call} />
+        <ConsultationActions callId={transferredCall.id} />
       ) : (
         <>
           <ControlRow>

@@ -5,17 +5,14 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useAdapters } from "@/hooks/use-services";
-import { useStartCall } from "@/hooks/use-start-call";
-import { ApiError } from "@/lib/api/api-error";
 import type { EndedCall } from "@/lib/calls/active-call";
-import { findDeniedPermission } from "@/lib/calls/call-errors";
-import { getCallOutcome } from "@/lib/calls/call-texts";
+import { AUTO_CLOSE_DELAY_MS, getCallOutcome } from "@/lib/calls/call-texts";
+import { formatDurationInWords } from "@/lib/format/duration";
 
+import { CallIdentity } from "./call-identity";
 import { useControlGridLayout } from "./control-grid";
-import { CallIdentity, VoiceCallLayout } from "./voice-call-layout";
-
-const AUTO_CLOSE_DELAY_MS = 1_200;
+import { RecoveryButton } from "./recovery-button";
+import { VoiceCallLayout } from "./voice-call-layout";
 
 interface EndedCallViewProps {
   call: EndedCall;
@@ -43,32 +40,25 @@ export function EndedCallView({ call, onClose }: EndedCallViewProps) {
           role="alert"
           aria-live="polite"
           variant="heading"
-          color={message && !isParked ? "danger" : "muted"}
+          color={message && !isParked ? "danger" : "foreground"}
           className="text-center"
         >
           {title}
         </Text>
-        {isParked && (
-          <Card accessible className="my-3 items-center px-12 py-4">
-            <Text variant="secondary">Slot</Text>
-            <Text
-              weight="bold"
-              color="success"
-              isTabular
-              allowFontScaling={false}
-              style={{ fontSize: 56, lineHeight: 64 }}
-            >
-              {call.parkSlot}
-            </Text>
-          </Card>
+        {!message && call.durationSec !== null && (
+          <Text color="muted">{formatDurationInWords(call.durationSec)}</Text>
         )}
+        {isParked && <ParkSlotCard slot={call.parkSlot} />}
         {message && (
           <Text color="muted" className="max-w-[300px] text-center">
             {message}
           </Text>
         )}
       </CallIdentity>
-      <View className="justify-end gap-3 px-gutter" style={{ minHeight: message ? 0 : gridHeight }}>
+      <View
+        className="justify-end gap-3 px-gutter"
+        style={{ minHeight: isParked ? 0 : gridHeight }}
+      >
         {message && !isParked && <RecoveryButton call={call} />}
         {message && (
           <Button label={isParked ? "Done" : "Close"} variant="neutral" onPress={onClose} />
@@ -78,30 +68,19 @@ export function EndedCallView({ call, onClose }: EndedCallViewProps) {
   );
 }
 
-function RecoveryButton({ call }: { call: EndedCall }) {
-  const { permissions } = useAdapters();
-  const { startCall } = useStartCall();
-  const { remoteNumber, remoteName, callerIdUsed, direction, endReason, error } = call;
-  const deniedPermission = findDeniedPermission(error);
-  if (deniedPermission) {
-    return (
-      <Button label="Open settings" onPress={() => permissions.openSettings(deniedPermission)} />
-    );
-  }
-  if (!remoteNumber || endReason === "unknown_number" || isRefusal(error)) return null;
-  const options = { number: remoteNumber, name: remoteName, callerId: callerIdUsed ?? undefined };
+function ParkSlotCard({ slot }: { slot: number | null }) {
   return (
-    <Button
-      label={direction === "out" ? "Call again" : "Call back"}
-      icon="call"
-      variant="call"
-      haptic="success"
-      onPress={() => startCall(options)}
-    />
+    <Card accessible className="my-3 items-center px-12 py-4">
+      <Text variant="secondary">Slot</Text>
+      <Text
+        weight="bold"
+        color="success"
+        isTabular
+        allowFontScaling={false}
+        style={{ fontSize: 56, lineHeight: 64 }}
+      >
+        {slot}
+      </Text>
+    </Card>
   );
-}
-
-/** Whether the server rejected the request itself, so that repeating it cannot help. */
-function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== undefined && error.status < 500;
 }

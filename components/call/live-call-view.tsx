@@ -1,18 +1,21 @@
 import { useState } from "react";
 
 import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCallMedia, useCalls } from "@/hooks/use-calls";
 import { type ActiveCall, isInProgress } from "@/lib/calls/active-call";
 import { getCallStatus } from "@/lib/calls/call-texts";
 
+import { CallIdentity } from "./call-identity";
 import { CallStatusText } from "./call-status-text";
 import { CallTopBar } from "./call-top-bar";
 import { ControlGrid } from "./control-grid";
 import { DtmfKeypad } from "./dtmf-keypad";
 import { HeldCallCard } from "./held-call-card";
 import { VideoCallView } from "./video-call-view";
-import { CallIdentity, VoiceCallLayout } from "./voice-call-layout";
+import { VoiceCallLayout } from "./voice-call-layout";
 
 interface LiveCallViewProps {
   call: ActiveCall;
@@ -28,16 +31,21 @@ export function LiveCallView({ call, onHide, onOpenTransfer }: LiveCallViewProps
   );
   const [isKeypadVisible, setIsKeypadVisible] = useState(false);
   const [isVideoHidden, setIsVideoHidden] = useState(false);
-  useAnnouncement(getCallStatus(call, media?.status)?.text);
+  const status = getCallStatus(call, media?.status);
   const hasCamera = call.isCameraEnabled || call.isRemoteCameraOn;
   if (!hasCamera && isVideoHidden) setIsVideoHidden(false);
   const hasPicture = hasCamera && !call.isHeld && !call.isHeldByRemote;
+  const hasKeypad = isKeypadVisible && !call.isHeld;
+  const hideKeypad = () => setIsKeypadVisible(false);
   const topBar = <CallTopBar call={call} onHide={onHide} />;
 
-  if (isKeypadVisible && !call.isHeld) {
+  useAnnouncement(status?.text);
+  useAndroidBack(hasKeypad ? hideKeypad : null);
+
+  if (hasKeypad) {
     return (
       <VoiceCallLayout call={call} topBar={topBar}>
-        <DtmfKeypad call={call} onHide={() => setIsKeypadVisible(false)} />
+        <DtmfKeypad call={call} onHide={hideKeypad} />
       </VoiceCallLayout>
     );
   }
@@ -52,8 +60,13 @@ export function LiveCallView({ call, onHide, onOpenTransfer }: LiveCallViewProps
       {heldCalls.map((heldCall) => (
         <HeldCallCard key={heldCall.id} call={heldCall} />
       ))}
-      <CallIdentity call={call} isCompact={hasPicture}>
+      <CallIdentity call={call} isCompact={hasPicture && heldCalls.length > 0}>
         <CallStatusText call={call} />
+        {status?.hint && (
+          <Text variant="secondary" className="text-center">
+            {status.hint}
+          </Text>
+        )}
         {hasPicture && (
           <Button
             label="Back to video"

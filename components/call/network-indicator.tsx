@@ -1,7 +1,8 @@
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { useCallMedia, useNetworkQuality } from "@/hooks/use-calls";
+import { useCallMedia } from "@/hooks/use-calls";
+import { useNetworkQuality } from "@/hooks/use-network-quality";
 
 const LEVELS = {
   good: { label: "Good", barCount: 3, barClassName: "bg-success" },

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { DirectoryRow } from "@/components/directory/directory-row";
 import { Avatar } from "@/components/ui/avatar";
+import type { EmptyStateProps } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryList } from "@/components/ui/query-list";
@@ -16,6 +17,18 @@ import { type TransferTarget, useTransferTargets } from "@/hooks/use-transfer-ta
 import type { ActiveCall } from "@/lib/calls/active-call";
 
 import { TransferActions } from "./transfer-actions";
+
+const NO_MATCHES_STATE: EmptyStateProps = {
+  icon: "search",
+  title: "No matches",
+  message: "Try another name, or type an extension or a full phone number.",
+};
+
+const NO_COLLEAGUES_STATE: EmptyStateProps = {
+  icon: "keypad",
+  title: "Type a number",
+  message: "There are no other colleagues to choose from.",
+};
 
 export function TransferPicker({ call, onClose }: { call: ActiveCall; onClose(): void }) {
   const { title } = useCallParty(call);
@@ -42,7 +55,7 @@ export function TransferPicker({ call, onClose }: { call: ActiveCall; onClose():
     } as const;
     if (target.entry) return <DirectoryRow entry={target.entry} {...rowProps} />;
     const leading = <Avatar id={target.key} icon="keypad" />;
-    return <ListRow title={target.title} subtitle="Number" leading={leading} {...rowProps} />;
+    return <ListRow title={target.title} subtitle="Typed number" leading={leading} {...rowProps} />;
   }
 
   return (
@@ -72,11 +85,8 @@ export function TransferPicker({ call, onClose }: { call: ActiveCall; onClose():
           extraData={selectedTarget}
           keyExtractor={(target) => target.key}
           renderItem={renderTarget}
-          emptyState={{
-            icon: "search",
-            title: "No matches",
-            message: "Try another name, or type an extension or a full phone number.",
-          }}
+          offlineMessage="You can transfer once you’re online."
+          emptyState={searchText.trim() ? NO_MATCHES_STATE : NO_COLLEAGUES_STATE}
         />
         {selectedTarget && <TransferActions callId={call.id} target={selectedTarget} />}
       </KeyboardAvoidingView>

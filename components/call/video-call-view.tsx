@@ -9,9 +9,11 @@ import { useAdapters, useServices } from "@/hooks/use-services";
 import type { ActiveCall } from "@/lib/calls/active-call";
 import type { MediaState } from "@/lib/calls/media/media-session";
 
+import { CallBackdrop } from "./call-backdrop";
 import { CallButton } from "./call-button";
 import { CallStatusText } from "./call-status-text";
 import { CameraButton, EndButton, MuteButton } from "./command-buttons";
+import { VideoScrim } from "./video-scrim";
 
 const BUTTON_SIZE = 50;
 
@@ -28,21 +30,24 @@ export function VideoCallView({ call, media, topBar, onShowMore }: VideoCallView
   const insets = useSafeAreaInsets();
   const { avatarId, name, title } = useCallParty(call);
   const { remoteVideoTrack, cameraTrack, cameraFacing } = media;
+  const remoteTrack = call.isRemoteCameraOn ? remoteVideoTrack : null;
 
   return (
-    <View className="flex-1 bg-surface">
-      {call.isRemoteCameraOn && remoteVideoTrack ? (
+    <View className="flex-1">
+      {remoteTrack ? (
         <View accessible role="img" aria-label={`Video of ${title}`} className="absolute inset-0">
-          <VideoView track={remoteVideoTrack} isMirrored={false} isOverlay={false} />
+          <VideoView track={remoteTrack} isMirrored={false} isOverlay={false} />
         </View>
       ) : (
         <View className="absolute inset-0 items-center justify-center gap-3">
+          <CallBackdrop avatarId={avatarId} name={name} />
           <Avatar id={avatarId} name={name} size={96} />
           {call.connectedAt && <Text color="muted">Their camera is off</Text>}
         </View>
       )}
 
-      <View className="bg-background/80 pb-3" style={{ paddingTop: insets.top }}>
+      <View style={{ paddingTop: insets.top }}>
+        {remoteTrack && <VideoScrim />}
         {topBar}
         <View className="flex-row items-center gap-3 px-gutter">
           <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
@@ -52,7 +57,7 @@ export function VideoCallView({ call, media, topBar, onShowMore }: VideoCallView
         </View>
       </View>
 
-      <View className="flex-1 items-end p-3">
+      <View className="flex-1 items-end px-gutter py-3">
         {cameraTrack && (
           <View
             accessible
@@ -66,7 +71,7 @@ export function VideoCallView({ call, media, topBar, onShowMore }: VideoCallView
       </View>
 
       <View
-        className="mx-3 flex-row rounded-[28px] bg-background/90 px-1 pb-2.5 pt-3"
+        className="mx-3 flex-row rounded-[28px] border border-border bg-background/90 px-1 pb-2.5 pt-3"
         style={{ marginBottom: Math.max(insets.bottom, 12) }}
       >
         <MuteButton call={call} size={BUTTON_SIZE} />

@@ -2,12 +2,10 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Badge } from "@/components/ui/badge";
 import { useCallParty } from "@/hooks/use-calls";
 import type { ActiveCall } from "@/lib/calls/active-call";
 
 import { CallBackdrop } from "./call-backdrop";
-import { CallPartyHeader } from "./call-party-header";
 
 interface VoiceCallLayoutProps {
   call: ActiveCall;
@@ -26,32 +24,6 @@ export function VoiceCallLayout({ call, topBar, children }: VoiceCallLayoutProps
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }}>
         <View className="grow gap-2 pb-4">{children}</View>
       </ScrollView>
-    </View>
-  );
-}
-
-interface CallIdentityProps {
-  call: ActiveCall;
-  isCompact?: boolean;
-  children: ReactNode;
-}
-
-/** The other party, centered in the space that the controls leave. */
-export function CallIdentity({ call, isCompact, children }: CallIdentityProps) {
-  const { avatarId, name, title, formattedNumber } = useCallParty(call);
-  return (
-    <View className="grow justify-center px-gutter py-1">
-      <CallPartyHeader
-        avatarId={avatarId}
-        name={name}
-        title={title}
-        subtitle={name && formattedNumber}
-        isCompact={isCompact}
-        isRinging={call.state === "dialing" || call.state === "ringing"}
-      >
-        {children}
-        {call.queueName && <Badge icon="queues" label={call.queueName} />}
-      </CallPartyHeader>
     </View>
   );
 }

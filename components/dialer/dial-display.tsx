@@ -3,7 +3,6 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { TextInput } from "@/components/ui/text-input";
 import { useRegionCode } from "@/hooks/use-region-code";
 import { formatDialInput } from "@/lib/phone-number/format-phone-number";
-import { normalizeDialText } from "@/lib/phone-number/parse-dial-target";
 
 const MAX_FONT_SIZE = 36;
 const PLACEHOLDER_FONT_SIZE = 22;
@@ -13,7 +12,8 @@ const DIGIT_WIDTH_RATIO = 0.6;
 
 interface DialDisplayProps {
   dialText: string;
-  onChange: (dialText: string) => void;
+  /** Receives the text as formatted or pasted. */
+  onChange(text: string): void;
 }
 
 /** An input without the system keyboard, which gives the Dialer the system's paste menu. */
@@ -37,7 +37,7 @@ export function DialDisplay({ dialText, onChange }: DialDisplayProps) {
         paddingHorizontal: HORIZONTAL_PADDING,
         textAlign: "center",
       }}
-      onChangeText={(text) => onChange(normalizeDialText(text))}
+      onChangeText={onChange}
     />
   );
 }

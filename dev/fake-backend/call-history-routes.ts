@@ -1,6 +1,6 @@
 import { isMissedCall, type CallRecord } from "@/lib/call-history/call-record";
 
-import type { FakeRouter } from "./router";
+import { FakeApiError, type FakeRouter } from "./router";
 
 export function createCallRecord(overrides: Partial<CallRecord> = {}): CallRecord {
   return {
@@ -37,6 +37,11 @@ export function addCallHistoryRoutes(router: FakeRouter) {
     const endIndex = startIndex + state.pageSize;
     const nextCursor = endIndex < records.length ? String(endIndex) : null;
     return { items: records.slice(startIndex, endIndex), nextCursor };
+  });
+  router.handle("get", "/call-records/{record_id}", ({ path }) => {
+    const record = state.records.find(({ id }) => id === path.record_id);
+    if (!record) throw new FakeApiError(404, "call_record_not_found");
+    return record;
   });
   router.handle("get", "/call-records/unseen-missed", () => ({ count: state.unseenMissedCount }));
   router.handle("post", "/call-records/seen", () => {

@@ -27,6 +27,15 @@ export function createCallHistory({ api, queryClient, realtime }: CoreServices) 
     });
   }
 
+  function getRecordQuery(recordId: string) {
+    return queryOptions({
+      queryKey: ["call-record", recordId],
+      queryFn: () => api.get("/call-records/{record_id}", { path: { record_id: recordId } }),
+      gcTime: 0,
+      meta: { isPersisted: false },
+    });
+  }
+
   /** Adds or replaces `record`, without refetching the pages that the user has scrolled through. */
   async function saveRecord(filter: CallRecordFilter, record: CallRecord, isNew: boolean) {
     const { queryKey } = getRecordsQuery(filter);
@@ -60,10 +69,13 @@ export function createCallHistory({ api, queryClient, realtime }: CoreServices) 
     saveToLists(record, true);
     if (isMissedCall(record)) void refetchQueries(queryClient, unseenMissedQuery.queryKey);
   });
-  realtime.on("call_record.updated", ({ record }) => saveToLists(record, false));
+  realtime.on("call_record.updated", ({ record }) => {
+    saveToLists(record, false);
+    void refetchQueries(queryClient, getRecordQuery(record.id).queryKey);
+  });
   realtime.on("call_record.seen", () => refetchQueries(queryClient, unseenMissedQuery.queryKey));
 
-  return { getRecordsQuery, unseenMissedQuery, markMissedCallsSeen };
+  return { getRecordsQuery, getRecordQuery, unseenMissedQuery, markMissedCallsSeen };
 }
 
 function compareNewestFirst(first: CallRecord, second: CallRecord): number {

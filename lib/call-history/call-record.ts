@@ -11,7 +11,7 @@ export function isMissedCall({ direction, result }: CallRecord): boolean {
   return direction === "in" && result === "missed";
 }
 
-export function getOutcomeLabel({ direction, result }: CallRecord): string {
+export function getOutcomeLabel({ direction, result, endReason }: CallRecord): string {
   const isIncoming = direction === "in";
   switch (result) {
     case "answered":
@@ -19,10 +19,21 @@ export function getOutcomeLabel({ direction, result }: CallRecord): string {
     case "missed":
       return isIncoming ? "Missed" : "No answer";
     case "declined":
-      return "Declined";
+      return !isIncoming && endReason === "busy" ? "Line busy" : "Declined";
     case "failed":
-      return "Failed";
+      return endReason === "unknown_number" ? "Not in service" : "Failed";
   }
+}
+
+const ENDING_LABELS: Partial<Record<Schemas["CallEndReason"], string>> = {
+  transferred: "Transferred",
+  parked: "Parked",
+  media_timeout: "Connection lost",
+};
+
+/** Returns `undefined` for a call that ended in an ordinary way. */
+export function getEndingLabel({ endReason }: CallRecord): string | undefined {
+  return ENDING_LABELS[endReason];
 }
 
 /** Puts a heading before each day's records. `records` is sorted newest first. */

@@ -18,6 +18,8 @@ export interface ActiveCall extends ServerCall {
 
 export interface EndedCall extends ActiveCall {
   endReason: CallEndReason;
+  /** `null` if the call never connected. */
+  durationSec: number | null;
   /** The failure on this device that ended the call, if any. */
   error?: unknown;
 }

@@ -83,6 +83,7 @@ export function createCallStore(): CallStore {
       ...details,
       state: "ended",
       endReason,
+      durationSec: call.connectedAtMs === null ? null : (Date.now() - call.connectedAtMs) / 1_000,
     };
     if (endedCall) {
       store.setState((state) => ({

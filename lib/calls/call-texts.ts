@@ -4,26 +4,38 @@ import type { ConnectionStatus } from "./media/media-connection";
 
 export interface CallStatus {
   text: string;
+  /** A sentence for the call screen, where `text` alone does not say what to expect. */
+  hint?: string;
   /** Whether the two parties cannot hear each other although the call is established. */
   isInterrupted: boolean;
 }
 
 /** Returns `null` during a normal conversation, when the timer takes the place of a status. */
 export function getCallStatus(call: ActiveCall, media?: ConnectionStatus): CallStatus | null {
-  if (media === "reconnecting") return { text: "Reconnecting…", isInterrupted: true };
+  // A held call waits for the network without a deadline, so the hold comes first.
   if (call.isHeld) return { text: "On hold", isInterrupted: true };
+  if (media === "reconnecting") return { text: "Reconnecting…", isInterrupted: true };
   if (call.isHeldByRemote) return { text: "You’re on hold", isInterrupted: true };
-  const text = getProgressText(call, media);
-  return text ? { text, isInterrupted: false } : null;
+  const progress = getProgress(call, media);
+  return progress && { ...progress, isInterrupted: false };
 }
 
-function getProgressText(call: ActiveCall, media?: ConnectionStatus): string | null {
-  if (call.state === "dialing") return "Calling…";
-  if (call.state === "ringing") return call.direction === "out" ? "Ringing…" : "Connecting…";
-  if (call.hasReachedVoicemail) return "Voicemail";
-  if (call.isWaitingInQueue) return "Waiting for an agent…";
-  return media === "connecting" || call.connectedAtMs === null ? "Connecting…" : null;
+function getProgress(
+  call: ActiveCall,
+  media?: ConnectionStatus,
+): Pick<CallStatus, "text" | "hint"> | null {
+  if (call.state === "dialing") return { text: "Calling…" };
+  if (call.state === "ringing" && call.direction === "out") return { text: "Ringing…" };
+  if (call.hasReachedVoicemail) {
+    return { text: "Voicemail", hint: "Speak after the beep, then hang up." };
+  }
+  if (call.isWaitingInQueue) return { text: "Waiting for an agent…" };
+  const isConnecting = media === "connecting" || call.connectedAtMs === null;
+  return isConnecting ? { text: "Connecting…" } : null;
 }
+
+/** How long the call screen shows an outcome that has no `message`. */
+export const AUTO_CLOSE_DELAY_MS = 1_200;
 
 export interface CallOutcome {
   title: string;

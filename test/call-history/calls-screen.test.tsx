@@ -1,25 +1,13 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
 import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
 import { createColleague } from "@/dev/fake-backend/directory-routes";
-import { createMe } from "@/dev/fake-backend/factories";
 import { FakeApiError } from "@/dev/fake-backend/router";
 
 import { expectCallRequest } from "../support/expect-call-request";
-import { renderApp } from "../support/render-app";
 import { openTab, pressButton } from "../support/user-actions";
-
-const createMissedRecord = () => createCallRecord({ remoteName: "Dana Reyes", result: "missed" });
-
-function renderCalls(records, arrange?) {
-  return renderApp({
-    arrange(phone) {
-      phone.backend.callHistory.records = records;
-      arrange?.(phone);
-    },
-  });
-}
+import { createMissedRecord, renderCalls } from "./support";
 
 describe("Calls", () => {
   it("says that there are no calls yet", async () => {
@@ -46,6 +34,17 @@ describe("Calls", () => {
 
     await screen.findByText("Dana Reyes");
     expect(screen.queryByText("No answer")).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ result: "declined", endReason: "busy" }, "Line busy"],
+    [{ result: "declined", endReason: "rejected" }, "Declined"],
+    [{ result: "failed", endReason: "unknown_number" }, "Not in service"],
+    [{ result: "failed", endReason: "failed" }, "Failed"],
+  ] as const)("labels an outgoing call with %j as %s", async (fields, label) => {
+    await renderCalls([createCallRecord({ direction: "out", ...fields })]);
+
+    expect(await screen.findByText(label)).toBeOnTheScreen();
   });
 
   it("follows the presence of a colleague who called", async () => {
@@ -78,38 +77,6 @@ describe("Calls", () => {
     fireEvent(await screen.findByRole("button", { name: /^Dana Reyes/ }), "longPress");
 
     expect(await screen.findByText("(202) 555-0143")).toBeOnTheScreen();
-  });
-
-  it("offers no call back to a withheld number", async () => {
-    await renderCalls([createCallRecord({ remoteNumber: null })]);
-
-    await pressButton(/^Unknown caller/);
-
-    await screen.findByText("The caller withheld their number.");
-    expect(screen.queryByRole("button", { name: "Call" })).not.toBeOnTheScreen();
-  });
-
-  it("offers an SMS to an outside number only while the company allows it", async () => {
-    const { backend } = await renderCalls([createMissedRecord()]);
-    await pressButton("Details for Dana Reyes");
-    await screen.findByRole("button", { name: "SMS" });
-
-    backend.auth.updateMe(createMe({ companySettings: { smsEnabled: false } }));
-
-    await waitFor(() =>
-      expect(screen.queryByRole("button", { name: "SMS" })).not.toBeOnTheScreen(),
-    );
-  });
-
-  it("lists the other calls with the same number in the details", async () => {
-    await renderCalls([
-      createMissedRecord(),
-      createCallRecord({ direction: "out", durationSec: 90 }),
-    ]);
-
-    await pressButton("Details for Dana Reyes");
-
-    expect(await screen.findByRole("heading", { name: "Other calls" })).toBeOnTheScreen();
   });
 
   it("names a caller from the device contacts", async () => {

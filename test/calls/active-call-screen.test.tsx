@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
 import { createMe } from "@/dev/fake-backend/factories";
 import { FakeApiError } from "@/dev/fake-backend/router";
 
@@ -32,6 +33,7 @@ describe("the call screen", () => {
     [{ isHeldByRemote: true }, "You’re on hold"],
     [{ isRemoteRecording: true }, "Being recorded"],
     [{ isWaitingInQueue: true }, "Waiting for an agent…"],
+    [{ hasReachedVoicemail: true }, "Speak after the beep, then hang up."],
     [{ queueName: "Support" }, "Support"],
   ])("shows %j as %s", async (changes, text) => {
     const { backend, callId } = await renderActiveCall();
@@ -106,6 +108,14 @@ describe("the call screen", () => {
     expect(await screen.findByRole("heading", { name: "Leo Park" })).toBeOnTheScreen();
   });
 
+  it("reports a call that was missed during this one", async () => {
+    const { backend } = await renderActiveCall();
+
+    act(() => backend.callHistory.addRecord(createCallRecord({ result: "missed" })));
+
+    expect(await screen.findByText("Missed call")).toBeOnTheScreen();
+  });
+
   it("comes back from the return-to-call bar", async () => {
     await renderActiveCall();
     await pressButton("Hide call");
@@ -144,6 +154,23 @@ describe("an ended call", () => {
 
     expect(screen.getByText("Call ended")).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText("Call ended")).toBeNull());
+  });
+
+  it("shows how long the call lasted", async () => {
+    await renderActiveCall();
+
+    await pressButton("End call");
+
+    expect(screen.getByText(/^\d+ sec$/)).toBeOnTheScreen();
+  });
+
+  it("disables the call back while offline", async () => {
+    const { backend, callId, setOnline } = await renderActiveCall();
+    act(() => void backend.calls.endCall(callId, "media_timeout"));
+
+    act(() => setOnline(false));
+
+    expect(await findButton("No connection")).toBeDisabled();
   });
 
   it("shows the slot after Park", async () => {

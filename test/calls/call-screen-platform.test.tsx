@@ -1,9 +1,24 @@
-import { act, waitFor } from "@testing-library/react-native";
-import { AccessibilityInfo, Keyboard, Platform } from "react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, Platform } from "react-native";
 
+import { pressButton } from "../support/user-actions";
 import { renderActiveCall } from "./screen-support";
 
+afterEach(() => jest.restoreAllMocks());
+
 describe("the call screen", () => {
+  it("returns from the keypad to the controls on Android's back button", async () => {
+    await renderActiveCall();
+    jest.replaceProperty(Platform, "OS", "android");
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await pressButton("Keypad");
+    const [, pressBack] = addListener.mock.lastCall;
+
+    act(() => void pressBack());
+
+    expect(screen.getByRole("button", { name: "Hold" })).toBeOnTheScreen();
+  });
+
   it("closes the keyboard when it opens", async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
 

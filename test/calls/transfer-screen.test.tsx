@@ -43,10 +43,20 @@ describe("the transfer screen", () => {
 
     await pressButton("Transfer now");
 
+    await waitFor(() =>
+      expect(backend.router.getRequests("post", TRANSFER_ROUTE)).toMatchObject([
+        { body: { target: "+12025550143" } },
+      ]),
+    );
+  });
+
+  it("confirms a transfer", async () => {
+    await renderTransfer();
+    await pressRadio(/Zoe Adams/);
+
+    await pressButton("Transfer now");
+
     expect(await screen.findByText("Call transferred")).toBeOnTheScreen();
-    expect(backend.router.getRequests("post", TRANSFER_ROUTE)).toMatchObject([
-      { body: { target: "+12025550143" } },
-    ]);
   });
 
   it("stays open and says why when the server refuses", async () => {
@@ -68,6 +78,23 @@ describe("the transfer screen", () => {
     await pressButton("Cancel");
 
     expect(await screen.findByRole("heading", { name: "Leo Park" })).toBeOnTheScreen();
+  });
+
+  it.each(["Transfer now", "Consult first"])("disables %s while offline", async (name) => {
+    const { setOnline } = await renderTransfer();
+    await pressRadio(/Zoe Adams/);
+
+    await act(async () => setOnline(false));
+
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+  });
+
+  it("asks for a number when there is no colleague to choose", async () => {
+    await renderActiveCall({ arrange: ({ backend }) => (backend.directory.colleagues = []) });
+
+    await pressButton("Transfer");
+
+    expect(await screen.findByText("Type a number")).toBeOnTheScreen();
   });
 
   it("closes when the caller hangs up", async () => {

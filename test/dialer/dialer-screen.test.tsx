@@ -1,14 +1,19 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { createCallRecord } from "@/dev/fake-backend/call-history-routes";
 import { createColleague } from "@/dev/fake-backend/directory-routes";
+import { createMe } from "@/dev/fake-backend/factories";
 
 import { expectCallRequest } from "../support/expect-call-request";
 import { renderApp } from "../support/render-app";
 import { enterText, pressButton, pressRadio } from "../support/user-actions";
 
-async function openDialer() {
+async function openDialer(arrange?) {
   const app = await renderApp({
-    arrange: ({ backend }) => (backend.directory.colleagues = [createColleague()]),
+    arrange(phone) {
+      phone.backend.directory.colleagues = [createColleague()];
+      arrange?.(phone);
+    },
   });
   await pressButton("Open keypad");
   return app;
@@ -61,6 +66,47 @@ describe("Dialer", () => {
     await pressButton(/^Leo Martins/);
 
     expect(getNumberInput()).toHaveDisplayValue("102");
+  });
+
+  it("enters the number that was called last", async () => {
+    await openDialer(({ backend }) => {
+      backend.callHistory.records = [
+        createCallRecord({ direction: "in", remoteNumber: "103" }),
+        createCallRecord({ direction: "out", remoteNumber: "102" }),
+      ];
+    });
+
+    await pressButton(/^Last called/);
+
+    expect(getNumberInput()).toHaveDisplayValue("102");
+  });
+
+  it("starts a video call with a colleague", async () => {
+    const { backend } = await openDialer();
+    await pressKeys("102");
+
+    await pressButton("Video call");
+
+    await expectCallRequest(backend, { target: "102", isVideo: true });
+  });
+
+  it("offers no video call to an outside number", async () => {
+    await openDialer();
+
+    await enterText("Number", "2025550143");
+
+    expect(screen.queryByRole("button", { name: "Video call" })).toBeNull();
+  });
+
+  it("offers no video call while the company has video off", async () => {
+    await openDialer(({ backend }) => {
+      backend.auth.me = createMe({ companySettings: { videoEnabled: false } });
+    });
+
+    await pressKeys("102");
+
+    await screen.findByRole("button", { name: /^Leo Martins/ });
+    expect(screen.queryByRole("button", { name: "Video call" })).toBeNull();
   });
 
   it("calls with the chosen caller ID", async () => {

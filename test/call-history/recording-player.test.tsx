@@ -1,16 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { RecordingPlayer } from "@/components/call/recording-player";
+import { RecordingPlayer } from "@/components/call-history/recording-player";
 
 import { renderScreen } from "../support/render";
 import { pressButton } from "../support/user-actions";
 
 async function renderPlayer(status) {
-  const { adapters, backend } = await renderScreen(<RecordingPlayer fileKey="recording-key" />);
+  const { adapters, backend, setOnline } = await renderScreen(
+    <RecordingPlayer fileKey="recording-key" />,
+  );
   const { players } = adapters.audioPlayback;
   await waitFor(() => expect(players).toHaveLength(1));
   act(() => players[0].emitStatus({ durationSec: 90, ...status }));
-  return { backend, players, player: players[0] };
+  return { backend, setOnline, players, player: players[0] };
 }
 
 describe("the recording player", () => {
@@ -36,6 +38,14 @@ describe("the recording player", () => {
     backend.calls.ringUser();
 
     await waitFor(() => expect(player.status.state).toBe("paused"));
+  });
+
+  it("says that a recording that failed to load needs a connection", async () => {
+    const { setOnline } = await renderPlayer({ state: "failed" });
+
+    act(() => setOnline(false));
+
+    expect(screen.getByText("Available when you’re online")).toBeOnTheScreen();
   });
 
   it("loads again on Retry", async () => {
