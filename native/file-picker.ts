@@ -6,6 +6,7 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import type { FilePicker, PickedFile } from "@/lib/adapters/file-picker";
 
@@ -24,7 +25,13 @@ function describeFile(uri: string, name?: string | null, mime?: string): PickedF
 
 function describeMedia({ assets }: ImagePickerResult): PickedFile | undefined {
   const asset = assets?.[0];
-  return asset && describeFile(asset.uri, asset.fileName, asset.mimeType);
+  if (!asset) return undefined;
+  const file = describeFile(asset.uri, asset.fileName, asset.mimeType);
+  // On Android the picker compresses every image but a PNG to JPEG, and describes the original.
+  const isConverted =
+    Platform.OS === "android" && asset.type === "image" && !/^image\/(?:jpeg|png)$/.test(file.mime);
+  if (!isConverted) return file;
+  return { ...file, name: `${file.name.replace(/\.\w+$/, "")}.jpg`, mime: "image/jpeg" };
 }
 
 export const filePicker: FilePicker = {
