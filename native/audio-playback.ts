@@ -32,6 +32,8 @@ export function createAudioPlayback(systemCallUi: SystemCallUi): AudioPlayback {
     if (isInCall) return;
     await setAudioModeAsync({
       playsInSilentMode: true,
+      // Otherwise playback pauses when the screen locks, and resumes by itself at the next unlock.
+      shouldPlayInBackground: true,
       interruptionMode: "doNotMix",
       // iOS offers the earpiece only to a session that can record.
       allowsRecording: !isSpeakerEnabled,

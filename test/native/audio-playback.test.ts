@@ -1,8 +1,9 @@
-import { createAudioPlayer } from "expo-audio";
+import { waitFor } from "@testing-library/react-native";
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import { createAudioPlayback } from "@/native/audio-playback";
 
-jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn() }));
+jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
 const PAUSED = { isLoaded: true, playing: false, duration: 8, currentTime: 3, error: null };
 const AT_END = { ...PAUSED, currentTime: 8 };
@@ -34,4 +35,14 @@ it("is paused after a seek from the end", () => {
 
 it("keeps playing while Android buffers after a seek", () => {
   expect(getStateAfter([{ ...UNLOADED, playing: true }])).toBe("playing");
+});
+
+it("selects an audio mode that continues when the screen locks", async () => {
+  createAudioPlayer.mockReturnValue({ addListener: jest.fn(), play: jest.fn() });
+  const playback = createAudioPlayback({ listCallIds: async () => [] });
+
+  playback.createPlayer({ url: "file:///voicemail.m4a" }, jest.fn()).play();
+
+  const expectedMode = expect.objectContaining({ shouldPlayInBackground: true });
+  await waitFor(() => expect(setAudioModeAsync).toHaveBeenCalledWith(expectedMode));
 });
