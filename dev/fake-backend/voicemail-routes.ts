@@ -66,8 +66,10 @@ export function addVoicemailRoutes(router: FakeRouter) {
   });
 
   router.handle("get", "/greetings", () => state.greetings);
-  router.handle("post", "/greetings", () => {
-    const greeting = createGreeting();
+  router.handle("post", "/greetings", ({ body: { greetingId = crypto.randomUUID() } }) => {
+    const storedGreeting = state.greetings.find(({ id }) => id === greetingId);
+    if (storedGreeting) return storedGreeting;
+    const greeting = createGreeting({ id: greetingId });
     state.greetings.unshift(greeting);
     return greeting;
   });

@@ -4,11 +4,11 @@ import type { PickedFile } from "@/lib/adapters/file-picker";
 import { ApiError, hasErrorCode } from "@/lib/api/api-error";
 import { getErrorText } from "@/lib/api/error-text";
 import type { CoreServices } from "@/lib/core-services";
+import { createUploads } from "@/lib/files/uploads";
 
 import { MESSAGE_ERROR_TEXTS } from "./error-text";
 import { MAX_ATTACHMENT_BYTES } from "./message-rules";
 import { createOutboxStore, type OutboxItem } from "./outbox-store";
-import { createUploads } from "./uploads";
 
 const MAX_ATTEMPT_COUNT = 3;
 export const RETRY_DELAY_MS = 2_000;

@@ -12,6 +12,8 @@ export const DRAFT_FILE_ID = "greeting-draft.m4a";
 const LEVEL_FLOOR_DB = -55;
 
 export interface GreetingDraft extends FileDescription {
+  /** The same in every attempt to save this draft, so that the server stores it once. */
+  greetingId: string;
   uri: string;
 }
 
@@ -31,7 +33,7 @@ const INITIAL_STATE: RecorderState = {
 };
 
 /** Records one draft at a time, and stops by itself at `MAX_GREETING_SEC`. */
-export function createGreetingRecorder({ audioRecorder, attachmentFiles }: Adapters) {
+export function createGreetingRecorder({ audioRecorder, attachmentFiles, randomSource }: Adapters) {
   const store = createStore<RecorderState>(() => INITIAL_STATE);
   let recording: Promise<Recording> | null = null;
 
@@ -66,7 +68,8 @@ export function createGreetingRecorder({ audioRecorder, attachmentFiles }: Adapt
       const file = await (await stoppedRecording).stop();
       await attachmentFiles.deleteFile(DRAFT_FILE_ID);
       await attachmentFiles.storeFile(DRAFT_FILE_ID, file);
-      const draft = { ...file, uri: attachmentFiles.getUri(DRAFT_FILE_ID) };
+      const uri = attachmentFiles.getUri(DRAFT_FILE_ID);
+      const draft = { ...file, uri, greetingId: randomSource.createUuid() };
       store.setState({ phase: "recorded", draft });
     } catch {
       store.setState({ phase: "failed" });

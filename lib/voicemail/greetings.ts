@@ -2,7 +2,7 @@ import { queryOptions } from "@tanstack/react-query";
 
 import type { Schemas } from "@/lib/api/types";
 import type { CoreServices } from "@/lib/core-services";
-import { createUploads } from "@/lib/messages/uploads";
+import { createUploads } from "@/lib/files/uploads";
 
 import { DRAFT_FILE_ID, type GreetingDraft } from "./greeting-recorder";
 
@@ -18,7 +18,9 @@ export function createGreetings(core: CoreServices) {
 
   async function saveGreeting(draft: GreetingDraft): Promise<Greeting> {
     const fileKey = await uploads.uploadFile(DRAFT_FILE_ID, draft);
-    const greeting = await api.post("/greetings", { body: { fileKey } });
+    const greeting = await api.post("/greetings", {
+      body: { fileKey, greetingId: draft.greetingId },
+    });
     await refetchGreetings();
     return greeting;
   }

@@ -2,7 +2,7 @@ import { CanceledError } from "axios";
 
 import { MAX_ATTACHMENT_BYTES } from "@/lib/messages/message-rules";
 import { RETRY_DELAY_MS } from "@/lib/messages/outbox";
-import { UPLOAD_STALL_TIMEOUT_MS } from "@/lib/messages/uploads";
+import { UPLOAD_STALL_TIMEOUT_MS } from "@/lib/files/uploads";
 import { ACK_TIMEOUT_MS } from "@/lib/realtime/pending-requests";
 
 import { createAppWithConversation, getOutboxItems, getSendEvents, PDF_FILE } from "./support";

@@ -54,13 +54,22 @@ describe("the Greetings screen", () => {
 });
 
 describe("recording a greeting", () => {
-  it("shows the time and the level", async () => {
+  it("shows the elapsed time", async () => {
     const { adapters } = await startRecording();
 
-    adapters.audioRecorder.emitStatus(7.2, 0);
+    adapters.audioRecorder.emitStatus(7.2);
 
     expect(await screen.findByText("0:07")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Microphone level")).toHaveAccessibilityValue({ now: 100 });
+  });
+
+  it("shows the input level", async () => {
+    const { adapters } = await startRecording();
+
+    adapters.audioRecorder.emitStatus(1, 0);
+
+    await waitFor(() =>
+      expect(screen.getByLabelText("Microphone level")).toHaveAccessibilityValue({ now: 100 }),
+    );
   });
 
   it("stops at 120 seconds", async () => {
@@ -90,6 +99,19 @@ describe("recording a greeting", () => {
     await pressButton("Save greeting");
 
     expect(await screen.findByRole("radio", { name: /10 sec/ })).toBeOnTheScreen();
+  });
+
+  it("stores one greeting when Save is repeated after a lost response", async () => {
+    const { backend } = await startRecording();
+    await pressButton("Stop recording");
+    backend.router.failNext("post", "/greetings", "lost_response");
+    await pressButton("Save greeting");
+    await screen.findByText("Couldn’t save the greeting");
+
+    await pressButton("Save greeting");
+
+    await waitFor(() => expect(backend.router.getRequests("post", "/greetings")).toHaveLength(2));
+    expect(backend.voicemail.greetings).toHaveLength(1);
   });
 
   it("links to settings without the microphone permission", async () => {

@@ -32,22 +32,27 @@ async def list_greetings(session: DatabaseSession, user_id: UUID) -> list[Greeti
 
 
 async def create_greeting(
-    context: AppContext, session: DatabaseSession, user_id: UUID, file_key: str
+    context: AppContext, session: DatabaseSession, user_id: UUID, greeting_id: UUID, file_key: str
 ) -> GreetingRow:
     """Converts the user's upload to the stored format, and deletes the upload."""
     await context.files.lock_upload(session, file_key, user_id)
     pcm = await asyncio.to_thread(_read_greeting, context.files.get_path(file_key))
     await _begin_change(context, session, user_id)
+    await context.files.delete_file(session, file_key)
+    # The app repeats a request whose response was lost.
+    if await session.get(GreetingRow, greeting_id):
+        return await _get_greeting(session, user_id, greeting_id)
     if len(await list_greetings(session, user_id)) >= MAX_GREETING_COUNT:
         raise TooManyGreetingsError(f"user {user_id} has {MAX_GREETING_COUNT} greetings")
     greeting = GreetingRow(
+        id=greeting_id,
         user_id=user_id,
         audio_key=await audio.store_pcm(context.files, session, pcm, FilePurpose.GREETING, user_id),
         duration_sec=audio.get_duration_sec(pcm),
+        is_active=False,
         created_at=context.clock.get_time(),
     )
     session.add(greeting)
-    await context.files.delete_file(session, file_key)
     return greeting
 
 

@@ -24,7 +24,9 @@ async def create_greeting(
     body: CreateGreetingRequest,
 ) -> Greeting:
     """Takes MP4, WebM, Ogg or WAV audio of at most 120 s. The new greeting is not active."""
-    greeting = await greetings.create_greeting(context, session, user.id, body.file_key)
+    greeting = await greetings.create_greeting(
+        context, session, user.id, body.greeting_id, body.file_key
+    )
     return Greeting.model_validate(greeting)
 
 

@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -47,6 +47,8 @@ class Greeting(ApiModel):
 class CreateGreetingRequest(ApiModel):
     file_key: str = Field(pattern=FILE_KEY_PATTERN)
     """From `POST /files`."""
+    greeting_id: UUID = Field(default_factory=uuid4)
+    """If the user has a greeting with this ID, it is returned and the upload is discarded."""
 
 
 class ActiveGreetingRequest(ApiModel):

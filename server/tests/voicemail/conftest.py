@@ -46,10 +46,10 @@ def create_wav(tmp_path):
 
 @pytest.fixture
 def post_greeting(create_wav):
-    async def post(device, content=None):
+    async def post(device, content=None, **fields):
         files = {"file": ("greeting", create_wav() if content is None else content)}
         file_key = (await device.post("/files", files=files)).json()["fileKey"]
-        return await device.post("/greetings", json={"fileKey": file_key})
+        return await device.post("/greetings", json={"fileKey": file_key, **fields})
 
     return post
 

@@ -1,4 +1,5 @@
 import io
+from uuid import uuid4
 
 import av
 import pytest
@@ -85,6 +86,23 @@ async def test_greeting_count_is_limited(device, post_greeting):
         await post_greeting(device)
 
     assert (await post_greeting(device)).json()["code"] == "too_many_greetings"
+
+
+async def test_repeated_greeting_id_stores_one_greeting(device, post_greeting):
+    greeting_id = str(uuid4())
+    await post_greeting(device, greetingId=greeting_id)
+
+    response = await post_greeting(device, greetingId=greeting_id)
+
+    assert (await device.get("/greetings")).json() == [response.json()]
+
+
+async def test_another_users_greeting_id_is_refused(factory, device, post_greeting):
+    other_greeting = (await post_greeting(await factory.create_device())).json()
+
+    response = await post_greeting(device, greetingId=other_greeting["id"])
+
+    assert response.json()["code"] == "greeting_not_found"
 
 
 async def test_activating_a_greeting_deactivates_the_previous_one(device, create_active_greeting):
