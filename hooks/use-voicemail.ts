@@ -7,16 +7,11 @@ import { getAudioFileQuery } from "@/lib/voicemail/audio-file-query";
 import { getVoicemailErrorText } from "@/lib/voicemail/error-text";
 import type { Voicemail } from "@/lib/voicemail/voicemail";
 
+import { SINGLE_ROW_TOAST_STYLES } from "./toast-styles";
 import { useServices } from "./use-services";
 
 const PREFETCHED_AUDIO_COUNT = 3;
 const UNDO_DURATION_MS = 8_000;
-/** Puts the action beside the title, so that the toast covers no voicemail. */
-const SINGLE_ROW_TOAST_STYLES = {
-  toast: { paddingVertical: 8 },
-  textContainer: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  buttons: { marginTop: 0 },
-} as const;
 
 export function showVoicemailError(error: unknown): void {
   toast.error(getVoicemailErrorText(error));

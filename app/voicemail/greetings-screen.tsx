@@ -7,6 +7,7 @@ import { RadioRow } from "@/components/ui/card-row";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { QueryList } from "@/components/ui/query-list";
 import { Screen } from "@/components/ui/screen";
+import { SkeletonCardGroups } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { GreetingRow } from "@/components/voicemail/greeting-row";
 import { useGreetings } from "@/hooks/use-greetings";
@@ -39,7 +40,7 @@ export function GreetingsScreen({ navigation }: RootScreenProps<"Greetings">) {
   }
 
   const header = query.data && (
-    <View className="gap-6 px-4">
+    <View className="gap-6 px-4 pt-2">
       <Text color="muted" className="px-1">
         Callers hear the active greeting before they leave a message.
       </Text>
@@ -87,7 +88,13 @@ export function GreetingsScreen({ navigation }: RootScreenProps<"Greetings">) {
         items={greetings.length > 0 ? [greetings] : []}
         renderItem={renderGreetings}
         ListHeaderComponent={header}
-        offlineMessage="You can change your greeting once you’re back online."
+        keyExtractor={() => "greetings"}
+        skeleton={
+          <View className="px-4">
+            <SkeletonCardGroups />
+          </View>
+        }
+        offlineMessage="Connect to change your greeting."
         emptyState={{
           icon: "microphone",
           title: "No greetings of your own",

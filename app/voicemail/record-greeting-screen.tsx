@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { DraftPlayer } from "@/components/voicemail/draft-player";
 import { LevelMeter } from "@/components/voicemail/level-meter";
 import { useGreetingRecorder } from "@/hooks/use-greetings";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { usePermission } from "@/hooks/use-permission";
 import { useServices } from "@/hooks/use-services";
 import { formatDuration } from "@/lib/format/duration";
@@ -19,9 +20,16 @@ import { MAX_GREETING_SEC } from "@/lib/voicemail/greeting-recorder";
 
 import type { RootScreenProps } from "../navigation/routes";
 
+const DISCARD_TEXTS = {
+  title: "Discard this recording?",
+  message: "It hasn’t been saved as a greeting.",
+  cancelLabel: "Keep",
+};
+
 export function RecordGreetingScreen({ navigation }: RootScreenProps<"RecordGreeting">) {
   const recorder = useGreetingRecorder();
   const microphone = usePermission("microphone");
+  const isOnline = useIsOnline();
   const save = useMutation({ mutationFn: useServices().voicemail.greetings.saveGreeting });
   const { phase, draft, durationSec, hasCall } = recorder;
   const isRecording = phase === "recording";
@@ -50,7 +58,7 @@ export function RecordGreetingScreen({ navigation }: RootScreenProps<"RecordGree
   const errorBannerProps = { icon: "error", color: "danger", className: "" } as const;
   return (
     <ScrollScreen className="gap-3 p-4">
-      <OfflineBanner message="You can record now and save once you’re back online." className="" />
+      <OfflineBanner message="Record now, and save when you’re online." className="" />
       {microphone.status === "denied" && (
         <Banner
           icon="microphoneOff"
@@ -81,7 +89,7 @@ export function RecordGreetingScreen({ navigation }: RootScreenProps<"RecordGree
           {getHint()}
         </Text>
       </View>
-      {save.isError && (
+      {save.isError && isOnline && (
         <Banner
           {...errorBannerProps}
           title="Couldn’t save the greeting"
@@ -92,6 +100,7 @@ export function RecordGreetingScreen({ navigation }: RootScreenProps<"RecordGree
         <>
           <Button
             label="Save greeting"
+            disabled={!isOnline}
             isPending={save.isPending}
             onPress={() => save.mutate(draft)}
           />
@@ -119,7 +128,10 @@ export function RecordGreetingScreen({ navigation }: RootScreenProps<"RecordGree
           </Text>
         </View>
       )}
-      <DiscardDialog hasUnsavedInput={(isRecording || draft !== null) && !save.isSuccess} />
+      <DiscardDialog
+        texts={DISCARD_TEXTS}
+        hasUnsavedInput={(isRecording || draft !== null) && !save.isSuccess}
+      />
     </ScrollScreen>
   );
 }

@@ -26,7 +26,7 @@ export function AudioScrubber({ status, onSeek }: AudioScrubberProps) {
   }
 
   return (
-    <View className="grow">
+    <View>
       <Slider
         accessibilityLabel="Playback position"
         aria-valuetext={formatDurationInWords(positionSec)}

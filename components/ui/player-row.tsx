@@ -19,7 +19,9 @@ export function PlayerRow({ player }: { player: ReturnType<typeof useCallAwarePl
         isPending={status.state === "loading"}
         onPress={isPlaying ? pause : play}
       />
-      <AudioScrubber status={status} onSeek={seekTo} />
+      <View className="flex-1">
+        <AudioScrubber status={status} onSeek={seekTo} />
+      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 
@@ -41,15 +42,21 @@ function Player({ audioKey, shouldAutoplay, onRetry }: VoicemailPlayerProps & { 
   const player = useStoredAudioPlayer(audioKey, shouldAutoplay);
   const speaker = useSpeaker();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const [rate, setRate] = useState(1);
   const isLoading = player.status.state === "loading";
   const applyRate = useEffectEvent(player.setRate);
+  const pausePlayer = useEffectEvent(player.pause);
 
   useEffect(() => {
     if (!isLoading) applyRate(rate);
   }, [isLoading, rate]);
 
-  function retry() {
+  useEffect(() => {
+    if (!isFocused) pausePlayer();
+  }, [isFocused]);
+
+  function retryLoading() {
     player.discardCopy();
     onRetry();
   }
@@ -59,9 +66,9 @@ function Player({ audioKey, shouldAutoplay, onRetry }: VoicemailPlayerProps & { 
       <Banner
         icon="warning"
         title="Couldn’t load the audio"
-        message={isOnline ? undefined : "It isn’t on this phone yet. Connect to play it."}
+        message={isOnline ? undefined : "It isn’t on this phone yet."}
         className=""
-        action={{ label: "Retry", onPress: retry }}
+        action={{ label: "Retry", onPress: retryLoading }}
       />
     );
   }

@@ -20,7 +20,7 @@ const PAGE_CSS = `
     background-color: white !important;
   }
   h1[aria-level="1"] { max-width: calc(min(100vw, ${MAX_PHONE_WIDTH}px) - 112px); }
-  a[aria-label$=", back"], [aria-label="Go back"] {
+  a[aria-label$=", back"], [aria-label="Go back"]:has(img) {
     min-width: 44px;
     min-height: 44px;
     margin: 0 4px !important;

@@ -95,6 +95,14 @@ describe("the details of a voicemail", () => {
     await expectCallRequest(backend, { target: "+12025550143" });
   });
 
+  it("open an SMS thread with an outside caller", async () => {
+    await openDetails();
+
+    await pressButton("SMS");
+
+    expect(await screen.findByLabelText("Text message")).toBeOnTheScreen();
+  });
+
   it("have no call back for a withheld number", async () => {
     await openDetails({ fromNumber: null, fromName: null });
 
@@ -148,6 +156,14 @@ describe("the voicemail player", () => {
     await screen.findByRole("button", { name: "Play" });
 
     act(() => player.play());
+
+    await waitFor(() => expect(player.status.state).toBe("paused"));
+  });
+
+  it("pauses when another screen opens", async () => {
+    const { player } = await startPlayback();
+
+    await pressButton("SMS");
 
     await waitFor(() => expect(player.status.state).toBe("paused"));
   });
