@@ -6,6 +6,7 @@ import type { FilePicker } from "@/lib/adapters/file-picker";
 import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
 
 import { showMessageError } from "./show-message-error";
+import { SINGLE_ROW_TOAST_STYLES } from "./toast-styles";
 import { usePermission } from "./use-permission";
 import { useServices } from "./use-services";
 
@@ -18,7 +19,8 @@ export function useSendAttachment(conversationId: string) {
     async mutationFn(source: keyof FilePicker) {
       if (source === "takePhoto" && (await camera.request()) !== "granted") {
         const action = { label: "Open settings", onClick: camera.openSettings };
-        return void toast.warning("Allow the camera to take a photo.", { action });
+        toast.warning("Camera is off", { action, styles: SINGLE_ROW_TOAST_STYLES });
+        return;
       }
       const file = await adapters.filePicker[source]();
       if (file) await messages.outbox.sendFile(conversationId, file);

@@ -1,14 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useQuery } from "@tanstack/react-query";
 
-import {
-  getConversationListQuery,
-  getConversationQuery,
-  getUnreadCountsQuery,
-} from "@/lib/messages/queries";
-import type { Conversation, ConversationFilter } from "@/lib/messages/types";
-import { listPageItems } from "@/lib/query/list-page-items";
+import { getConversationQuery, getUnreadCountsQuery } from "@/lib/messages/queries";
+import type { Conversation } from "@/lib/messages/types";
 
 import { useMe } from "./use-me";
 import { useRemoteParty } from "./use-remote-party";
@@ -17,17 +10,6 @@ import { useSession } from "./use-session";
 
 export function useIsSmsEnabled(): boolean {
   return useMe().data?.companySettings.smsEnabled ?? false;
-}
-
-export function useConversationList(filter: ConversationFilter) {
-  const query = useInfiniteQuery({
-    ...getConversationListQuery(useServices().api, filter),
-    // A list that is behind an open conversation would re-render for each of its messages.
-    subscribed: useIsFocused(),
-  });
-  const { data } = query;
-  const conversations = useMemo(() => listPageItems(data), [data]);
-  return { query, conversations };
 }
 
 /** Starts from the list's copy, so that a conversation opens at once, also offline. */

@@ -1,10 +1,10 @@
 import { Composer } from "@/components/messages/composer";
 import { ConversationHeader } from "@/components/messages/conversation-header";
 import { MessageList } from "@/components/messages/message-list";
-import { LoadingPlaceholder } from "@/components/messages/message-list-states";
-import { OfflineBanner } from "@/components/ui/banner";
+import { SkeletonBubbles } from "@/components/messages/message-list-states";
 import { EmptyState } from "@/components/ui/empty-state";
 import { HeaderBar } from "@/components/ui/header-bar";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { KeyboardScreen, Screen } from "@/components/ui/screen";
 import { useConversation } from "@/hooks/use-conversations";
 import { hasErrorCode } from "@/lib/api/api-error";
@@ -36,7 +36,7 @@ export function ConversationScreen({ route, navigation }: RootScreenProps<"Conve
     return (
       <Screen edges={EDGES}>
         <HeaderBar />
-        <LoadingPlaceholder query={query} />
+        <QueryPlaceholder query={query} skeleton={<SkeletonBubbles />} />
       </Screen>
     );
   }
@@ -45,7 +45,6 @@ export function ConversationScreen({ route, navigation }: RootScreenProps<"Conve
   return (
     <KeyboardScreen key={conversation.id} edges={EDGES}>
       <ConversationHeader conversation={conversation} />
-      <OfflineBanner message="Messages will send when you’re back online." className="mx-3 my-2" />
       <MessageList conversation={conversation} />
       <Composer conversation={conversation} />
     </KeyboardScreen>

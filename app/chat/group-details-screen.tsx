@@ -16,6 +16,7 @@ import { Text } from "@/components/ui/text";
 import { showMessageError } from "@/hooks/show-message-error";
 import { useConversation } from "@/hooks/use-conversations";
 import { useDirectorySearch } from "@/hooks/use-directory";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useMe } from "@/hooks/use-me";
 import { useServices } from "@/hooks/use-services";
 import { formatMemberCount } from "@/lib/messages/format-member-count";
@@ -25,12 +26,12 @@ import type { RootScreenProps } from "../navigation/routes";
 export function GroupDetailsScreen({ route, navigation }: RootScreenProps<"GroupDetails">) {
   const { conversationId } = route.params;
   const { messages } = useServices();
-  const query = useConversation(conversationId);
-  const group = query.data;
+  const isOnline = useIsOnline();
+  const groupQuery = useConversation(conversationId);
+  const group = groupQuery.data;
   const me = useMe().data;
-  const members = useDirectorySearch("").colleagues.filter(({ id }) =>
-    group?.memberIds.includes(id),
-  );
+  const { query: directoryQuery, colleagues } = useDirectorySearch("");
+  const members = colleagues.filter(({ id }) => group?.memberIds.includes(id));
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const leaveGroup = useMutation({
     mutationFn: () => messages.leaveGroup(conversationId),
@@ -53,6 +54,7 @@ export function GroupDetailsScreen({ route, navigation }: RootScreenProps<"Group
           <CardRow
             icon="compose"
             title="Rename"
+            disabled={!isOnline}
             onPress={() =>
               navigation.navigate("RenameGroup", { conversationId, name: group.title })
             }
@@ -61,6 +63,7 @@ export function GroupDetailsScreen({ route, navigation }: RootScreenProps<"Group
             icon="add"
             iconColor="success"
             title="Add members"
+            disabled={!isOnline}
             onPress={() => navigation.navigate("AddMembers", { conversationId })}
           />
           <CardRow
@@ -69,6 +72,7 @@ export function GroupDetailsScreen({ route, navigation }: RootScreenProps<"Group
             title="Leave group"
             titleColor="danger"
             accessory={null}
+            disabled={!isOnline}
             onPress={() => setIsConfirmingLeave(true)}
           />
         </CardGroup>
@@ -87,7 +91,8 @@ export function GroupDetailsScreen({ route, navigation }: RootScreenProps<"Group
   return (
     <Screen>
       <QueryList
-        query={query}
+        query={group && !groupQuery.isError ? directoryQuery : groupQuery}
+        offlineMessage="Connect to change this group."
         items={members}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}

@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { CallAwareVideo } from "@/components/messages/call-aware-video";
 import { ZoomView } from "@/components/messages/zoom-view";
-import { ErrorState } from "@/components/ui/empty-state";
+import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { HeaderBar } from "@/components/ui/header-bar";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
@@ -14,6 +14,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { ThemeProvider } from "@/components/ui/theme-provider";
 import { useOpenRemoteFile, useRemoteMediaSource } from "@/hooks/use-attachments";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useServices } from "@/hooks/use-services";
 import { getSignedUrlQuery } from "@/lib/files/signed-url-query";
 import { getAttachmentKind } from "@/lib/messages/attachment-kind";
@@ -27,6 +28,7 @@ export function MediaScreen({ route }: RootScreenProps<"Media">) {
   const signedUrl = useQuery(getSignedUrlQuery(services, fileKey));
   const source = useRemoteMediaSource(fileKey);
   const openFile = useOpenRemoteFile();
+  const isOnline = useIsOnline();
   const [hasFailed, setHasFailed] = useState(false);
   const isVideo = getAttachmentKind(mime) === "video";
 
@@ -36,11 +38,16 @@ export function MediaScreen({ route }: RootScreenProps<"Media">) {
   }
 
   function renderMedia() {
-    if (hasFailed || (isVideo && signedUrl.isError)) {
+    const isUnavailable = hasFailed || (isVideo && signedUrl.isError);
+    if (isUnavailable && !isOnline) {
+      const message = `This ${isVideo ? "video" : "photo"} isn’t on this phone yet.`;
+      return <EmptyState icon="offline" color="muted" title="No connection" message={message} />;
+    }
+    if (isUnavailable) {
       return (
         <ErrorState
           title={isVideo ? "Couldn’t play this video" : "Couldn’t load this photo"}
-          message="Check your connection, or open it with another app."
+          message="Try again, or use Share to open it with another app."
           isRetrying={signedUrl.isFetching}
           onRetry={retryLoading}
         />

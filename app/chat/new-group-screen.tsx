@@ -26,7 +26,7 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
   const hasName = name.trim() !== "";
   const hasMembers = memberIds.length > 0;
 
-  // This runs after the render that disarms the discard dialog.
+  // This waits for a render, in which DiscardDialog stops guarding the screen.
   useEffect(() => {
     if (createdId) navigation.replace("Conversation", { conversationId: createdId });
   }, [createdId, navigation]);

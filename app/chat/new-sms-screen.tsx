@@ -89,7 +89,8 @@ export function NewSmsScreen({ navigation }: RootScreenProps<"NewSms">) {
       )}
       {(recipients.length > 0 || !typedNumber) && (
         <QueryList
-          query={query}
+          // The contacts are on the phone, so the directory's loading and error states do not apply.
+          query={{ ...query, data: recipients, isError: false }}
           items={recipients}
           keyExtractor={({ id, numbers }) => `${id} ${numbers[0]}`}
           emptyState={{

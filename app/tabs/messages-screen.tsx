@@ -5,12 +5,10 @@ import { ConversationRow } from "@/components/messages/conversation-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { QueryList } from "@/components/ui/query-list";
 import { TabScreen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import {
-  useConversationList,
-  useIsSmsEnabled,
-  useUnreadMessageCounts,
-} from "@/hooks/use-conversations";
+import { useConversationList } from "@/hooks/use-conversation-list";
+import { useIsSmsEnabled, useUnreadMessageCounts } from "@/hooks/use-conversations";
 import type { ConversationFilter } from "@/lib/messages/types";
 
 import type { TabScreenProps } from "../navigation/routes";
@@ -40,10 +38,17 @@ export function MessagesScreen({ navigation }: TabScreenProps<"Messages">) {
   const isSmsEnabled = useIsSmsEnabled();
   const [selectedFilter, setSelectedFilter] = useState<ConversationFilter>("chat");
   const filter = isSmsEnabled ? selectedFilter : "chat";
-  const { query, conversations } = useConversationList(filter);
+  const [searchText, setSearchText] = useState("");
+  const { query, conversations } = useConversationList(filter, searchText);
   const unreadCounts = useUnreadMessageCounts();
   const { route, actionLabel, emptyState } = LISTS[filter];
   const action = { label: actionLabel, onPress: () => navigation.navigate(route) };
+  const noMatchesState = {
+    icon: "search",
+    title: "No matches",
+    message: filter === "sms" ? "Try another name or number." : "Try another name.",
+    action: { label: "Clear search", onPress: () => setSearchText("") },
+  } as const;
 
   return (
     <TabScreen
@@ -64,13 +69,20 @@ export function MessagesScreen({ navigation }: TabScreenProps<"Messages">) {
           />
         </View>
       )}
+      <SearchField
+        label="Search conversations"
+        value={searchText}
+        className="mx-4 mb-2"
+        onChangeText={setSearchText}
+      />
       <QueryList
         key={filter}
         query={query}
         items={conversations}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
-        emptyState={{ ...emptyState, action }}
+        offlineMessage="Messages will send once you’re online."
+        emptyState={searchText.trim() ? noMatchesState : { ...emptyState, action }}
       />
     </TabScreen>
   );

@@ -13,8 +13,6 @@ import type { Conversation } from "@/lib/messages/types";
 
 import { AttachButton } from "./attach-button";
 
-const INPUT_TEXT_CLASSES = "px-4 py-[11px] text-[16px] leading-[22px]";
-
 function SegmentCounter({ text }: { text: string }) {
   const { segmentCount, remainingCount } = countSmsSegments(text);
   return (
@@ -60,7 +58,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
             aria-label={label}
             placeholder={label}
             value={draft}
-            className={`max-h-36 ${INPUT_TEXT_CLASSES}`}
+            className="max-h-36 px-4 py-[11px] text-[16px] leading-[22px]"
             onChangeText={(newText) => drafts.setDraft(id, newText)}
           />
         </View>

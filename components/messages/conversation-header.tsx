@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { PermissionBanner } from "@/components/permissions/permission-banners";
+import { OfflineBanner } from "@/components/ui/banner";
 import { HeaderBar } from "@/components/ui/header-bar";
 import { IconButton } from "@/components/ui/icon-button";
 import { PresenceText } from "@/components/ui/presence";
@@ -17,6 +19,9 @@ import { formatPhoneNumber } from "@/lib/phone-number/format-phone-number";
 
 import { ConversationAvatar } from "./conversation-avatar";
 
+const BANNER_CLASSES = "mx-3 my-2";
+
+/** The title and the call buttons, above a banner that says why calling is blocked. */
 export function ConversationHeader({ conversation }: { conversation: Conversation }) {
   const { id, kind, memberIds, externalNumber, companyNumber } = conversation;
   const navigation = useNavigation();
@@ -27,7 +32,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const { startCall, blockedReason } = useStartCall();
   const number = extension ?? (externalNumber?.startsWith("+") ? externalNumber : undefined);
   const senderNumber = formatPhoneNumber(companyNumber ?? "", useRegionCode());
-  const isOffline = blockedReason === "offline";
+  const isCallBlocked = blockedReason !== null;
 
   function openDetails() {
     if (colleagueId) navigation.navigate("Colleague", { colleagueId });
@@ -35,45 +40,53 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   }
 
   return (
-    <HeaderBar>
-      <Pressable
-        role={kind === "group" || colleagueId ? "button" : "none"}
-        disabled={kind !== "group" && !colleagueId}
-        className="min-h-touch flex-1 flex-row items-center gap-2.5 py-1"
-        onPress={openDetails}
-      >
-        <ConversationAvatar conversation={conversation} size={38} />
-        <View className="flex-1">
-          <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {kind === "group" && formatMemberCount(memberIds.length)}
-            {kind === "sms" && (name ? `SMS · ${formattedNumber}` : `SMS via ${senderNumber}`)}
-            {presence && <PresenceText presence={presence.presence} maxFontSizeMultiplier={1.4} />}
-            {presence?.statusNote && ` · ${presence.statusNote}`}
-          </Text>
-        </View>
-      </Pressable>
-      {extension && isVideoEnabled && (
-        <IconButton
-          icon="video"
-          label={`Video call ${title}`}
-          haptic="success"
-          disabled={isOffline}
-          onPress={() => startCall({ number: extension, name, isVideo: true })}
-        />
+    <>
+      <HeaderBar>
+        <Pressable
+          role={kind === "group" || colleagueId ? "button" : "none"}
+          disabled={kind !== "group" && !colleagueId}
+          className="min-h-touch flex-1 flex-row items-center gap-2.5 py-1"
+          onPress={openDetails}
+        >
+          <ConversationAvatar conversation={conversation} size={38} />
+          <View className="flex-1">
+            <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+            <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {kind === "group" && formatMemberCount(memberIds.length)}
+              {kind === "sms" && (name ? `SMS · ${formattedNumber}` : `SMS via ${senderNumber}`)}
+              {presence && (
+                <PresenceText presence={presence.presence} maxFontSizeMultiplier={1.4} />
+              )}
+              {presence?.statusNote && ` · ${presence.statusNote}`}
+            </Text>
+          </View>
+        </Pressable>
+        {extension && isVideoEnabled && (
+          <IconButton
+            icon="video"
+            label={`Video call ${title}`}
+            haptic="success"
+            disabled={isCallBlocked}
+            onPress={() => startCall({ number: extension, name, isVideo: true })}
+          />
+        )}
+        {number && (
+          <IconButton
+            icon="call"
+            label={`Call ${title}`}
+            haptic="success"
+            disabled={isCallBlocked}
+            onPress={() => startCall({ number, name })}
+          />
+        )}
+        {kind === "group" && <IconButton icon="info" label="Group details" onPress={openDetails} />}
+      </HeaderBar>
+      {number && blockedReason === "microphone" && (
+        <PermissionBanner name="microphone" className={BANNER_CLASSES} />
       )}
-      {number && (
-        <IconButton
-          icon="call"
-          label={`Call ${title}`}
-          haptic="success"
-          disabled={isOffline}
-          onPress={() => startCall({ number, name })}
-        />
-      )}
-      {kind === "group" && <IconButton icon="info" label="Group details" onPress={openDetails} />}
-    </HeaderBar>
+      <OfflineBanner message="Messages will send once you’re online." className={BANNER_CLASSES} />
+    </>
   );
 }

@@ -2,7 +2,8 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { ScrollView, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
@@ -20,20 +21,7 @@ const SKELETON_BUBBLE_CLASSES = [
   "h-16 w-3/5 self-end",
 ];
 
-type LoadState = Pick<UseInfiniteQueryResult, "isError" | "isFetching"> & {
-  refetch(): Promise<unknown>;
-};
-
-/** What a conversation shows while it has no data: a skeleton, an error or the offline state. */
-export function LoadingPlaceholder({ query }: { query: LoadState }) {
-  const isOnline = useIsOnline();
-  if (!isOnline) {
-    const message = "These messages will load when you’re back online.";
-    return (
-      <EmptyState icon="offline" color="muted" title="Not available offline" message={message} />
-    );
-  }
-  if (query.isError) return <ErrorState isRetrying={query.isFetching} onRetry={query.refetch} />;
+export function SkeletonBubbles() {
   return (
     <View className="grow justify-end p-3">
       <Skeleton>
@@ -54,23 +42,31 @@ export function MessageListPlaceholder({ conversation, query }: MessageListPlace
   const { kind, companyNumber, lastMessage } = conversation;
   const { title } = useConversationParty(conversation);
   const regionCode = useRegionCode();
-  const message = {
+  const isOnline = useIsOnline();
+  const emptyMessage = {
     chat: `Say hello to ${title}.`,
     group: "Write the first message to the group.",
     sms: `Your texts are sent from ${formatPhoneNumber(companyNumber ?? "", regionCode)}.`,
   }[kind];
 
+  function renderPlaceholder() {
+    if (query.data !== undefined || !lastMessage) {
+      const icon = kind === "sms" ? "sms" : "messages";
+      return <EmptyState icon={icon} title="No messages yet" message={emptyMessage} />;
+    }
+    // The banner above already says "No connection".
+    if (!isOnline) {
+      const message = "These messages aren’t on this phone yet.";
+      return (
+        <EmptyState icon="messages" color="muted" title="Not available offline" message={message} />
+      );
+    }
+    return <QueryPlaceholder query={query} skeleton={<SkeletonBubbles />} />;
+  }
+
   return (
     <ScrollView contentContainerClassName="grow" keyboardDismissMode="on-drag">
-      {query.data === undefined && lastMessage ? (
-        <LoadingPlaceholder query={query} />
-      ) : (
-        <EmptyState
-          icon={kind === "sms" ? "sms" : "messages"}
-          title="No messages yet"
-          message={message}
-        />
-      )}
+      {renderPlaceholder()}
     </ScrollView>
   );
 }

@@ -3,10 +3,9 @@ import { View, VirtualizedList } from "react-native";
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { IconButton } from "@/components/ui/icon-button";
-import { showMessageError } from "@/hooks/show-message-error";
-import { useServices } from "@/hooks/use-services";
 import { useTimeline } from "@/hooks/use-timeline";
-import type { TimelineRow } from "@/lib/messages/timeline";
+import { useUnsentMessageActions } from "@/hooks/use-unsent-message-actions";
+import type { MessageIdentity, TimelineRow } from "@/lib/messages/timeline";
 import type { Conversation } from "@/lib/messages/types";
 
 import { MessageListPlaceholder, OlderMessagesStatus } from "./message-list-states";
@@ -17,30 +16,19 @@ const FOLLOW_DISTANCE = 120;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 const INITIAL_ROW_COUNT = 16;
 
-/** A row without a `sequence` is in the outbox. */
-type RowIdentity = Pick<TimelineRow, "id" | "sequence">;
-
 /** The list is inverted, so an older page is appended at its end and moves nothing on screen. */
 export function MessageList({ conversation }: { conversation: Conversation }) {
   const { id: conversationId, kind } = conversation;
-  const { messages } = useServices();
+  const { retryMessage, deleteMessage } = useUnsentMessageActions(conversationId);
   const { query, rows } = useTimeline(conversation);
   const listRef = useRef<VirtualizedList<TimelineRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
-  const [rowToDelete, setRowToDelete] = useState<RowIdentity>();
+  const [rowToDelete, setRowToDelete] = useState<MessageIdentity>();
   const newestOwnKey = rows[0]?.isOwn ? rows[0].key : undefined;
 
   useEffect(() => {
     if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestOwnKey]);
-
-  const retryMessage = useCallback(
-    ({ id, sequence }: RowIdentity) => {
-      if (sequence === undefined) void messages.outbox.retryMessage(id);
-      else messages.retrySms({ id, conversationId }).catch(showMessageError);
-    },
-    [messages, conversationId],
-  );
 
   // A stable function keeps a change of read state from re-rendering every cell. FlatList would
   // wrap it in a new one on each render.
@@ -56,11 +44,8 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
     [kind, retryMessage],
   );
 
-  function deleteMessage() {
-    if (!rowToDelete) return;
-    const { id, sequence } = rowToDelete;
-    if (sequence === undefined) void messages.outbox.deleteMessage(id);
-    else messages.deleteSms({ id, conversationId }).catch(showMessageError);
+  function confirmDeletion() {
+    if (rowToDelete) deleteMessage(rowToDelete);
     setRowToDelete(undefined);
   }
 
@@ -68,8 +53,9 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   }
 
-  if (rows.length === 0)
+  if (rows.length === 0) {
     return <MessageListPlaceholder conversation={conversation} query={query} />;
+  }
 
   return (
     <View className="flex-1">
@@ -112,7 +98,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
         confirmLabel="Delete"
         cancelLabel="Keep"
         isDestructive
-        onConfirm={deleteMessage}
+        onConfirm={confirmDeletion}
         onCancel={() => setRowToDelete(undefined)}
       />
     </View>

@@ -8,7 +8,7 @@ import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { getAvatarColor } from "@/lib/format/avatar-color";
 import { formatDay } from "@/lib/format/date-time";
-import type { BubbleRow } from "@/lib/messages/timeline";
+import type { BubbleRow, MessageIdentity } from "@/lib/messages/timeline";
 
 import { MessageBubble } from "./message-bubble";
 import { FailedStatus, MessageStatus } from "./message-status";
@@ -16,8 +16,8 @@ import { FailedStatus, MessageStatus } from "./message-status";
 interface MessageRowProps extends BubbleRow {
   /** Whether other people's messages carry their name and avatar. */
   isSenderShown: boolean;
-  onRetry(row: Pick<BubbleRow, "id" | "sequence">): void;
-  onDelete(row: Pick<BubbleRow, "id" | "sequence">): void;
+  onRetry(row: MessageIdentity): void;
+  onDelete(row: MessageIdentity): void;
 }
 
 function TimelineDivider({ row: { isFirstOfDay, isFirstUnread, sentAt } }: { row: BubbleRow }) {

@@ -1,12 +1,18 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
 
-/** Fills its parent, with pinch to zoom and drag to pan. A `ScrollView` zooms only on iOS. */
+/** Fills its parent, and zooms by pinch or double tap. A `ScrollView` zooms only on iOS. */
 export function ZoomView({ children }: { children: ReactNode }) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
@@ -32,6 +38,18 @@ export function ZoomView({ children }: { children: ReactNode }) {
       setOffset(anchorX + (x - anchorX) * ratio, anchorY + (y - anchorY) * ratio);
     })
     .onEnd(() => scheduleOnRN(setIsZoomed, scale.get() > 1));
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(({ x, y }) => {
+      const newScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
+      scale.set(withTiming(newScale));
+      // The tapped point stays where it is. At a scale of 1 the offset is 0.
+      const factor = 1 - newScale;
+      offset.set(
+        withTiming({ x: (x - size.width / 2) * factor, y: (y - size.height / 2) * factor }),
+      );
+      scheduleOnRN(setIsZoomed, newScale > 1);
+    });
   // While not zoomed, a drag belongs to the navigator's swipe back.
   const pan = Gesture.Pan()
     .enabled(isZoomed)
@@ -46,7 +64,7 @@ export function ZoomView({ children }: { children: ReactNode }) {
   });
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, doubleTap, pan)}>
       <View
         collapsable={false}
         style={{ flex: 1, overflow: "hidden" }}

@@ -18,9 +18,7 @@ export function createConversationActions({ api }: CoreServices, cache: MessageC
   return {
     /** Returns the chat with a colleague. An existing one is found offline too. */
     async openChat(userId: string): Promise<Conversation> {
-      const isChatWithUser = ({ kind, memberIds }: Conversation) =>
-        kind === "chat" && memberIds.includes(userId);
-      const chat = cache.listConversations().find(isChatWithUser);
+      const chat = cache.findChat(userId);
       return chat ?? storeResult(api.post("/conversations/chats", { body: { userId } }));
     },
 

@@ -10,7 +10,7 @@ export const MESSAGE_ERROR_TEXTS: ErrorTexts = {
   request_too_large: "That file is too large. The limit is 25 MB.",
   invalid_file_name: "That file’s name can’t be used. Rename it and attach it again.",
   file_not_found: "That file is no longer available.",
-  storage_full: "The server has no room for files. Tell your administrator.",
+  storage_full: "The server is full. Tell your administrator.",
   sms_disabled: "Your company has turned off SMS.",
   sms_gateway_missing: "SMS isn’t set up on your company’s server yet.",
   sms_sender_missing: "You have no company number to text from. Ask your administrator for one.",

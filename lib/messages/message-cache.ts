@@ -9,13 +9,14 @@ import {
   upsertMessage,
 } from "./page-updates";
 import {
+  CONVERSATION_KEY,
   CONVERSATION_LIST_KEY,
   getConversationListQuery,
   getConversationQuery,
   getMessageListQuery,
   getUnreadCountsQuery,
 } from "./queries";
-import { type Conversation, getConversationFilter, type Message } from "./types";
+import { type Conversation, getConversationFilter, isListedByServer, type Message } from "./types";
 
 const FILTERS = ["chat", "sms"] as const;
 /** Long enough for an open conversation to mark a new message read, so no badge flashes. */
@@ -38,14 +39,23 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
     );
   }
 
+  /** Also finds a chat that has no message yet, and so is in no list. */
+  function findChat(userId: string): Conversation | undefined {
+    const openedConversations = queryClient
+      .getQueriesData<Conversation>({ queryKey: [CONVERSATION_KEY] })
+      .flatMap(([, conversation]) => conversation ?? []);
+    return [...listConversations(), ...openedConversations].find(
+      ({ kind, memberIds }) => kind === "chat" && memberIds.includes(userId),
+    );
+  }
+
   function storeConversation(conversation: Conversation) {
     const { queryKey } = getConversationQuery(api, conversation.id);
     if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, conversation);
     updateQueryData(queryClient, queryKey, (current) =>
       isOutdated(conversation, current) ? current : conversation,
     );
-    const isListed = conversation.kind === "group" || conversation.lastMessage !== null;
-    if (!isListed) return;
+    if (!isListedByServer(conversation)) return;
     updateQueryData(queryClient, getListKey(getConversationFilter(conversation)), (data) =>
       upsertListedConversation(data, conversation),
     );
@@ -106,6 +116,7 @@ export function createMessageCache({ api, queryClient, realtime, session }: Core
   return {
     listConversations,
     findConversation,
+    findChat,
     storeConversation,
     removeConversation,
     storeMessage,

@@ -11,7 +11,15 @@ import { syncRecentConversations } from "./recent-conversations";
 export function createMessages(core: CoreServices) {
   const cache = createMessageCache(core);
   const outbox = createOutbox(core);
-  syncRecentConversations(core, cache);
+  const drafts = createDrafts(core);
+
+  /** The conversations that have a message in the outbox or a draft. */
+  function listUnsentConversationIds(): string[] {
+    const outboxIds = outbox.store.getState().items.map((item) => item.conversationId);
+    return [...new Set([...outboxIds, ...Object.keys(drafts.store.getState())])];
+  }
+
+  syncRecentConversations(core, cache, listUnsentConversationIds);
 
   // A message that the server lists is delivered, even if every acknowledgement was lost.
   core.queryClient.getQueryCache().subscribe(({ type, query }) => {
@@ -24,7 +32,8 @@ export function createMessages(core: CoreServices) {
 
   return {
     outbox,
-    drafts: createDrafts(core),
+    drafts,
+    listUnsentConversationIds,
     findConversation: cache.findConversation,
     ...createConversationActions(core, cache),
   };

@@ -11,8 +11,15 @@ import type { Conversation } from "./types";
 
 const RECENT_CONVERSATION_COUNT = 15;
 
-/** On each connect, caches the newest page of the recent conversations and evicts the others. */
-export function syncRecentConversations(core: CoreServices, cache: MessageCache): void {
+/**
+ * On each connect, caches the newest page of the recent conversations, and evicts the others unless
+ * they have a draft or an unsent message.
+ */
+export function syncRecentConversations(
+  core: CoreServices,
+  cache: MessageCache,
+  listUnsentConversationIds: () => string[],
+): void {
   const { api, queryClient, realtime } = core;
 
   async function prefetchMessages({ id, lastMessage }: Conversation) {
@@ -33,11 +40,15 @@ export function syncRecentConversations(core: CoreServices, cache: MessageCache)
       .listConversations()
       .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt))
       .slice(0, RECENT_CONVERSATION_COUNT);
+    const retainedIds = [
+      ...recentConversations.map(({ id }) => id),
+      ...listUnsentConversationIds(),
+    ];
     for (const key of [CONVERSATION_KEY, MESSAGE_LIST_KEY]) {
       queryClient.removeQueries({
         queryKey: [key],
         type: "inactive",
-        predicate: ({ queryKey }) => !recentConversations.some(({ id }) => id === queryKey[1]),
+        predicate: ({ queryKey }) => !retainedIds.includes(String(queryKey[1])),
       });
     }
     // One at a time, so that they do not delay a call that woke the app.

@@ -26,6 +26,8 @@ export interface TimelineMessage extends Pick<
   failureText?: string;
 }
 
+export type MessageIdentity = Pick<TimelineMessage, "id" | "sequence">;
+
 export interface TimelineRow extends TimelineMessage {
   isFirstOfDay: boolean;
   isFirstUnread: boolean;
@@ -42,7 +44,14 @@ function convertMessage(message: Message, userId: string | null): TimelineMessag
   const { id, sequence, senderId, senderName, body, sentAt, state, failureReason } = message;
   const isOwn = senderId !== null && senderId === userId;
   return {
-    ...{ id, sequence, senderId, senderName, body, sentAt, state, isOwn },
+    id,
+    sequence,
+    senderId,
+    senderName,
+    body,
+    sentAt,
+    state,
+    isOwn,
     key: (isOwn && message.clientMessageId) || id,
     attachment: message.attachment ?? undefined,
     failureText: failureReason ? SMS_FAILURE_TEXTS[failureReason] : undefined,

@@ -9,3 +9,8 @@ export type ConversationFilter = keyof Schemas["UnreadMessageCounts"];
 export function getConversationFilter({ kind }: Conversation): ConversationFilter {
   return kind === "sms" ? "sms" : "chat";
 }
+
+/** The server lists a chat or an SMS thread only once it has a message. */
+export function isListedByServer({ kind, lastMessage }: Conversation): boolean {
+  return kind === "group" || lastMessage !== null;
+}

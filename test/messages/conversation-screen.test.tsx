@@ -1,31 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createColleague } from "@/dev/fake-backend/directory-routes";
-import { FakeApiError } from "@/dev/fake-backend/router";
-import { mountApp } from "@/test/support/render-app";
 import { createTestApp, restartTestApp } from "@/test/support/test-app";
 
 import { pressButton } from "../support/user-actions";
-import { createAppWithConversation, getSendEvents, getSentBodies, PDF_FILE } from "./support";
-
-const SMS_THREAD = { kind: "sms", externalNumber: "+12025550143", memberIds: [] };
-
-/** Opens the conversation as a tap on its alert does. */
-async function showConversation(app, conversationId) {
-  mountApp(app);
-  const userId = app.backend.auth.me.account.id;
-  const alert = { type: "alert", userId, screen: "conversation", targetId: conversationId };
-  await act(async () => app.adapters.notifications.emitAlertTap(alert));
-  await screen.findByRole("button", { name: "Back" });
-}
-
-async function renderConversation(overrides?, messageCount?) {
-  const app = await createAppWithConversation(overrides, messageCount);
-  await showConversation(app, app.conversationId);
-  return app;
-}
-
-const getInput = () => screen.getByLabelText(/^(Text m|M)essage$/);
+import { getInput, renderConversation, showConversation, SMS_THREAD } from "./conversation-support";
+import { createAppWithConversation, getSendEvents } from "./support";
 
 describe("the conversation screen", () => {
   it("marks the messages that it shows as read", async () => {
@@ -100,70 +80,6 @@ describe("the conversation screen", () => {
     expect(await screen.findByDisplayValue("Unfinished")).toBeOnTheScreen();
   });
 
-  describe("with a failed message", () => {
-    async function renderFailedMessage() {
-      const app = await renderConversation();
-      jest.spyOn(app.backend.router.clientEvents, "emit").mockImplementationOnce(() => {
-        throw new FakeApiError(422, "recipient_unavailable");
-      });
-      fireEvent.changeText(getInput(), "Again");
-      await pressButton("Send");
-      await screen.findByText(/Tap to retry/);
-      return app;
-    }
-
-    it("sends it on a tap", async () => {
-      const app = await renderFailedMessage();
-
-      await pressButton(/Tap to retry/);
-
-      await screen.findByText("Sent");
-      expect(getSentBodies(app, app.conversationId)).toEqual(["Again"]);
-    });
-
-    it("deletes it after a confirmation", async () => {
-      await renderFailedMessage();
-
-      await pressButton("Delete message");
-      await pressButton("Delete");
-
-      await waitFor(() => expect(screen.queryByText("Again")).toBeNull());
-    });
-  });
-
-  describe("with an SMS that failed at the gateway", () => {
-    async function renderFailedSms(overrides = {}) {
-      const { backend, conversationId } = await renderConversation(SMS_THREAD);
-      const senderId = backend.auth.me.account.id;
-      const message = { senderId, body: "Again", state: "failed", failureReason: "rejected" };
-      act(() => void backend.messages.addMessage(conversationId, { ...message, ...overrides }));
-      await screen.findByText("The carrier refused it.");
-    }
-
-    it("submits it again on a tap", async () => {
-      await renderFailedSms();
-
-      await pressButton(/Tap to retry/);
-
-      expect(await screen.findByText("Sent")).toBeOnTheScreen();
-    });
-
-    it("deletes it after a confirmation", async () => {
-      await renderFailedSms();
-
-      await pressButton("Delete message");
-      await pressButton("Delete");
-
-      await waitFor(() => expect(screen.queryByText("Again")).toBeNull());
-    });
-
-    it("offers no deletion of a colleague's", async () => {
-      await renderFailedSms({ senderId: "leo", senderName: "Leo Park" });
-
-      expect(screen.queryByRole("button", { name: "Delete message" })).toBeNull();
-    });
-  });
-
   it("loads older messages at the end of the list", async () => {
     const { backend } = await renderConversation({}, 60);
 
@@ -184,45 +100,6 @@ describe("the conversation screen", () => {
     expect(adapters.links.browsedUrls).toEqual(["https://www.example.com"]);
   });
 
-  it("hands an SVG file to the system instead of rendering it", async () => {
-    const { adapters, backend, conversationId } = await renderConversation();
-    const attachment = { ...PDF_FILE, fileKey: "key", name: "logo.svg", mime: "image/svg+xml" };
-    act(() => void backend.messages.addMessage(conversationId, { attachment }));
-
-    await pressButton(/^File: logo.svg/);
-
-    const expectedUrls = ["https://phone.example.com/signed-files/key"];
-    await waitFor(() => expect(adapters.attachmentFiles.openedUrls).toEqual(expectedUrls));
-  });
-
-  describe("with a video", () => {
-    const PLAYER_LABEL = /Fake video player: .*signed-files\/key/;
-
-    async function openVideo() {
-      const { backend, conversationId } = await renderConversation();
-      const attachment = { ...PDF_FILE, fileKey: "key", name: "tour.mp4", mime: "video/mp4" };
-      act(() => void backend.messages.addMessage(conversationId, { attachment }));
-      await pressButton("Video: tour.mp4");
-      return backend;
-    }
-
-    it("plays it", async () => {
-      await openVideo();
-
-      expect(await screen.findByLabelText(PLAYER_LABEL)).toBeOnTheScreen();
-    });
-
-    it("releases the player when a call rings", async () => {
-      const backend = await openVideo();
-      await screen.findByLabelText(PLAYER_LABEL);
-
-      act(() => void backend.calls.ringUser());
-
-      await screen.findByText("You can watch this video after your call.");
-      expect(screen.queryByLabelText(PLAYER_LABEL)).toBeNull();
-    });
-  });
-
   it("offers no reply to a short code", async () => {
     await renderConversation({ ...SMS_THREAD, externalNumber: "72345" });
 
@@ -235,5 +112,35 @@ describe("the conversation screen", () => {
     act(() => backend.messages.removeConversation(conversationId));
 
     expect(await screen.findByText("Conversation not available")).toBeOnTheScreen();
+  });
+});
+
+describe("a conversation without the microphone permission", () => {
+  async function renderWithoutMicrophone(overrides) {
+    const app = await createAppWithConversation(overrides);
+    app.adapters.permissions.statuses.microphone = "denied";
+    await app.services.permissions.request("microphone");
+    await showConversation(app, app.conversationId);
+    return app;
+  }
+
+  it("links to system settings", async () => {
+    const { adapters } = await renderWithoutMicrophone(SMS_THREAD);
+
+    await pressButton("Open settings");
+
+    expect(adapters.permissions.openedSettings).toEqual(["microphone"]);
+  });
+
+  it("disables the call button", async () => {
+    await renderWithoutMicrophone(SMS_THREAD);
+
+    expect(await screen.findByRole("button", { name: /^Call \(202\)/ })).toBeDisabled();
+  });
+
+  it("has no banner in a group, which cannot be called", async () => {
+    await renderWithoutMicrophone({ kind: "group" });
+
+    expect(screen.queryByText("Microphone is off")).toBeNull();
   });
 });

@@ -88,6 +88,18 @@ describe("the message cache", () => {
     expect(getCachedBodies(app, firstRun.conversationId)).toEqual(["Message 1"]);
   });
 
+  it("keeps a new chat that has a draft across a restart and a connect", async () => {
+    const firstRun = await createAppWithConversation();
+    const { id } = await firstRun.services.messages.openChat("omar");
+    firstRun.services.messages.drafts.setDraft(id, "Unfinished");
+    await jest.advanceTimersByTimeAsync(2000);
+
+    const app = restartTestApp(firstRun);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(app.services.messages.findConversation(id)).toMatchObject({ id });
+  });
+
   it("stores a bounded number of messages of a busy conversation", async () => {
     const firstRun = await createAppWithConversation();
     for (let index = 0; index < 300; index++) {
