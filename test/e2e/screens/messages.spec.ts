@@ -1,30 +1,10 @@
 import { attachFile, getComposer, sendMessage } from "../support/chat";
 import { test } from "./fixtures";
+import { launchFromUnknownAlert } from "./support/alerts";
 import { closeSheet, goBack, launchWithoutCache } from "./support/page-state";
 
 const MESSAGES_URL = /\/messages(\?|$)/;
-
-test("group screens", async ({ openDemoPhone, inspectScreen }) => {
-  const phone = await openDemoPhone("maya");
-  const { page } = phone;
-  await phone.openTab("Messages");
-  await inspectScreen(phone, "messages", "Sales team");
-  await phone.tapButton(/^Sales team/);
-  await inspectScreen(phone, "chat-group", phone.getButton(/^Photo/).locator("img"));
-  await phone.tapButton(/^Photo/);
-  await inspectScreen(phone, "chat-photo", page.getByRole("img", { name: "Weekly orders.png" }));
-  await goBack(phone);
-  await phone.tapButton("Group details");
-  await inspectScreen(phone, "group-details", phone.getButton("Rename"));
-  await phone.tapButton("Rename");
-  await inspectScreen(phone, "group-rename", "Group name");
-  await goBack(phone);
-  await phone.tapButton("Add members");
-  await inspectScreen(phone, "group-add-members", page.getByRole("checkbox"));
-  await goBack(phone);
-  await phone.tapButton("Leave group");
-  await inspectScreen(phone, "group-leave-dialog", page.getByRole("alertdialog"));
-});
+const SIGNED_FILE_URL = "**/signed-files/**";
 
 test("chat screens", async ({ openDemoPhone, inspectScreen }) => {
   const phone = await openDemoPhone("leo");
@@ -45,6 +25,66 @@ test("chat screens", async ({ openDemoPhone, inspectScreen }) => {
   await sendMessage(phone, "I’ll bring a printed copy.");
   await getComposer(phone).fill("A draft that is long enough to run over more than one line");
   await inspectScreen(phone, "chat-offline", "Messages will send");
+
+  await goBack(phone);
+  await inspectScreen(phone, "messages-unsent", "Not sent");
+  await page.getByRole("searchbox", { name: "Search conversations" }).fill("zz");
+  await inspectScreen(phone, "messages-no-matches", "No matches");
+});
+
+test("chat screens with permissions denied", async ({ openDemoPhone, inspectScreen }) => {
+  const phone = await openDemoPhone("leo");
+  await phone.page.evaluate(() => {
+    for (const name of ["microphone", "camera", "contacts"]) {
+      sessionStorage.setItem(`permission.${name}`, "denied");
+    }
+  });
+  await phone.launchApp();
+  await phone.openTab("Messages");
+  await phone.openTab("SMS");
+  await phone.tapButton("New SMS");
+  await inspectScreen(phone, "sms-new-denied", phone.getButton("Open settings"));
+  await goBack(phone);
+  await phone.openTab("Chat");
+  await phone.tapButton(/^Amara/);
+  await inspectScreen(phone, "chat-microphone-denied", "Microphone is off");
+  await phone.tapButton("Attach");
+  await phone.tapButton("Camera");
+  await inspectScreen(phone, "chat-camera-denied", "Camera is off");
+});
+
+test("media screens", async ({ openDemoPhone, inspectScreen }) => {
+  const phone = await openDemoPhone("priya");
+  const { page } = phone;
+  await page.route(SIGNED_FILE_URL, (route) => route.fulfill({ status: 500 }));
+  await phone.openTab("Messages");
+  await phone.tapButton(/^Sales team/);
+  await inspectScreen(phone, "chat-thumbnail-error", "Couldn’t load the photo");
+  await phone.tapButton(/^Photo/);
+  await inspectScreen(phone, "chat-photo-error", "Couldn’t load this photo");
+  await page.context().setOffline(true);
+  await inspectScreen(phone, "chat-photo-offline", "isn’t on this phone");
+  await page.context().setOffline(false);
+  await goBack(phone);
+  await goBack(phone);
+
+  await phone.tapButton(/^Carmen/);
+  const video = { name: "Showroom tour.mp4", mimeType: "video/mp4", buffer: Buffer.alloc(900_000) };
+  await attachFile(phone, video);
+  await page.getByText("Sent", { exact: true }).waitFor();
+  await page.route("**/files", () => {});
+  await attachFile(phone, { ...video, name: "Floor plan.pdf", mimeType: "application/pdf" });
+  await inspectScreen(
+    phone,
+    "chat-uploading",
+    page.getByRole("progressbar", { name: "Uploading" }),
+  );
+  await phone.tapButton("Cancel sending");
+  await inspectScreen(phone, "chat-delete-dialog", page.getByRole("alertdialog"));
+  await phone.tapButton("Keep");
+  await page.route("**/signed-url", () => {});
+  await phone.tapButton(/^Video: /);
+  await inspectScreen(phone, "chat-video-loading", phone.getButton("Share or save"));
 });
 
 test("conversation screens without messages", async ({ openDemoPhone, inspectScreen }) => {
@@ -59,18 +99,11 @@ test("conversation screens without messages", async ({ openDemoPhone, inspectScr
   await page.route(MESSAGES_URL, (route) => route.fulfill({ status: 500 }));
   await phone.tapButton(/^Warehouse/);
   await inspectScreen(phone, "chat-error", phone.getButton(/^Retry|^Load earlier/));
-  await page.unrouteAll({ behavior: "ignoreErrors" });
-  await goBack(phone);
-
-  await phone.tapButton("New chat");
-  await inspectScreen(phone, "chat-new", phone.getButton("New group"));
-  await phone.tapButton("New group");
-  await page.getByRole("checkbox", { name: /Ben Whitaker/ }).click();
-  await page.getByRole("checkbox", { name: /Amara Diallo/ }).click();
-  await page.getByLabel("Group name").fill("Spring catalog");
-  await inspectScreen(phone, "group-new", phone.getButton("Create group"));
-  await phone.tapButton("Create group");
-  await inspectScreen(phone, "chat-empty", "Write the first message");
+  await page.context().setOffline(true);
+  await inspectScreen(phone, "chat-offline-uncached", "Not available offline");
+  await page.context().setOffline(false);
+  await launchFromUnknownAlert(phone, "conversation");
+  await inspectScreen(phone, "chat-unavailable", "Conversation not available");
 });
 
 test("SMS screens", async ({ openDemoPhone, inspectScreen }) => {
@@ -86,4 +119,7 @@ test("SMS screens", async ({ openDemoPhone, inspectScreen }) => {
   await inspectScreen(phone, "sms-new", "Who do you want to text?");
   await phone.page.getByLabel("To", { exact: true }).fill("2025550161");
   await inspectScreen(phone, "sms-new-number", phone.getButton(/^Text \(/));
+  await phone.page.context().setOffline(true);
+  await phone.tapButton(/^Text \(/);
+  await inspectScreen(phone, "sms-new-offline", /^No connection\. /);
 });

@@ -1,5 +1,9 @@
 import { test } from "./fixtures";
-import { tapFirstButton } from "./support/page-state";
+import { launchFromUnknownAlert } from "./support/alerts";
+import { goBack, launchWithoutCache, tapFirstButton } from "./support/page-state";
+
+const VOICEMAIL_URL = /\/voicemails\/[\da-f-]{36}$/;
+const GREETINGS_URL = "**/greetings";
 
 test("voicemail screens", async ({ openDemoPhone, inspectScreen }) => {
   const phone = await openDemoPhone("leo");
@@ -9,6 +13,69 @@ test("voicemail screens", async ({ openDemoPhone, inspectScreen }) => {
   await inspectScreen(phone, "voicemail-details", phone.getButton(/^Pause/));
   await phone.tapButton("Delete voicemail");
   await inspectScreen(phone, "voicemail-undo-toast", "Undo");
+});
+
+test("voicemail details that cannot play or call back", async ({
+  openDemoPhone,
+  inspectScreen,
+  server,
+}) => {
+  const phone = await openDemoPhone("maya");
+  const { page } = phone;
+  const sql = "UPDATE voicemails SET transcript = NULL WHERE user_id = $1 AND from_number IS NULL";
+  await server.database.query(sql, [phone.user.id]);
+  await page.evaluate(() => sessionStorage.setItem("permission.microphone", "denied"));
+  await launchWithoutCache(phone);
+  await phone.openTab("Voicemail");
+  await phone.tapButton(/^Carmen/);
+  await inspectScreen(phone, "voicemail-details-denied", phone.getButton("Play"));
+  await goBack(phone);
+  await phone.tapButton(/^Unknown caller/);
+  await inspectScreen(phone, "voicemail-details-no-transcript", "Transcript not available");
+  await goBack(phone);
+  await page.context().setOffline(true);
+  await phone.tapButton(/^Harbor Dental/);
+  await inspectScreen(phone, "voicemail-details-offline", "It isn’t on this phone yet");
+});
+
+test("voicemail details without data", async ({ openDemoPhone, inspectScreen }) => {
+  const phone = await openDemoPhone("leo");
+  const { page } = phone;
+  await launchFromUnknownAlert(phone, "voicemail");
+  await inspectScreen(phone, "voicemail-details-deleted", "This voicemail was deleted");
+  await page.route(VOICEMAIL_URL, () => {});
+  await launchFromUnknownAlert(phone, "voicemail");
+  await inspectScreen(
+    phone,
+    "voicemail-details-loading",
+    page.getByRole("progressbar", { name: "Loading" }),
+  );
+  await page.route(VOICEMAIL_URL, (route) => route.fulfill({ status: 500 }));
+  await launchFromUnknownAlert(phone, "voicemail");
+  await inspectScreen(phone, "voicemail-details-error", phone.getButton("Retry"));
+  await page.context().setOffline(true);
+  await inspectScreen(phone, "voicemail-details-offline-uncached", "This will load when");
+});
+
+test("greetings without data", async ({ openDemoPhone, inspectScreen }) => {
+  const phone = await openDemoPhone("leo");
+  const { page } = phone;
+  async function openGreetings() {
+    await launchWithoutCache(phone);
+    await phone.openTab("Voicemail");
+    await phone.tapButton("Greetings");
+  }
+
+  await page.route(GREETINGS_URL, () => {});
+  await openGreetings();
+  await inspectScreen(
+    phone,
+    "greetings-loading",
+    page.getByRole("progressbar", { name: "Loading" }),
+  );
+  await page.route(GREETINGS_URL, (route) => route.fulfill({ status: 500 }));
+  await openGreetings();
+  await inspectScreen(phone, "greetings-error", phone.getButton("Retry"));
 });
 
 test("greeting screens", async ({ openDemoPhone, inspectScreen }) => {
@@ -26,4 +93,18 @@ test("greeting screens", async ({ openDemoPhone, inspectScreen }) => {
   await inspectScreen(phone, "greeting-recorder-recording", elapsedTimer);
   await phone.tapButton("Stop recording");
   await inspectScreen(phone, "greeting-recorder-review", "Listen to it");
+  const json = { code: "storage_full", message: "the disk is full" };
+  await phone.page.route("**/files", (route) => route.fulfill({ status: 507, json }));
+  await phone.tapButton("Save greeting");
+  await inspectScreen(phone, "greeting-recorder-error", "Couldn’t save the greeting");
+  await phone.page.context().setOffline(true);
+  await inspectScreen(phone, "greeting-recorder-offline", "Record now");
+  await goBack(phone);
+  await inspectScreen(
+    phone,
+    "greeting-recorder-discard-dialog",
+    phone.page.getByRole("alertdialog"),
+  );
+  await phone.tapButton("Discard");
+  await inspectScreen(phone, "greetings-offline", "Connect to change");
 });
