@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Any
 
@@ -31,11 +31,20 @@ class ChannelKind(StrEnum):
     DIALED = "dialed"
 
 
+class Tone(StrEnum):
+    """The ARI resource of a channel that starts and stops the tone."""
+
+    RINGBACK = "ring"
+    HOLD_MUSIC = "moh"
+
+
 @dataclass
 class _Channel:
     channel_id: str
     kind: ChannelKind
     far_end_cause_code: int | None = None
+    # ARI does not report tones, so a channel with an unknown past may be playing either.
+    possible_tones: set[Tone] = field(default_factory=lambda: set(Tone))
 
 
 @dataclass(frozen=True)
@@ -80,6 +89,10 @@ class ChannelTracker:
         if channel_id not in self._asterisk_ids:
             raise PhoneResourceNotFoundError(f"channel {channel_id!r} does not exist")
         return self._asterisk_ids[channel_id]
+
+    def get_possible_tones(self, channel_id: str) -> set[Tone]:
+        """The caller updates the set when it starts or stops a tone."""
+        return self._channels_by_asterisk_id[self.get_asterisk_id(channel_id)].possible_tones
 
     def find_channel_id(self, asterisk_id: str) -> str | None:
         channel = self._channels_by_asterisk_id.get(asterisk_id)
@@ -131,6 +144,8 @@ class ChannelTracker:
         match arguments:
             case [ChannelKind.INCOMING, dialed_number]:
                 return _create_incoming_event(ari_channel, dialed_number)
+            case [ChannelKind.LEG, leg_id]:
+                self.get_possible_tones(leg_id).clear()
         channel_id = self.find_channel_id(ari_channel["id"])
         return ChannelStarted(channel_id) if channel_id else None
 

@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, suppress
 from pathlib import Path
@@ -6,17 +5,13 @@ from uuid import uuid4
 
 from deskline.asterisk.ari_client import APPLICATION_NAME, AriClient
 from deskline.asterisk.caller_id import create_party_variables
-from deskline.asterisk.channel_tracker import (
-    CAUSE_CODES,
-    RECORDING_NAME_PREFIX,
-    ChannelKind,
-    ChannelStarted,
-)
+from deskline.asterisk.channel_tracker import CAUSE_CODES, ChannelKind, ChannelStarted, Tone
 from deskline.asterisk.connection import AsteriskConnection
+from deskline.asterisk.recorder import AsteriskRecorder
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.phone_server import arguments, errors
 from deskline.phone_server.events import ChannelEnded, PhoneEvent
-from deskline.phone_server.sdp import rewrite_sdp_offer
+from deskline.phone_server.sdp import add_missing_media_id, rewrite_sdp_offer
 from deskline.phone_server.types import (
     AudioSource,
     AudioUrl,
@@ -30,9 +25,6 @@ from deskline.phone_server.types import (
 # Asterisk leaves ICE out of its answer to an offer that has no candidate.
 PLACEHOLDER_CANDIDATE_LINE = "a=candidate:1 1 udp 1 127.0.0.1 9 typ host"
 BRIDGE_TYPE = "mixing,dtmf_events,proxy_media"
-MAX_STOP_ATTEMPT_COUNT = 200
-STOP_RETRY_DELAY_SEC = 0.02
-RECORDING_FORMAT = "wav16"
 
 
 class AsteriskPhoneServer:
@@ -42,7 +34,7 @@ class AsteriskPhoneServer:
         self._outbound_context = settings.outbound_context
         self._connection = AsteriskConnection(settings)
         self._channels = self._connection.channels
-        self._bridge_ids_by_recording_name: dict[str, str] = {}
+        self._recorder = AsteriskRecorder(self._connection)
 
     @property
     def _ari(self) -> AriClient:
@@ -71,7 +63,8 @@ class AsteriskPhoneServer:
         endpoint_name = "deskline-video" if is_video else "deskline-audio"
         async with self._connection.expect_event(ChannelStarted(channel_id)):
             sip_client = self._connection.get_sip_client()
-            return await sip_client.invite(endpoint_name, channel_id, sdp_offer)
+            sdp_answer = await sip_client.invite(endpoint_name, channel_id, sdp_offer)
+        return add_missing_media_id(sdp_answer, sdp_offer)
 
     async def has_dialplan_number(self, number: str) -> bool:
         arguments.check_number(number)
@@ -126,16 +119,16 @@ class AsteriskPhoneServer:
         await self._ari.post(f"{self._get_channel_path(channel_id)}/answer")
 
     async def start_ringback(self, channel_id: str) -> None:
-        await self._ari.post(f"{self._get_channel_path(channel_id)}/ring")
+        await self._start_tone(channel_id, Tone.RINGBACK)
 
     async def stop_ringback(self, channel_id: str) -> None:
-        await self._delete_on_channel(channel_id, "/ring")
+        await self._stop_tone(channel_id, Tone.RINGBACK)
 
     async def start_hold_music(self, channel_id: str) -> None:
-        await self._ari.post(f"{self._get_channel_path(channel_id)}/moh")
+        await self._start_tone(channel_id, Tone.HOLD_MUSIC)
 
     async def stop_hold_music(self, channel_id: str) -> None:
-        await self._delete_on_channel(channel_id, "/moh")
+        await self._stop_tone(channel_id, Tone.HOLD_MUSIC)
 
     async def send_dtmf(self, channel_id: str, digits: str) -> None:
         arguments.check_dtmf_digits(digits)
@@ -149,7 +142,9 @@ class AsteriskPhoneServer:
     async def hang_up_channel(
         self, channel_id: str, cause: HangUpCause = HangUpCause.NORMAL
     ) -> None:
-        await self._delete_on_channel(channel_id, "", reason_code=str(CAUSE_CODES[cause][0]))
+        with suppress(errors.PhoneResourceNotFoundError):
+            path = self._get_channel_path(channel_id)
+            await self._ari.delete_if_present(path, reason_code=str(CAUSE_CODES[cause][0]))
 
     async def list_channels(self) -> list[ChannelInfo]:
         return [
@@ -177,11 +172,10 @@ class AsteriskPhoneServer:
             await self._ari.post(path, channel=self._channels.get_asterisk_id(channel_id))
 
     async def destroy_bridge(self, bridge_id: str) -> None:
+        path = _get_bridge_path(bridge_id)
         # Asterisk does not always end a recording together with its bridge.
-        for name, recorded_bridge_id in list(self._bridge_ids_by_recording_name.items()):
-            if recorded_bridge_id == bridge_id:
-                await self.stop_recording(name)
-        await self._ari.delete_if_present(_get_bridge_path(bridge_id))
+        await self._recorder.stop_bridge_recordings(path)
+        await self._ari.delete_if_present(path)
 
     async def list_bridges(self) -> list[BridgeInfo]:
         return [
@@ -209,58 +203,39 @@ class AsteriskPhoneServer:
     async def record_channel(
         self, channel_id: str, recording_name: str, *, max_duration_sec: int
     ) -> None:
-        await self._ari.post(
-            f"{self._get_channel_path(channel_id)}/record",
-            name=_get_file_name(recording_name),
-            format=RECORDING_FORMAT,
-            maxDurationSeconds=str(max_duration_sec),
-            beep="true",
-        )
+        path = self._get_channel_path(channel_id)
+        await self._recorder.record_channel(path, recording_name, max_duration_sec)
 
     async def record_bridge(self, bridge_id: str, recording_name: str) -> None:
-        path = f"{_get_bridge_path(bridge_id)}/record"
-        await self._ari.post(path, name=_get_file_name(recording_name), format=RECORDING_FORMAT)
-        self._bridge_ids_by_recording_name[recording_name] = bridge_id
+        await self._recorder.record_bridge(_get_bridge_path(bridge_id), recording_name)
 
     async def stop_recording(self, recording_name: str) -> None:
-        file_name = _get_file_name(recording_name)
-        self._bridge_ids_by_recording_name.pop(recording_name, None)
-        # Asterisk can lose a stop that arrives while the recording is still starting.
-        for _ in range(MAX_STOP_ATTEMPT_COUNT):
-            await self._ari.post_if_present(f"recordings/live/{file_name}/stop")
-            await asyncio.sleep(STOP_RETRY_DELAY_SEC)
-            if not await self._is_live(file_name):
-                return
-        raise errors.PhoneServerUnavailableError(
-            f"recording {file_name} is still live after {MAX_STOP_ATTEMPT_COUNT} stop requests"
-        )
+        await self._recorder.stop_recording(recording_name)
 
     async def list_recordings(self) -> list[str]:
-        file_names = [recording["name"] for recording in await self._ari.get("recordings/stored")]
-        return [
-            file_name.removeprefix(RECORDING_NAME_PREFIX)
-            for file_name in file_names
-            if file_name.startswith(RECORDING_NAME_PREFIX) and not await self._is_live(file_name)
-        ]
+        return await self._recorder.list_recordings()
 
     async def download_recording(self, recording_name: str, output_path: Path) -> None:
-        path = f"recordings/stored/{_get_file_name(recording_name)}/file"
-        await self._ari.download(path, output_path)
+        await self._recorder.download_recording(recording_name, output_path)
 
     async def delete_recording(self, recording_name: str) -> None:
-        await self._ari.delete_if_present(f"recordings/stored/{_get_file_name(recording_name)}")
+        await self._recorder.delete_recording(recording_name)
 
     def _get_channel_path(self, channel_id: str) -> str:
         return f"channels/{self._channels.get_asterisk_id(channel_id)}"
 
-    async def _delete_on_channel(self, channel_id: str, subpath: str, **parameters: str) -> None:
+    async def _start_tone(self, channel_id: str, tone: Tone) -> None:
+        self._channels.get_possible_tones(channel_id).add(tone)
+        await self._ari.post(f"{self._get_channel_path(channel_id)}/{tone}")
+
+    async def _stop_tone(self, channel_id: str, tone: Tone) -> None:
         with suppress(errors.PhoneResourceNotFoundError):
-            await self._ari.delete_if_present(
-                self._get_channel_path(channel_id) + subpath, **parameters
-            )
+            await self._ari.delete_if_present(f"{self._get_channel_path(channel_id)}/{tone}")
+            self._channels.get_possible_tones(channel_id).discard(tone)
 
     async def _stop_tones(self, channel_id: str) -> None:
-        await asyncio.gather(self.stop_ringback(channel_id), self.stop_hold_music(channel_id))
+        for tone in sorted(self._channels.get_possible_tones(channel_id)):
+            await self._stop_tone(channel_id, tone)
 
     async def _create_channel(self, channel_id: str, endpoint: str, caller_id: CallerId) -> None:
         arguments.check_resource_id(channel_id)
@@ -294,19 +269,7 @@ class AsteriskPhoneServer:
         sound = source.url if isinstance(source, AudioUrl) else source.value
         await self._ari.post(f"{target_path}/play/{playback_id}", media=f"sound:{sound}")
 
-    async def _is_live(self, file_name: str) -> bool:
-        try:
-            await self._ari.get(f"recordings/live/{file_name}")
-        except errors.PhoneResourceNotFoundError:
-            return False
-        return True
-
 
 def _get_bridge_path(bridge_id: str) -> str:
     arguments.check_resource_id(bridge_id)
     return f"bridges/{bridge_id}"
-
-
-def _get_file_name(recording_name: str) -> str:
-    arguments.check_resource_id(recording_name)
-    return RECORDING_NAME_PREFIX + recording_name

@@ -50,7 +50,9 @@ class CallTransaction:
         """Finds an ended party too."""
         if party_id is None:
             return None
-        party = self.parties.get(party_id) or await self.session.get(Party, party_id)
+        # Every changed party is in `self.parties`, so the query needs no flush.
+        with self.session.no_autoflush:
+            party = self.parties.get(party_id) or await self.session.get(Party, party_id)
         return party and self._track_party(party)
 
     async def get_peer(self, party: Party) -> Party:

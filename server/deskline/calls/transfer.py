@@ -61,7 +61,8 @@ async def complete_consultation(transaction: CallTransaction, transferor: Party)
         transfer_target = await transaction.get_peer(consultation)
         detach_party(transfer_target)
         transfer_target.remote = transfer_target.logged_remote = transferee.identity
-        connect_parties(transaction, transfer_target, transferee)
+        # The held transferee's bridge is empty, so joining it need not wait for a hang-up.
+        connect_parties(transaction, transferee, transfer_target)
     else:
         await _move_route_to_transferee(transaction, consultation, transferee)
     consultation.end(CallEndReason.TRANSFERRED, transaction.now)

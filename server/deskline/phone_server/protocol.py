@@ -89,7 +89,10 @@ class PhoneServer(Protocol):
         """Has no effect if the bridge exists."""
 
     async def add_to_bridge(self, bridge_id: str, channel_id: str) -> None:
-        """Moves the channel out of any other bridge, and stops its ringback and hold music."""
+        """Moves the channel out of any other bridge, and stops its ringback and hold music.
+
+        Its outgoing audio starts anew, also if it is in this bridge already.
+        """
 
     async def remove_from_bridge(self, bridge_id: str, channel_id: str) -> None: ...
 

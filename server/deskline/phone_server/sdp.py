@@ -1,4 +1,4 @@
-"""Validates a phone's SDP offer and rewrites it for the phone server."""
+"""Validates a phone's SDP offer, and adapts offer and answer to each other's reader."""
 
 import re
 
@@ -8,6 +8,7 @@ MAX_SDP_OFFER_BYTES = 32 * 1024
 
 _LINE_PATTERN = re.compile(r"[a-z]=[ -~]*")
 _MEDIA_PATTERN = re.compile(r"m=(audio|video) \d+ UDP/TLS/RTP/SAVPF?( \d+)+")
+_MEDIA_ID_PATTERN = re.compile(r"^a=mid:\S+", re.MULTILINE)
 _CODEC_PATTERN = re.compile(r"a=rtpmap:(\d+) ([\w-]+)/")
 _PAYLOAD_ATTRIBUTE_PATTERN = re.compile(r"a=(?:rtpmap|fmtp|rtcp-fb):(\d+) ")
 _CODEC_BY_MEDIA_KIND = {"audio": "opus", "video": "vp8"}
@@ -34,6 +35,17 @@ def rewrite_sdp_offer(sdp_offer: str, *, is_video: bool, candidate_line: str | N
         if candidate_line:
             lines.append(candidate_line)
     return "".join(f"{line}\r\n" for line in lines)
+
+
+def add_missing_media_id(sdp_answer: str, sdp_offer: str) -> str:
+    """WebRTC expects the offer's `a=mid` back, which Asterisk omits on a leg without BUNDLE.
+
+    Such a leg has one media section, so the line belongs at the end.
+    """
+    media_id_match = _MEDIA_ID_PATTERN.search(sdp_offer)
+    if media_id_match is None or _MEDIA_ID_PATTERN.search(sdp_answer):
+        return sdp_answer
+    return f"{sdp_answer}{media_id_match[0]}\r\n"
 
 
 def _parse_offer(sdp_offer: str, is_video: bool) -> list[list[str]]:

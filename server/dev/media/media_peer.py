@@ -73,6 +73,13 @@ class MediaPeer:
         await self._connection.setRemoteDescription(RTCSessionDescription(sdp_offer, "offer"))
         return await self._describe_local_end(await self._connection.createAnswer())
 
+    def get_received_ssrcs(self) -> set[int]:
+        """Identifies the RTP streams of the last 10 s."""
+        receivers = self._connection.getReceivers()
+        return {
+            item.source for receiver in receivers for item in receiver.getSynchronizationSources()
+        }
+
     def read_audio(self) -> Samples:
         return self._received_audio.popleft() if self._received_audio else create_silence()
 

@@ -84,6 +84,20 @@ async def test_new_process_controls_leg_of_previous_one(asterisk_settings):
         await harness.wait_for_event(ChannelEnded(phone.channel_id))
 
 
+async def test_new_process_stops_music_that_the_previous_one_started(asterisk_settings):
+    previous = PhoneServerHarness(AsteriskPhoneServer(asterisk_settings))
+    async with previous.server.connect():
+        listener = await previous.create_phone(800)
+        await previous.server.start_hold_music(listener.channel_id)
+        await wait_for_tone(listener, HOLD_MUSIC_BASS_HZ)
+
+    async with connect_harness(AsteriskPhoneServer(asterisk_settings)) as harness:
+        harness.phones.append(listener)
+        await harness.create_bridge(listener, await harness.create_phone(1400))
+
+        await wait_for_tone(listener, 1400, without_hz=HOLD_MUSIC_BASS_HZ)
+
+
 async def test_server_reconnects_after_asterisk_restarts():
     require_program("asterisk")
     with create_asterisk_config() as config, ExitStack() as process_stack:

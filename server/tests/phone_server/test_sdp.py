@@ -1,7 +1,12 @@
 import pytest
 
 from deskline.phone_server.errors import InvalidSdpOfferError
-from deskline.phone_server.sdp import MAX_SDP_OFFER_BYTES, rewrite_sdp_offer, validate_sdp_offer
+from deskline.phone_server.sdp import (
+    MAX_SDP_OFFER_BYTES,
+    add_missing_media_id,
+    rewrite_sdp_offer,
+    validate_sdp_offer,
+)
 
 AUDIO_OFFER = """v=0
 o=- 1 2 IN IP4 127.0.0.1
@@ -67,3 +72,15 @@ def test_validate_names_the_defect(offer, expected_message):
 def test_validate_requires_video_section_for_video_leg():
     with pytest.raises(InvalidSdpOfferError, match="expected"):
         validate_sdp_offer(AUDIO_OFFER, is_video=True)
+
+
+def test_answer_without_a_media_id_gets_the_offers():
+    answer = add_missing_media_id("v=0\r\n", f"{AUDIO_OFFER}a=mid:voice\r\n")
+
+    assert answer == "v=0\r\na=mid:voice\r\n"
+
+
+def test_answer_with_a_media_id_is_unchanged():
+    answer = "v=0\r\na=mid:0\r\n"
+
+    assert add_missing_media_id(answer, f"{AUDIO_OFFER}a=mid:0\r\n") == answer

@@ -95,7 +95,7 @@ def get_replacements(config):
             "sip.carrier.example.com:5061": f"127.0.0.1:{config.trunk_tls_port}",
             "203.0.113.0/24": "127.0.0.1",
             "direct_media = no": "direct_media = no\nbind_rtp_to_media_address = yes",
-            "webrtc = yes": f"webrtc = yes\nmedia_address = {config.media_address}",
+            "timers = no": f"timers = no\nmedia_address = {config.media_address}",
             "media_encryption = sdes": "media_encryption = sdes\nmedia_address = 127.0.0.1",
             **key_paths,
         },

@@ -32,6 +32,7 @@ class StubChannel:
     digits: str = ""
     is_sending: bool = True
     packet_count: int = 0
+    join_count: int = 0
 
 
 @dataclass
@@ -178,6 +179,7 @@ class PhoneServerStub:
         self._check_bridge(bridge_id)
         channel = self._get_channel(channel_id)
         channel.bridge_id, channel.sound = bridge_id, None
+        channel.join_count += 1
 
     async def remove_from_bridge(self, bridge_id, channel_id):
         channel = self._get_state().channels.get(channel_id)

@@ -66,25 +66,37 @@ class MediaDriver:
         phone_server = self._phone_server
         old_recordings = before.bridge_ids_by_recording_name
         new_recordings = after.bridge_ids_by_recording_name
+        ended_ids = before.channels.keys() - after.channels.keys()
+        # These end first, so that they never hear their replacements. The others end last, so that
+        # they delay no audio.
+        replaced_ids = {
+            channel_id
+            for channel_id in ended_ids
+            if before.channels[channel_id].bridge_id in after.bridge_ids
+        }
+        joined_bridge_ids = {
+            plan.bridge_id
+            for channel_id, plan in after.channels.items()
+            if plan.bridge_id != before.get_channel(channel_id).bridge_id
+        }
         await self._run_commands(
-            *(
-                phone_server.hang_up_channel(
-                    channel_id, after.hang_up_causes.get(channel_id, HangUpCause.NORMAL)
-                )
-                for channel_id in before.channels.keys() - after.channels.keys()
-            ),
+            *(self._hang_up_channel(channel_id, after) for channel_id in replaced_ids),
             *map(phone_server.create_bridge, after.bridge_ids - before.bridge_ids),
         )
         await self._run_commands(
             *(
                 self._update_channel(
-                    channel_id, before.channels.get(channel_id, ChannelPlan()), plan
+                    channel_id,
+                    before.get_channel(channel_id),
+                    plan,
+                    has_new_source=plan.bridge_id in joined_bridge_ids,
                 )
                 for channel_id, plan in after.channels.items()
             ),
             *map(phone_server.stop_recording, old_recordings.keys() - new_recordings.keys()),
         )
         await self._run_commands(
+            *(self._hang_up_channel(channel_id, after) for channel_id in ended_ids - replaced_ids),
             *map(phone_server.destroy_bridge, before.bridge_ids - after.bridge_ids),
             *(
                 phone_server.record_bridge(new_recordings[name], name)
@@ -93,12 +105,19 @@ class MediaDriver:
         )
         await self._run_commands(*(action() for action in actions))
 
-    async def _update_channel(self, channel_id: str, old: ChannelPlan, new: ChannelPlan) -> None:
+    async def _hang_up_channel(self, channel_id: str, plan: MediaPlan) -> None:
+        cause = plan.hang_up_causes.get(channel_id, HangUpCause.NORMAL)
+        await self._phone_server.hang_up_channel(channel_id, cause)
+
+    async def _update_channel(
+        self, channel_id: str, old: ChannelPlan, new: ChannelPlan, *, has_new_source: bool
+    ) -> None:
         phone_server = self._phone_server
         if new.must_answer and not old.must_answer:
             await phone_server.answer_channel(channel_id)
         if new.bridge_id:
-            if new.bridge_id != old.bridge_id:
+            # Without a new RTP stream, the new source's timestamps break the app's jitter buffer.
+            if new.bridge_id != old.bridge_id or (new.is_leg and has_new_source):
                 await phone_server.add_to_bridge(new.bridge_id, channel_id)
             return
         if old.bridge_id:

@@ -33,6 +33,7 @@ class ChannelPlan:
     bridge_id: str | None = None
     sound: Sound | None = None
     must_answer: bool = False
+    is_leg: bool = False
 
 
 @dataclass
@@ -57,12 +58,15 @@ class MediaPlan:
             if party.is_recording:
                 self.bridge_ids_by_recording_name[party.recording_names[-1]] = party.bridge_id
 
+    def get_channel(self, channel_id: str) -> ChannelPlan:
+        return self.channels.get(channel_id, ChannelPlan())
+
 
 def _plan_channel(party: Party) -> ChannelPlan:
     must_answer = party.is_incoming_channel and party.is_established
     sound = _choose_sound(party)
     is_bridged = not party.is_holding and not sound and party.state in _BRIDGED_STATES
-    return ChannelPlan(party.bridge_id if is_bridged else None, sound, must_answer)
+    return ChannelPlan(party.bridge_id if is_bridged else None, sound, must_answer, party.is_in_app)
 
 
 def _choose_sound(party: Party) -> Sound | None:
