@@ -1,9 +1,31 @@
+from deskline.calls.media.watchdog import HELD_MEDIA_TIMEOUT_SEC
+
+
 async def test_new_leg_replaces_the_old_one(harness, alice, bob):
     alice_call, bob_call = await alice.connect_call(bob)
 
     await alice_call.replace_leg()
 
     assert harness.are_bridged(alice_call, bob_call)
+
+
+async def test_peers_leg_rejoins_the_bridge_with_the_new_leg(alice, bob):
+    alice_call, bob_call = await alice.connect_call(bob)
+    join_count = bob_call.leg.join_count
+
+    await alice_call.replace_leg()
+
+    assert bob_call.leg.join_count == join_count + 1
+
+
+async def test_external_channel_stays_in_the_bridge_during_a_handoff(harness, alice):
+    call = await alice.start_call("+12025550143")
+    channel = await harness.answer_channel("+12025550143")
+    join_count = channel.join_count
+
+    await call.replace_leg()
+
+    assert channel.join_count == join_count
 
 
 async def test_new_leg_of_the_holding_party_stays_on_hold(alice, bob):
@@ -60,9 +82,31 @@ async def test_held_call_without_audio_lasts_while_the_socket_is_open(harness, f
     await call.send_command("hold")
 
     call.leg.is_sending = False
+    await harness.advance_time(HELD_MEDIA_TIMEOUT_SEC + 2)
+
+    assert await call.get_fields("state") == "held"
+
+
+async def test_held_call_survives_a_minute_without_audio_and_socket(harness, alice, bob):
+    call, _ = await alice.connect_call(bob)
+    await call.send_command("hold")
+
+    call.leg.is_sending = False
     await harness.advance_time(60)
 
     assert await call.get_fields("state") == "held"
+
+
+async def test_resume_restarts_the_media_timeout(harness, alice, bob):
+    call, _ = await alice.connect_call(bob)
+    await call.send_command("hold")
+    call.leg.is_sending = False
+    await harness.advance_time(60)
+
+    await call.send_command("resume")
+    await harness.advance_time(8)
+
+    assert await call.get_fields("state") == "connected"
 
 
 async def test_held_call_ends_without_audio_and_socket(harness, alice, bob):
@@ -70,7 +114,7 @@ async def test_held_call_ends_without_audio_and_socket(harness, alice, bob):
     await call.send_command("hold")
 
     call.leg.is_sending = False
-    await harness.advance_time(12)
+    await harness.advance_time(HELD_MEDIA_TIMEOUT_SEC + 2)
 
     assert await call.get_fields("endReason") == "media_timeout"
 
@@ -81,7 +125,7 @@ async def test_another_devices_socket_does_not_keep_a_held_call(harness, factory
     await call.send_command("hold")
 
     call.leg.is_sending = False
-    await harness.advance_time(12)
+    await harness.advance_time(HELD_MEDIA_TIMEOUT_SEC + 2)
 
     assert await call.get_fields("endReason") == "media_timeout"
 

@@ -11,14 +11,18 @@ from deskline.calls.types import CallEndReason
 from deskline.context import AppContext
 from deskline.phone_server.errors import PhoneResourceNotFoundError, PhoneServerError
 
+# A cellular call that holds ours can take the phone's data connection for as long as it lasts.
+HELD_MEDIA_TIMEOUT_SEC = 300
+
 
 class _Progress(NamedTuple):
     packet_count: int
+    is_holding: bool
     observed_at: datetime
 
 
 class MediaWatchdog:
-    """Ends the calls of phones that are signed out or send no audio for `media_timeout_sec`."""
+    """Ends the calls of phones that are signed out or have stopped sending audio."""
 
     def __init__(self, context: AppContext) -> None:
         self._context = context
@@ -38,22 +42,25 @@ class MediaWatchdog:
             if device_session_id is None:
                 await self._end_call(channel_id, CallEndReason.HUNG_UP)
         # A cellular call that holds ours stops the phone's audio, so the socket shows it is alive.
-        channel_ids = [
-            leg.channel_id
+        watched_legs = [
+            leg
             for leg in legs
             if not (leg.is_holding and context.hub.is_device_connected(leg.user_id, leg.id))
         ]
-        cutoff_time = context.clock.get_time() - timedelta(
-            seconds=context.settings.media_timeout_sec
-        )
+        now = context.clock.get_time()
         # One at a time, since a request for every leg at once would delay the calls being set up.
         self._progress_by_channel_id = {
-            channel_id: progress
-            for channel_id in channel_ids
-            if (progress := await self._measure_progress(channel_id))
+            leg.channel_id: progress
+            for leg in watched_legs
+            if (progress := await self._measure_progress(leg.channel_id, leg.is_holding))
         }
         for channel_id, progress in self._progress_by_channel_id.items():
-            if progress.observed_at <= cutoff_time:
+            timeout_sec = (
+                HELD_MEDIA_TIMEOUT_SEC
+                if progress.is_holding
+                else context.settings.media_timeout_sec
+            )
+            if now - progress.observed_at >= timedelta(seconds=timeout_sec):
                 await self._end_call(channel_id, CallEndReason.MEDIA_TIMEOUT)
         return bool(legs)
 
@@ -63,7 +70,7 @@ class MediaWatchdog:
             if party and not party.pending_channel_id:
                 await hang_up_party(transaction, party, reason)
 
-    async def _measure_progress(self, channel_id: str) -> _Progress | None:
+    async def _measure_progress(self, channel_id: str, is_holding: bool) -> _Progress | None:
         """Returns None if the phone server cannot tell, since the media may still flow."""
         previous = self._progress_by_channel_id.get(channel_id)
         try:
@@ -72,6 +79,6 @@ class MediaWatchdog:
             count = 0
         except PhoneServerError:
             return None
-        if previous and count <= previous.packet_count:
+        if previous and count <= previous.packet_count and is_holding == previous.is_holding:
             return previous
-        return _Progress(count, self._context.clock.get_time())
+        return _Progress(count, is_holding, self._context.clock.get_time())
