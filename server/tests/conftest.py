@@ -18,7 +18,7 @@ from tests.support.clock import FakeClock, advance_time_and_run_jobs
 from tests.support.databases import create_reusable_database, create_temporary_database
 from tests.support.factory import Factory
 from tests.support.phone_server_stub import PhoneServerStub
-from tests.support.programs import find_free_port
+from tests.support.ports import find_free_port
 from tests.support.transcriber_stub import TranscriberStub
 
 pytest_plugins = ["tests.support.asterisk_fixtures"]
@@ -59,14 +59,19 @@ def database_url(request, template_database_url, reusable_database):
         yield reusable_database.url
 
 
+@pytest.fixture(scope="session")
+def internal_url():
+    """A real phone server fetches greetings here. Tests that play one serve the app on it."""
+    return f"http://127.0.0.1:{find_free_port()}"
+
+
 @pytest.fixture
-def settings(database_url, tmp_path):
+def settings(database_url, internal_url, tmp_path):
     return Settings(
         database_url=database_url,
         database_pool_size=2,
         public_url="https://phone.example.com",
-        # A real phone server fetches greetings here. Tests that play one serve the app on it.
-        internal_url=f"http://127.0.0.1:{find_free_port()}",
+        internal_url=internal_url,
         secret_key="test-secret-key-of-at-least-32-characters",
         data_directory=tmp_path / "data",
         # Tests advance the clock by hours, and their devices do not refresh.

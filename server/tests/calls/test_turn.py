@@ -6,7 +6,8 @@ from aioice import stun, turn
 from pydantic import SecretStr, ValidationError
 
 from deskline.settings import Settings
-from tests.support.programs import find_free_port, require_program, run_program
+from tests.support.ports import find_free_port
+from tests.support.programs import require_program, run_program
 from tests.support.waiting import wait_until
 
 SECRET = "turn-test-secret"

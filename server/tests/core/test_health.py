@@ -4,7 +4,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from deskline.phone_server.types import PhoneServerHealth
-from tests.support.databases import run_maintenance_statement
+from tests.support.databases import refuse_connections
 
 
 def find_check(response, name):
@@ -45,10 +45,7 @@ async def test_phone_server_problem_says_what_to_fix(client, phone_server, field
 
 @pytest.mark.private_database
 async def test_unreachable_database_is_reported(client, context):
-    await context.background_tasks.wait_until_idle()
-    engine = context.database.engine
-    run_maintenance_statement(f"ALTER DATABASE {engine.url.database} ALLOW_CONNECTIONS false")
-    await engine.dispose()
+    await refuse_connections(context)
 
     response = await client.get("/health")
 

@@ -8,7 +8,7 @@ from dev.database_setup import (
     describe_database_error,
 )
 from tests.support.databases import create_temporary_database, run_maintenance_statement
-from tests.support.programs import find_free_port
+from tests.support.ports import find_free_port
 
 
 def test_missing_database_is_created():

@@ -7,7 +7,8 @@ from urllib.parse import quote, unquote_to_bytes
 
 from deskline.sms.settings import KannelSettings
 from tests.messages.actions import COMPANY_NUMBER, CUSTOMER_NUMBER
-from tests.support.programs import find_free_port, require_program, run_program
+from tests.support.ports import find_free_port
+from tests.support.programs import require_program, run_program
 
 EXAMPLE_CONFIG_PATH = Path(__file__).parents[2] / "kannel" / "deskline.conf"
 PASSWORD = "sendsms-password"

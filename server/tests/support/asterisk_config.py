@@ -13,7 +13,8 @@ from dev.media import sounds
 from dev.media.samples import create_tone, write_wav
 from dev.phone_server import simulated_numbers
 from dev.phone_server.external_callers import SIMULATED_PARTY_CONTEXT
-from tests.support.programs import find_baresip_tls_port, find_free_port, write_loopback_certificate
+from tests.support.ports import find_free_port
+from tests.support.programs import write_loopback_certificate
 
 EXAMPLE_DIRECTORY = Path(__file__).parents[2] / "asterisk"
 INSTALL_PREFIX = Path(os.environ.get("ASTERISK_PREFIX", "/"))
@@ -31,7 +32,7 @@ class AsteriskConfig:
     http_port: int = field(default_factory=find_free_port)
     https_port: int = field(default_factory=find_free_port)
     sip_tls_port: int = field(default_factory=find_free_port)
-    trunk_tls_port: int = field(default_factory=find_baresip_tls_port)
+    trunk_tls_port: int = field(default_factory=find_free_port)
     ari_password: str = field(default_factory=create_password)
     sip_password: str = field(default_factory=create_password)
     desk_phone_password: str = field(default_factory=create_password)

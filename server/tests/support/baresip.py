@@ -11,7 +11,8 @@ import numpy as np
 
 from dev.media.samples import SAMPLE_RATE, create_tone, write_wav
 from tests.support.asterisk_config import TRUNK_NUMBER_PREFIX
-from tests.support.programs import find_baresip_tls_port, find_free_port, run_program
+from tests.support.ports import find_free_port
+from tests.support.programs import run_program
 
 TRUNK_NUMBER = f"{TRUNK_NUMBER_PREFIX}5550110"
 TRUNK_TONE_HZ = 2000
@@ -85,7 +86,7 @@ def run_trunk(config):
 def run_desk_phone(config):
     address = f"sip:{DESK_PHONE_ENDPOINT}@127.0.0.1:{config.sip_tls_port};transport=tls"
     account = f"<{address}>;auth_pass={config.desk_phone_password}"
-    return run_baresip(config, account, find_baresip_tls_port(), DESK_PHONE_TONE_HZ, "200 OK")
+    return run_baresip(config, account, find_free_port(), DESK_PHONE_TONE_HZ, "200 OK")
 
 
 @contextmanager

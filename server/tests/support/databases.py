@@ -19,6 +19,24 @@ def run_maintenance_statement(statement):
         connection.execute(statement)
 
 
+async def refuse_connections(context):
+    """Makes the app's database unreachable. The test needs the `private_database` marker."""
+    await context.background_tasks.wait_until_idle()
+    engine = context.database.engine
+    run_maintenance_statement(f"ALTER DATABASE {engine.url.database} ALLOW_CONNECTIONS false")
+    await engine.dispose()
+
+
+def drop_database(name):
+    """`WITH (FORCE)` would fail during an autovacuum, which this role may not terminate."""
+    run_maintenance_statement(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    run_maintenance_statement(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        f" WHERE datname = '{name}' AND usename = current_user"
+    )
+    run_maintenance_statement(f"DROP DATABASE {name}")
+
+
 @contextmanager
 def create_temporary_database(template_url=None):
     """Yields the URL of a new database on DATABASE_URL's server, and then drops it."""
@@ -28,7 +46,7 @@ def create_temporary_database(template_url=None):
     try:
         yield get_database_url(name)
     finally:
-        run_maintenance_statement(f"DROP DATABASE {name} WITH (FORCE)")
+        drop_database(name)
 
 
 class ReusableDatabase:

@@ -1,7 +1,7 @@
 import asyncio
 from contextlib import closing, suppress
 
-from tests.support.programs import find_free_port
+from tests.support.ports import find_free_port
 
 CHUNK_BYTES = 64 * 1024
 

@@ -10,7 +10,7 @@ from deskline.voicemail.transcription.pocketsphinx_transcriber import PocketSphi
 from deskline.voicemail.transcription.settings import SpeechServerSettings
 from deskline.voicemail.transcription.transcriber import TranscriptionError
 from tests.support.http_server import serve_app
-from tests.support.programs import find_free_port
+from tests.support.ports import find_free_port
 
 WAV = b"RIFF audio"
 

@@ -1,7 +1,5 @@
 """These tests share one production server, one Asterisk and one database per worker."""
 
-import os
-
 import pytest
 from pydantic import SecretStr
 from sqlalchemy import delete
@@ -14,11 +12,11 @@ from tests.faults.process.harness import ProcessHarness
 from tests.faults.process.processes import AsteriskProcess, ServerProcess
 from tests.support.asterisk import create_asterisk_config, create_asterisk_settings
 from tests.support.databases import create_temporary_database
+from tests.support.ports import reserve_port_block
 from tests.support.programs import require_program
 from tests.support.waiting import wait_until
 
 SECRET_KEY = "test-secret-key-of-at-least-32-characters"
-RTP_PORT_COUNT = 50
 
 
 @pytest.fixture(scope="session")
@@ -29,10 +27,8 @@ def database_url(template_database_url):
 
 @pytest.fixture(scope="session")
 def rtp_ports():
-    """Lies above the range of the other tests' Asterisk, and below the ephemeral ports."""
-    first_ports = range(20_050, 32_000, RTP_PORT_COUNT)
-    first_port = first_ports[os.getpid() % len(first_ports)]
-    return range(first_port, first_port + RTP_PORT_COUNT)
+    """No other program uses them, so a packet capture holds only these tests' calls."""
+    return reserve_port_block()
 
 
 @pytest.fixture(scope="session")

@@ -6,7 +6,8 @@ import sys
 from contextlib import ExitStack
 
 from tests.support.asterisk import run_asterisk
-from tests.support.programs import find_free_port, run_program
+from tests.support.ports import find_free_port
+from tests.support.programs import run_program
 
 
 class RestartableProcess:

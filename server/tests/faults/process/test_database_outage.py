@@ -7,7 +7,7 @@ from websockets import CloseCode, ConnectionClosed
 
 from dev.phone_server.simulated_numbers import SIMULATED_TONE_HZ, TONE_NUMBER
 from tests.faults.process.harness import receive_event, wait_for_call_end
-from tests.support.programs import find_free_port
+from tests.support.ports import find_free_port
 from tests.support.responses import get_error
 from tests.support.tcp_proxy import TcpProxy
 from tests.support.tones import wait_for_tone
