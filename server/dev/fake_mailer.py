@@ -10,7 +10,7 @@ class FakeMailer:
 
     async def send_mail(self, mail: Mail) -> None:
         self.sent_mails.append(mail)
-        print(f"Mail to {mail.recipient_address}: {mail.subject}\n{mail.text}")
+        print(f"Mail to {mail.recipient_address}: {mail.subject}\n{mail.text}", flush=True)
 
     async def check_health(self) -> GatewayHealth:
         return GatewayHealth("Mail", True, "A fake that prints each mail in the terminal.")

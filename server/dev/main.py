@@ -18,22 +18,20 @@ from deskline.http_server import run_http_server
 from deskline.logs import configure_logging
 from deskline.migrations import upgrade_database
 from deskline.phone_server.protocol import PhoneServer
+from deskline.settings import SettingsError, load_settings
 from deskline.voicemail.transcription.factory import create_transcriber
 from deskline.voicemail.transcription.settings import SpeechServerSettings
+from dev.api import calls, company, sms, users
+from dev.api.pushes import create_push_router
 from dev.database_setup import DatabaseSetupError, create_database_if_missing
 from dev.fake_mailer import FakeMailer
 from dev.fake_push_sender import FakePushSender
 from dev.fake_sms_gateway import FakeSmsGateway
 from dev.page.routes import create_page_router
 from dev.phone_server.fake_phone_server import FakePhoneServer
-from dev.push_routes import create_push_router
-from dev.queue_routes import router as queue_router
 from dev.seed.steps import seed_demo_company
 from dev.settings import DevSettings
-from dev.simulation.routes import router as simulation_router
 from dev.simulation.simulator import Simulator
-from dev.sms_routes import router as sms_router
-from dev.user_routes import router as user_router
 
 LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
@@ -69,11 +67,9 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     )
     dev_router = APIRouter(lifespan=run_demo_company)
     dev_router.include_router(create_page_router(settings))
-    dev_router.include_router(create_push_router(push_sender))
-    dev_router.include_router(user_router, prefix="/dev/api")
-    dev_router.include_router(sms_router, prefix="/dev/api")
-    dev_router.include_router(simulation_router, prefix="/dev/api")
-    dev_router.include_router(queue_router, prefix="/dev/api")
+    push_router = create_push_router(push_sender)
+    for router in calls.router, company.router, push_router, sms.router, users.router:
+        dev_router.include_router(router, prefix="/dev/api")
     app = create_app(settings, gateways, SystemClock())
     app.include_router(dev_router)
     return app
@@ -90,10 +86,10 @@ def allow_preview_origin(app: ASGIApp) -> ASGIApp:
 
 
 def main() -> None:
-    settings = DevSettings()
     try:
+        settings = load_settings(DevSettings)
         create_database_if_missing(settings.database_url)
-    except DatabaseSetupError as error:
+    except (SettingsError, DatabaseSetupError) as error:
         sys.exit(str(error))
     upgrade_database(settings.database_url)
     configure_logging()

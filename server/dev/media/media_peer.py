@@ -64,14 +64,14 @@ class MediaPeer:
         return self._connection.connectionState == "connected"
 
     async def create_offer(self) -> str:
-        return await self._describe_local_end(await self._connection.createOffer())
+        return await self._set_local_description(await self._connection.createOffer())
 
     async def accept_answer(self, sdp_answer: str) -> None:
         await self._connection.setRemoteDescription(RTCSessionDescription(sdp_answer, "answer"))
 
     async def answer_offer(self, sdp_offer: str) -> str:
         await self._connection.setRemoteDescription(RTCSessionDescription(sdp_offer, "offer"))
-        return await self._describe_local_end(await self._connection.createAnswer())
+        return await self._set_local_description(await self._connection.createAnswer())
 
     def get_received_ssrcs(self) -> set[int]:
         """Identifies the RTP streams of the last 10 s."""
@@ -104,7 +104,7 @@ class MediaPeer:
             task.cancel()
         await self._connection.close()
 
-    async def _describe_local_end(self, description: RTCSessionDescription) -> str:
+    async def _set_local_description(self, description: RTCSessionDescription) -> str:
         await self._connection.setLocalDescription(description)
         sdp = self._connection.localDescription.sdp
         if "a=candidate:" not in sdp:

@@ -1,1 +1,1 @@
-"""The page at /dev. Each file in `templates/sections` is one section, in name order."""
+"""The page at /dev."""

@@ -2,7 +2,6 @@ from pathlib import Path
 from urllib.parse import urlencode
 from uuid import UUID
 
-import segno
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
 from fastapi.templating import Jinja2Templates
@@ -14,11 +13,12 @@ from deskline.company.service import get_company
 from deskline.dependencies import ContextDependency, SessionDependency
 from deskline.directory.models import User
 from deskline.queues.models import Queue
+from dev.app_link import get_app_link
+from dev.fake_sms_gateway import REJECTED_NUMBER
 from dev.phone_server import simulated_numbers
 from dev.seed import people
 from dev.settings import DevSettings
-from dev.simulation.routes import SimulatorDependency
-from dev.user_routes import get_app_link
+from dev.simulation.simulator import SimulatorDependency
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
 
@@ -26,10 +26,6 @@ TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
 def create_page_router(settings: DevSettings) -> APIRouter:
     router = APIRouter()
     templates = Jinja2Templates(TEMPLATE_DIRECTORY)
-
-    @router.get("/")
-    async def redirect_to_dev_page() -> Response:
-        return RedirectResponse("/dev")
 
     @router.get("/dev")
     async def get_dev_page(
@@ -44,12 +40,12 @@ def create_page_router(settings: DevSettings) -> APIRouter:
             select(CompanyNumber).order_by(CompanyNumber.number)
         )
         values = {
-            "section_names": sorted(path.name for path in TEMPLATE_DIRECTORY.glob("sections/*")),
             "company": await get_company(session),
             "company_numbers": list(company_numbers),
             "queues": list(await session.scalars(select(Queue).order_by(Queue.number))),
             "test_users": [user for user in users if user.username in test_usernames],
             "simulated_users": [user for user in users if user.id in simulator.phones],
+            "rejected_sms_number": REJECTED_NUMBER,
             "people": people,
             "simulated_numbers": simulated_numbers,
             "phone_server": await context.gateways.phone_server.get_health(),
@@ -71,7 +67,7 @@ def create_page_router(settings: DevSettings) -> APIRouter:
         setup_code = await issue_setup_code(context, session, user_id)
         values = {
             "user": await session.get_one(User, user_id),
-            "qr_code_url": segno.make(setup_code.text).svg_data_uri(scale=7, light="white"),
+            "qr_code_url": setup_code.create_qr_code().svg_data_uri(scale=7, light="white"),
             "app_link": get_app_link(setup_code),
         }
         return templates.TemplateResponse(request, "qr_code.html", values)

@@ -41,7 +41,7 @@ class FakePhoneServer:
 
     @asynccontextmanager
     async def connect(self) -> AsyncIterator[None]:
-        self._start_task(self._mix_forever())
+        self._start_task(self._run_mixer())
         self._publisher.publish(events.ConnectionEstablished())
         try:
             yield
@@ -61,7 +61,9 @@ class FakePhoneServer:
     async def simulate_incoming_call(self, caller_id: CallerId, dialed_number: str) -> str:
         """Returns the ID of the new channel."""
         channel_id = str(uuid4())
-        self._mixer.channels[channel_id] = Channel(party_audio=_read_party(caller_id.number))
+        self._mixer.channels[channel_id] = Channel(
+            party_audio=_create_party_reader(caller_id.number)
+        )
         self._publisher.publish(
             events.IncomingChannel(
                 channel_id, dialed_number, caller_id.number, caller_id.name or None
@@ -118,18 +120,18 @@ class FakePhoneServer:
         self._mixer.get_channel(channel_id).tone = ringback
 
     async def stop_ringback(self, channel_id: str) -> None:
-        if channel := self._mixer.channels.get(channel_id):
-            channel.tone = None
+        self._stop_tone(channel_id)
 
     async def start_hold_music(self, channel_id: str) -> None:
         hold_music = SampleReader(sounds.create_hold_music(), is_looping=True)
         self._mixer.get_channel(channel_id).tone = hold_music
 
-    stop_hold_music = stop_ringback
+    async def stop_hold_music(self, channel_id: str) -> None:
+        self._stop_tone(channel_id)
 
     async def send_dtmf(self, channel_id: str, digits: str) -> None:
         arguments.check_dtmf_digits(digits)
-        self._mixer.get_channel(channel_id)
+        self._mixer.check_channel(channel_id)
 
     async def get_received_packet_count(self, channel_id: str) -> int:
         peer = self._mixer.get_channel(channel_id).peer
@@ -145,7 +147,10 @@ class FakePhoneServer:
                 self._start_task(channel.peer.close())
 
     async def list_channels(self) -> list[ChannelInfo]:
-        return [ChannelInfo(key, value.is_answered) for key, value in self._mixer.channels.items()]
+        return [
+            ChannelInfo(channel_id, channel.is_answered)
+            for channel_id, channel in self._mixer.channels.items()
+        ]
 
     async def create_bridge(self, bridge_id: str) -> None:
         arguments.check_resource_id(bridge_id)
@@ -190,7 +195,7 @@ class FakePhoneServer:
         self, channel_id: str, recording_name: str, *, max_duration_sec: int
     ) -> None:
         arguments.check_resource_id(recording_name)
-        self._mixer.get_channel(channel_id)
+        self._mixer.check_channel(channel_id)
         self._mixer.live_recordings[recording_name] = Recording(
             channel_id,
             max_frame_count=round(max_duration_sec / FRAME_DURATION_SEC),
@@ -216,12 +221,16 @@ class FakePhoneServer:
     async def delete_recording(self, recording_name: str) -> None:
         self._mixer.finished_recordings.pop(recording_name, None)
 
+    def _stop_tone(self, channel_id: str) -> None:
+        if channel := self._mixer.channels.get(channel_id):
+            channel.tone = None
+
     def _start_task(self, coroutine: Coroutine[None, None, None]) -> None:
         task = asyncio.create_task(coroutine)
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
 
-    async def _mix_forever(self) -> None:
+    async def _run_mixer(self) -> None:
         async for _ in iterate_ticks(FRAME_DURATION_SEC):
             self._mixer.mix_frame()
 
@@ -229,7 +238,7 @@ class FakePhoneServer:
         await asyncio.sleep(self._answer_delay_sec)
         if channel := self._mixer.channels.get(channel_id):
             channel.is_answered = True
-            channel.party_audio = _read_party(number)
+            channel.party_audio = _create_party_reader(number)
             self._publisher.publish(events.ChannelAnswered(channel_id))
 
     def _start_playback(self, target_id: str, playback_id: str, source: AudioSource) -> None:
@@ -251,5 +260,5 @@ class FakePhoneServer:
             playback.reader = SampleReader(samples)
 
 
-def _read_party(number: str | None) -> SampleReader:
+def _create_party_reader(number: str | None) -> SampleReader:
     return SampleReader(simulated_numbers.get_party_audio(number), is_looping=True)

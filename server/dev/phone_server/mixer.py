@@ -21,19 +21,26 @@ class Mixer:
         self._publisher = publisher
 
     def get_channel(self, channel_id: str) -> Channel:
+        self.check_channel(channel_id)
+        return self.channels[channel_id]
+
+    def check_channel(self, channel_id: str) -> None:
         if channel_id not in self.channels:
             raise PhoneResourceNotFoundError(f"channel {channel_id!r} does not exist")
-        return self.channels[channel_id]
 
     def check_bridge(self, bridge_id: str) -> None:
         if bridge_id not in self.bridge_ids:
             raise PhoneResourceNotFoundError(f"bridge {bridge_id!r} does not exist")
 
     def list_members(self, bridge_id: str) -> dict[str, Channel]:
-        return {key: value for key, value in self.channels.items() if value.bridge_id == bridge_id}
+        return {
+            channel_id: channel
+            for channel_id, channel in self.channels.items()
+            if channel.bridge_id == bridge_id
+        }
 
     def mix_frame(self) -> None:
-        inputs = {key: channel.read_frame() for key, channel in self.channels.items()}
+        inputs = {channel_id: channel.read_frame() for channel_id, channel in self.channels.items()}
         outputs = self._read_playbacks()
         for channel_id, channel in self.channels.items():
             if channel.bridge_id:
@@ -56,7 +63,9 @@ class Mixer:
                 channel.peer.write_audio(output)
 
     def forward_video(self, source: Channel, frame: av.VideoFrame) -> None:
-        for channel in self.list_members(source.bridge_id).values() if source.bridge_id else ():
+        if source.bridge_id is None:
+            return
+        for channel in self.list_members(source.bridge_id).values():
             if channel is not source and channel.peer:
                 channel.peer.write_video(frame)
 

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+# In minutes.
 HOUR = 60
 DAY = 24 * HOUR
 

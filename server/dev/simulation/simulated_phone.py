@@ -43,7 +43,7 @@ class SimulatedPhone:
         self._calls: dict[UUID, Call] = {}
         self._legs: dict[UUID, list[HeadlessPhone]] = {}
 
-    async def run(self) -> None:
+    async def handle_events(self) -> None:
         self._context.hub.add_connection(self._connection)
         try:
             await self._context.presence.publish_presence(self._connection.user_id)

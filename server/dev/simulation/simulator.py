@@ -1,8 +1,9 @@
 import asyncio
+from typing import Annotated
 from uuid import UUID
 
 import httpx
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI, Request
 from sqlalchemy import delete, select
 
 from deskline.asterisk.settings import AsteriskSettings
@@ -53,7 +54,7 @@ class Simulator:
         phone = self.phones[user_id] = SimulatedPhone(
             self._context, self._http_client, connection, samples, answer_delay_sec
         )
-        self._tasks.append(asyncio.create_task(phone.run()))
+        self._tasks.append(asyncio.create_task(phone.handle_events()))
 
     async def start_external_call(self, caller_id: CallerId, dialed_number: str) -> str:
         """Returns the ID of the caller's channel."""
@@ -79,3 +80,11 @@ class Simulator:
             task.cancel()
         await asyncio.gather(*self._tasks, return_exceptions=True)
         await self._http_client.aclose()
+
+
+async def get_simulator(request: Request) -> Simulator:
+    simulator: Simulator = request.app.state.simulator
+    return simulator
+
+
+SimulatorDependency = Annotated[Simulator, Depends(get_simulator)]

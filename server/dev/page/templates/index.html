@@ -9,7 +9,14 @@
   </p>
 </header>
 <main>
-  {% for section_name in section_names %}{% include "sections/" ~ section_name %}{% endfor %}
+  {% include "sections/logins.html" %}
+  {% include "sections/console.html" %}
+  {% include "sections/colleague_call.html" %}
+  {% include "sections/external_call.html" %}
+  {% include "sections/queue_callers.html" %}
+  {% include "sections/inbound_sms.html" %}
+  {% include "sections/numbers.html" %}
+  {% include "sections/company.html" %}
 </main>
 <script type="module">{% include "forms.js" %}</script>
 {% endblock %}

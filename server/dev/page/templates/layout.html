@@ -4,7 +4,8 @@
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>Deskline development</title>
-  <link rel="icon" href="data:,">
+  <link rel="icon" href="/static/icon.svg">
+  <link rel="stylesheet" href="/static/colors.css">
   <style>{% include "style.css" %}</style>
 </head>
 <body>

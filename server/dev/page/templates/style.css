@@ -1,17 +1,3 @@
-:root {
-  color-scheme: light dark;
-  --background: light-dark(#f8faff, #0d0f14);
-  --surface: light-dark(#ffffff, #161a24);
-  --control: light-dark(#edf1fa, #1e2432);
-  --foreground: light-dark(#0d0f14, #f0f4ff);
-  --muted: light-dark(#5f6673, #8b95a8);
-  --border: light-dark(#e2e8f0, #1e2535);
-  --outline: light-dark(#848d9e, #636e85);
-  --primary: light-dark(#0052f0, #5c94ff);
-  --primary-fill: light-dark(#0057ff, #2468f2);
-  --success: light-dark(#007354, #00e5a8);
-  --danger: light-dark(#c21f16, #ff6259);
-}
 * { box-sizing: border-box; margin: 0; }
 body {
   max-width: 1040px;
@@ -19,10 +5,10 @@ body {
   padding: 40px 20px;
   background: var(--background);
   color: var(--foreground);
-  font: 15px/1.45 system-ui, sans-serif;
+  font: 15px/1.45 var(--font);
 }
 header { margin-bottom: 24px; }
-h1 { font-size: 28px; }
+h1 { font-size: 28px; line-height: 1.2; }
 h2 { font-size: 17px; }
 p, dd { color: var(--muted); }
 a { color: var(--primary); }
@@ -58,14 +44,19 @@ input:not([type="checkbox"]), select, textarea, button {
   border-radius: 12px;
   background: var(--surface);
   color: var(--foreground);
-  font: 15px system-ui, sans-serif;
+  font: 15px var(--font);
 }
 label > :not([type="checkbox"]) { width: 100%; }
-[type="checkbox"] { width: 18px; height: 18px; accent-color: var(--primary-fill); }
-button { border: 0; background: var(--primary-fill); color: white; font-weight: 600; cursor: pointer; }
+[type="checkbox"] { flex: none; width: 18px; height: 18px; accent-color: var(--primary-fill); }
+button { border: 0; background: var(--primary-fill); color: var(--on-fill); font-weight: 600; cursor: pointer; }
 button.secondary { background: var(--control); color: var(--foreground); }
 button:active { opacity: 0.7; }
 output { align-self: center; color: var(--success); font-size: 13px; }
 output:empty { position: absolute; }
 .error { color: var(--danger); }
 dl { display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; }
+
+@media (width < 480px) {
+  label, .row > :first-child { flex-basis: 100%; }
+  button { flex: 1 1 auto; padding-inline: 8px; }
+}

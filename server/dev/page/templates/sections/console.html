@@ -1,4 +1,4 @@
-<section>
+<section class="wide">
   <h2>Administrator console</h2>
   <p>
     Sign in to the <a href="/admin/">console</a> as <code>admin</code>, with the test logins'

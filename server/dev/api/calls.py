@@ -1,27 +1,21 @@
+from itertools import cycle, islice
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, HTTPException, Request
+from fastapi import APIRouter, HTTPException
 from pydantic import Field
 
 from deskline.dependencies import ContextDependency
 from deskline.phone_server.arguments import NUMBER_PATTERN
 from deskline.phone_server.types import CallerId
 from deskline.schemas import ApiModel
+from dev.seed.people import EXTERNAL_CONTACTS
 from dev.simulation.simulated_phone import SimulatedCallError, SimulatedPhone
-from dev.simulation.simulator import Simulator
+from dev.simulation.simulator import Simulator, SimulatorDependency
 
 router = APIRouter()
 
 Number = Annotated[str, Field(pattern=f"^{NUMBER_PATTERN}$")]
-
-
-async def get_simulator(request: Request) -> Simulator:
-    simulator: Simulator = request.app.state.simulator
-    return simulator
-
-
-SimulatorDependency = Annotated[Simulator, Depends(get_simulator)]
 
 
 class ColleagueCallRequest(ApiModel):
@@ -34,6 +28,11 @@ class ExternalCallRequest(ApiModel):
     caller_number: Number | None = None
     caller_name: str = ""
     dialed_number: Number
+
+
+class QueueCallersRequest(ApiModel):
+    queue_number: Number
+    caller_count: int = Field(ge=1, le=10)
 
 
 @router.post("/colleague-calls")
@@ -58,6 +57,12 @@ async def start_external_call(
 ) -> dict[str, str]:
     caller_id = CallerId(body.caller_number, body.caller_name)
     return {"channelId": await simulator.start_external_call(caller_id, body.dialed_number)}
+
+
+@router.post("/queue-callers", status_code=204)
+async def add_queue_callers(body: QueueCallersRequest, simulator: SimulatorDependency) -> None:
+    for number, name in islice(cycle(EXTERNAL_CONTACTS.items()), body.caller_count):
+        await simulator.start_external_call(CallerId(number, name or ""), body.queue_number)
 
 
 @router.delete("/external-calls/{channel_id}", status_code=204)

@@ -8,7 +8,7 @@ from dev.fake_push_sender import FakePushSender, SentPush
 
 
 def create_push_router(sender: FakePushSender) -> APIRouter:
-    router = APIRouter(prefix="/dev/api/pushes", include_in_schema=False)
+    router = APIRouter(prefix="/pushes")
 
     @router.get("")
     async def list_pushes(

@@ -1,28 +1,25 @@
-"""Lets tests and the dev page create users and setup codes, and change the company's settings."""
+"""Creates users and setup codes without the console's checks."""
 
 from datetime import timedelta
 from functools import lru_cache
 from typing import Any
-from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import Field
-from pydantic.alias_generators import to_snake
 from sqlalchemy import Integer, cast, func, select, update
 
 from deskline.auth.passwords import ARGON2
-from deskline.auth.setup_codes import SetupCode, issue_setup_code
-from deskline.company.models import Company, CompanyNumber
-from deskline.context import AppContext
+from deskline.auth.setup_codes import issue_setup_code
 from deskline.database import DatabaseSession
 from deskline.dependencies import ContextDependency, SessionDependency
-from deskline.directory.events import DirectoryChangedEvent, MeChangedEvent
 from deskline.directory.models import Role, User
 from deskline.schemas import ApiModel
+from dev.api.changes import convert_to_columns, publish_change
+from dev.app_link import get_app_link
 from dev.media.samples import create_tone
 from dev.seed.people import TEST_PASSWORD
-from dev.simulation.routes import SimulatorDependency
+from dev.simulation.simulator import SimulatorDependency
 
 FIRST_GENERATED_EXTENSION = 2001
 EXTENSION_LOCK_KEY = 2001
@@ -60,16 +57,6 @@ class SetupCodeResponse(ApiModel):
     app_link: str
 
 
-class CompanyNumberRequest(ApiModel):
-    number: str
-    route_extension: str
-    label: str = ""
-
-
-def get_app_link(setup_code: SetupCode) -> str:
-    return f"deskline://setup?code={quote(setup_code.text, safe='')}"
-
-
 @router.post("/users")
 async def create_user(
     body: CreateUserRequest,
@@ -90,7 +77,7 @@ async def create_user(
         password_hash=_get_test_password_hash() if body.has_password else None,
     )
     session.add(user)
-    _announce_change(context, session)
+    publish_change(context, session)
     await session.commit()
     if body.simulated_tone_hz:
         await simulator.start_phone(user.id, create_tone(body.simulated_tone_hz))
@@ -102,11 +89,11 @@ async def update_user(
     user_id: UUID, body: dict[str, Any], context: ContextDependency, session: SessionDependency
 ) -> None:
     """Sets any columns, named in camelCase."""
-    statement = update(User).where(User.id == user_id).values(_get_columns(body))
+    statement = update(User).where(User.id == user_id).values(convert_to_columns(body))
     role = (await session.scalars(statement.returning(User.role))).one()
     session.run_after_commit(context.hub.set_user_role, user_id, role)
     session.run_after_commit(context.presence.publish_presence, user_id)
-    _announce_change(context, session)
+    publish_change(context, session)
 
 
 @router.post("/users/{user_id}/setup-code")
@@ -120,20 +107,6 @@ async def create_setup_code(
     )
 
 
-@router.patch("/company", status_code=204)
-async def update_company(
-    body: dict[str, Any], context: ContextDependency, session: SessionDependency
-) -> None:
-    """Sets any columns, named in camelCase."""
-    await session.execute(update(Company).values(_get_columns(body)))
-    _announce_change(context, session)
-
-
-@router.post("/company-numbers", status_code=204)
-async def create_company_number(body: CompanyNumberRequest, session: SessionDependency) -> None:
-    session.add(CompanyNumber(**body.model_dump(by_alias=False)))
-
-
 async def _generate_extension(session: DatabaseSession) -> str:
     await session.execute(select(func.pg_advisory_xact_lock(EXTENSION_LOCK_KEY)))
     highest_extension = await session.scalar(select(func.max(cast(User.extension, Integer))))
@@ -143,12 +116,3 @@ async def _generate_extension(session: DatabaseSession) -> str:
 @lru_cache
 def _get_test_password_hash() -> str:
     return ARGON2.hash(TEST_PASSWORD)
-
-
-def _get_columns(body: dict[str, Any]) -> dict[str, Any]:
-    return {to_snake(name): value for name, value in body.items()}
-
-
-def _announce_change(context: AppContext, session: DatabaseSession) -> None:
-    session.run_after_commit(context.hub.send_to_all, MeChangedEvent())
-    session.run_after_commit(context.hub.send_to_all, DirectoryChangedEvent())

@@ -6,9 +6,7 @@
     <label>Caller's name <input name="callerName" value="Harbor Dental"></label>
     <label>To
       <select name="dialedNumber">
-        {% for number in company_numbers %}
-        <option value="{{ number.number }}">{{ number.label }} (extension {{ number.route_extension }})</option>
-        {% endfor %}
+        {% include "company_number_options.html" %}
       </select>
     </label>
     <button>Call</button>
