@@ -4,9 +4,7 @@ import resource
 
 import pytest
 
-from deskline.auth.device_sessions import start_device_session
-from deskline.directory.models import User
-from deskline.push.models import PushToken
+from tests.support.bulk_devices import insert_devices
 from tests.support.programs import require_condition
 
 PHONE_COUNT = 2000
@@ -30,26 +28,10 @@ def server_command_prefix():
 @pytest.fixture
 async def access_tokens(context):
     """Each is of a different user. Half have no push registration, so their presence changes."""
-    users = [
-        User(name=number, username=number, email=f"{number}@example.com", extension=number)
-        for number in map(str, range(5000, 5000 + PHONE_COUNT))
-    ]
-    async with context.database.open_session() as session:
-        session.add_all(users)
-        await session.flush()
-        token_pairs = [await start_device_session(context, session, user) for user in users]
-        session.add_all(
-            PushToken(
-                device_session_id=tokens.device_session_id,
-                user_id=user.id,
-                kind="fcm",
-                token=user.username,
-                environment="production",
-                registered_at=context.clock.get_time(),
-            )
-            for user, tokens in zip(users[::2], token_pairs[::2], strict=True)
-        )
-    return [tokens.access_token for tokens in token_pairs]
+    extensions = range(5000, 5000 + PHONE_COUNT)
+    devices = await insert_devices(context, extensions[::2], has_push_token=True)
+    devices += await insert_devices(context, extensions[1::2], has_push_token=False)
+    return [device.access_token for device in devices]
 
 
 async def test_phones_that_connect_at_once_all_get_the_next_event(harness, access_tokens):
