@@ -16,7 +16,9 @@ async def load_colleagues(
     context: AppContext, session: DatabaseSession, user: User
 ) -> list[Colleague]:
     is_favorite = exists().where(Favorite.user_id == user.id, Favorite.colleague_id == User.id)
-    rows = await session.execute(
+    # The session would copy each of thousands of rows once more.
+    connection = await session.connection()
+    rows = await connection.execute(
         select(
             User.id,
             User.name,
@@ -38,7 +40,7 @@ async def load_colleagues(
             status_note=note,
             is_favorite=is_favorite,
         )
-        for user_id, name, extension, status, note, has_push_registration, is_favorite in rows
+        for user_id, name, extension, status, note, has_push_registration, is_favorite in rows.all()
     ]
 
 

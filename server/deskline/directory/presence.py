@@ -13,6 +13,8 @@ from deskline.push.models import PushToken
 from deskline.realtime.hub import RealtimeHub
 
 HAS_PUSH_REGISTRATION = exists().where(PushToken.user_id == User.id)
+# Calling the enum is several times slower, and `GET /colleagues` converts thousands of statuses.
+PRESENCE_BY_STATUS = {status: Presence(status) for status in ManualStatus}
 # A broadcast takes time in proportion to its recipients, so the wait before it does too: 0.5 s for
 # 2,000. A mass reconnection then sends a few events to each socket, instead of one for every user.
 CONNECTION_DELAY_PER_USER_SEC = 0.00025
@@ -56,7 +58,7 @@ class PresenceService:
         if user_id in self._on_call_user_ids:
             return Presence.ON_CALL
         if has_push_registration or self._hub.is_user_connected(user_id):
-            return Presence(manual_status)
+            return PRESENCE_BY_STATUS[manual_status]
         return Presence.OFFLINE
 
     def set_on_call(self, session: DatabaseSession, user_id: UUID, is_on_call: bool) -> None:
