@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from deskline.administration.invitation_queue import send_queued_setup_mails
 from deskline.auth.router import router as auth_router
 from deskline.calls.control_router import router as call_control_router
 from deskline.calls.history.router import router as call_history_router
@@ -114,6 +115,7 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(context.background_tasks.close)
         await mark_interrupted_sms_unconfirmed(context.database)
         context.scheduler.add_job(context.files.delete_unreferenced_files, "interval", hours=6)
+        context.scheduler.add_job(send_queued_setup_mails, "interval", minutes=1, args=[context])
         context.scheduler.start()
         stack.callback(context.scheduler.shutdown)
         QueueMonitor(context).start()

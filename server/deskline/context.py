@@ -48,7 +48,7 @@ class AppContext:
         self.hub = RealtimeHub()
         self.token_signer = TokenSigner(settings.secret_key, clock)
         self.attempt_limiter = AttemptLimiter()
-        self.request_limiter = RequestLimiter(settings.request_limit_per_sec)
+        self.request_limiter = RequestLimiter(settings.request_limit_per_sec, clock)
         self.presence = PresenceService(self.database, self.hub)
         self.push = PushService(
             self.database, gateways.push_sender, self.presence, self.scheduler, clock
@@ -57,3 +57,4 @@ class AppContext:
         file_storage = FileStorage(settings.data_directory / "files")
         self.files = FileService(self.database, file_storage, self.token_signer, clock)
         self.sms_submission_lock = asyncio.Lock()
+        self.setup_mail_lock = asyncio.Lock()

@@ -7,8 +7,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
 
-class SettingsError(Exception):
-    pass
+class SettingsError(ValueError):
+    """Its message names each wrong variable, and is all that the `deskline` command prints."""
 
 
 class EnvironmentSettings(BaseSettings):

@@ -5,7 +5,7 @@ from deskline.administration.forms import FieldError, parse_username
 from deskline.auth.errors import PasswordTooShortError
 from deskline.auth.models import Administrator
 from deskline.auth.passwords import MIN_PASSWORD_LENGTH, hash_password
-from deskline.auth.service import normalize_username
+from deskline.typed_text import normalize_username
 
 
 async def find_administrator(session: AsyncSession, username: str) -> Administrator | None:

@@ -17,12 +17,10 @@ from deskline.phone_numbers import (
     is_emergency_number,
     parse_external_number,
 )
+from deskline.typed_text import normalize_text, normalize_username
 
 MAX_NAME_LENGTH = 100
 USERNAME_PATTERN = re.compile(r"[\w.@+'-]{1,64}")
-# Soft hyphen, zero-width space, direction marks, word joiner and byte order mark.
-INVISIBLE_CHARACTER_PATTERN = re.compile("[\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
-CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x1f\x7f-\x9f]")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\dE\+\d")
 
 
@@ -55,12 +53,6 @@ def get_region_code(info: ValidationInfo) -> str:
     return str(info.context["region_code"])
 
 
-def normalize_text(text: str) -> str:
-    """Removes invisible characters, and collapses whitespace and control characters."""
-    text = INVISIBLE_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", text))
-    return " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", text).split())
-
-
 def parse_label(text: str) -> str:
     label = normalize_text(text)
     if len(label) > MAX_NAME_LENGTH:
@@ -76,7 +68,7 @@ def parse_name(text: str) -> str:
 
 
 def parse_username(text: str) -> str:
-    username = parse_label(text).lower()
+    username = normalize_username(parse_label(text))
     if not username:
         raise ValueError("Enter a username.")
     if not USERNAME_PATTERN.fullmatch(username):

@@ -1,8 +1,6 @@
-from collections.abc import Sequence
 from io import BytesIO
 from uuid import UUID
 
-import structlog
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 from sqlalchemy import update
 
@@ -12,8 +10,6 @@ from deskline.company.service import get_company
 from deskline.context import AppContext
 from deskline.directory.models import User
 from deskline.mail.mailer import Mail, Mailer, MailError
-
-logger = structlog.get_logger()
 
 QR_CODE_CONTENT_ID = "setup-code.png"
 TEMPLATES = Environment(
@@ -25,7 +21,7 @@ async def mail_setup_code(context: AppContext, mailer: Mailer, user_id: UUID) ->
     """Issues a code and mails it. A MailError is recorded for the console, and raised."""
     async with context.database.open_session() as session:
         user = await session.get(User, user_id)
-        if user is None:
+        if user is None or user.is_disabled:
             return
         company = await get_company(session)
         code = await issue_setup_code(context, session, user_id)
@@ -37,15 +33,6 @@ async def mail_setup_code(context: AppContext, mailer: Mailer, user_id: UUID) ->
                 update(SetupToken).filter_by(user_id=user_id).values(mail_error=str(error))
             )
         raise
-
-
-async def mail_setup_codes(context: AppContext, mailer: Mailer, user_ids: Sequence[UUID]) -> None:
-    """Mails one user at a time, and continues after a failure."""
-    for user_id in user_ids:
-        try:
-            await mail_setup_code(context, mailer, user_id)
-        except MailError:
-            logger.warning("setup_mail_failed", user_id=str(user_id))
 
 
 def _create_invitation(user: User, company_name: str, code: SetupCode) -> Mail:

@@ -17,7 +17,8 @@ from deskline.company.models import Company
 from deskline.company.service import lock_company
 from deskline.context import AppContext
 from deskline.database import DatabaseSession
-from deskline.directory.models import User
+from deskline.directory.events import DirectoryChangedEvent
+from deskline.directory.models import Role, User
 from deskline.errors import ApiError
 from deskline.phone_numbers import (
     CountryNotAllowedError,
@@ -77,13 +78,19 @@ async def save_queue(
     await session.execute(delete(QueueMember).where(QueueMember.queue_id == queue.id))
     user_ids = await session.scalars(select(User.id).where(User.id.in_(form.member_ids)))
     session.add_all(QueueMember(queue_id=queue.id, user_id=user_id) for user_id in user_ids)
-    session.run_after_commit(context.calls.notify_queues_changed)
+    _publish_queue_change(context, session)
 
 
 async def remove_queue(context: AppContext, session: DatabaseSession, queue: Queue) -> None:
     await replace_number_references(context, session, queue.number, None)
     await session.delete(queue)
+    _publish_queue_change(context, session)
+
+
+def _publish_queue_change(context: AppContext, session: DatabaseSession) -> None:
     session.run_after_commit(context.calls.notify_queues_changed)
+    # `queue.stat` reports neither a removed queue nor a new member, so the apps fetch again.
+    session.run_after_commit(context.hub.send_to_role, Role.SUPERVISOR, DirectoryChangedEvent())
 
 
 async def _parse_overflow_target(

@@ -7,7 +7,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
 
-from deskline.administration.forms import normalize_text
+from deskline.typed_text import normalize_text
 
 MAX_FILE_BYTES = 8 * 1024 * 1024
 MAX_ROW_COUNT = 20_000

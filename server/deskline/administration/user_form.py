@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
@@ -9,22 +10,27 @@ from deskline.administration.forms import (
     Form,
     Name,
     Username,
-    normalize_text,
     parse_label,
     parse_phone_number,
 )
 from deskline.directory.models import Role
 from deskline.phone_server.arguments import ENDPOINT_NAME_PATTERN
+from deskline.typed_text import normalize_identifier, normalize_text
 
 MAX_CALLER_ID_COUNT = 20
 # A list separator, or the space before a number that starts with "+".
 CALLER_ID_SEPARATOR_PATTERN = re.compile(r"[,;|\r\n]|\s(?=\+)")
+# email-validator would refuse such a name if it has an accent and no quotes.
+NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*<([^<>]+)>")
 
 
 def parse_email(text: str) -> str:
-    address = normalize_text(text)
+    """Also accepts the forms that mail programs copy: `Ana <ana@example.com>` and `mailto:`."""
+    address = normalize_identifier(text).removeprefix("mailto:")
     if not address:
         raise ValueError("Enter an email address.")
+    if match := NAMED_ADDRESS_PATTERN.fullmatch(address):
+        address = match[1]
     try:
         return validate_email(address, check_deliverability=False).normalized
     except EmailNotValidError as error:
@@ -32,7 +38,7 @@ def parse_email(text: str) -> str:
 
 
 def parse_role(text: str) -> Role:
-    name = parse_label(text)
+    name = unicodedata.normalize("NFKC", parse_label(text))
     try:
         return Role(name.lower() or Role.EMPLOYEE)
     except ValueError:

@@ -39,6 +39,16 @@ class SetupToken(Base):
     mail_error: Mapped[str | None]
 
 
+class QueuedSetupMail(Base):
+    """A user who is yet to be mailed a setup code. The code is issued when the mail is sent."""
+
+    __tablename__ = "queued_setup_mails"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+
+
 class Administrator(Base):
     """An account for the console. It is separate from users and cannot sign in to the app."""
 

@@ -9,6 +9,7 @@ from limits import RateLimitItem, RateLimitItemPerMinute
 from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
 
+from deskline.clock import Clock
 from deskline.errors import RateLimitedError
 
 ACCOUNT_AND_ADDRESS_LIMIT = RateLimitItemPerMinute(10, 5)
@@ -24,15 +25,17 @@ class RequestLimiter:
     It does not use `MemoryStorage`, which would start a thread for most requests.
     """
 
-    def __init__(self, limit_per_sec: int) -> None:
+    def __init__(self, limit_per_sec: int, clock: Clock) -> None:
         self._limit_per_sec = limit_per_sec
-        self._window_end_time = 0.0
+        self._clock = clock
+        self._window_start_sec = 0
         self._request_counts: Counter[UUID] = Counter()
 
     def count_request(self, device_session_id: UUID) -> None:
         """Call it before using the database, so that a refusal costs no connection."""
-        if (now := time.monotonic()) >= self._window_end_time:
-            self._window_end_time = now + 1
+        now_sec = int(self._clock.get_time().timestamp())
+        if now_sec != self._window_start_sec:
+            self._window_start_sec = now_sec
             self._request_counts.clear()
         self._request_counts[device_session_id] += 1
         if self._request_counts[device_session_id] > self._limit_per_sec:

@@ -19,10 +19,7 @@ from deskline.auth.setup_codes import SetupCode, issue_setup_code, lock_password
 from deskline.context import AppContext
 from deskline.database import DatabaseSession
 from deskline.directory.models import User
-
-
-def normalize_username(username: str) -> str:
-    return username.strip().lower()
+from deskline.typed_text import normalize_username
 
 
 async def sign_in(

@@ -10,14 +10,13 @@ from starlette_admin.exceptions import LoginFailed
 from starlette_admin.helpers import index_url, safe_redirect_url
 
 from deskline.administration.administrators import find_administrator
-from deskline.administration.forms import normalize_text
 from deskline.auth.models import Administrator
 from deskline.auth.passwords import verify_password
-from deskline.auth.service import normalize_username
 from deskline.auth.tokens import CONSOLE_AUDIENCE
 from deskline.context import AppContext
 from deskline.dependencies import get_client_address
 from deskline.errors import RateLimitedError
+from deskline.typed_text import normalize_username
 
 CONSOLE_PATH = "/admin"
 SESSION_COOKIE_NAME = "deskline_console"
@@ -33,7 +32,7 @@ class ConsoleAuthProvider(AuthProvider):
     async def login(
         self, username: str, password: str, remember_me: bool, request: Request
     ) -> Response:
-        username = normalize_username(normalize_text(username[:MAX_USERNAME_LENGTH]))
+        username = normalize_username(username[:MAX_USERNAME_LENGTH])
         request.state.entered_username = username
         try:
             with self._context.attempt_limiter.limit_attempt(

@@ -10,6 +10,7 @@ from starlette_admin import BaseAdmin
 
 from deskline.administration.user_csv import MAX_FILE_BYTES
 from deskline.console.auth_provider import CONSOLE_PATH, ConsoleAuthProvider
+from deskline.console.database_errors import DatabaseErrorMiddleware
 from deskline.console.security_headers import SecurityHeadersMiddleware
 from deskline.console.views.administrators import AdministratorView
 from deskline.console.views.company import CompanyView, redirect_to_company_form
@@ -40,6 +41,7 @@ def mount_console(app: FastAPI, context: AppContext, health_monitor: HealthMonit
         timezone_config=None,
         middlewares=[
             Middleware(SecurityHeadersMiddleware),
+            Middleware(DatabaseErrorMiddleware),
             Middleware(
                 RequestBodyLimitMiddleware, max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
             ),

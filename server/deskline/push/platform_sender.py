@@ -13,6 +13,7 @@ from deskline.push.http_client import create_http2_client
 from deskline.push.schemas import PushMessage, PushTarget, PushTokenKind
 from deskline.push.sender import DeadTokenError, PushError
 from deskline.push.settings import PushSettings
+from deskline.settings import SettingsError
 
 
 @dataclass
@@ -93,14 +94,14 @@ def load_apns_key(path: Path) -> jwt.Key:
     try:
         return jwt.Key.load(path.read_bytes(), SIGNING_ALGORITHM)
     except (ValueError, TypeError, jwt.InvalidKeyError) as error:
-        raise ValueError(f"APNS_KEY_FILE '{path}' is not a .p8 file with a P-256 key") from error
+        raise SettingsError(f"APNS_KEY_FILE '{path}' is not a .p8 file with a P-256 key") from error
 
 
 def load_fcm_credentials(path: Path) -> Credentials:
     try:
         credentials: Credentials = Credentials.from_service_account_file(path, scopes=[FCM_SCOPE])
     except ValueError as error:
-        raise ValueError(
+        raise SettingsError(
             f"FCM_SERVICE_ACCOUNT_FILE '{path}' is not a service account key: {error}"
         ) from error
     return credentials

@@ -37,6 +37,9 @@ EQUIVALENT_TEXTS = {
     + ",".join(["supervisor", "+12025550143", "0101", "zoe@example.com", "zoe", "Zoë Müller"]),
     "decomposed accents": CLEAN_TEXT.replace("ë", "e\u0308"),
     "value case": HEADER + "Zoë Müller,ZOE,zoe@Example.COM,0101,Supervisor,+12025550143",
+    "full-width role": CLEAN_TEXT.replace("supervisor", "\uff53upervisor"),
+    "email with name": CLEAN_TEXT.replace("zoe@example.com", "Zoë Müller <zoe@example.com>"),
+    "email link": CLEAN_TEXT.replace("zoe@", "mailto:zoe@"),
     "national number": CLEAN_TEXT.replace("+12025550143", "(202) 555-0143"),
     "number without plus": CLEAN_TEXT.replace("+12025550143", "12025550143.0"),
     "text formula": CLEAN_TEXT.replace("0101", '="0101"'),
@@ -70,6 +73,12 @@ def test_cell_can_hold_several_caller_ids(separator):
     assert form.caller_ids == ["+12025550143", "+12025550144"]
 
 
+def test_typographic_apostrophe_in_username_and_email_is_restored():
+    [form] = parse_text(CLEAN_TEXT.replace("zoe", "o\u2019neil"))
+
+    assert (form.username, form.email) == ("o'neil", "o'neil@example.com")
+
+
 def test_unknown_column_is_reported():
     content = CLEAN_TEXT.replace("role", "Department").encode()
 
@@ -93,6 +102,7 @@ def test_unknown_column_is_reported():
         (CLEAN_TEXT.replace("+12025550143", "555"), "Row 2, caller IDs: “555” is not a valid"),
         (CLEAN_TEXT.replace("supervisor", "boss"), "Row 2, role: “boss” is not a role"),
         (CLEAN_TEXT.replace("@example.com", ""), "Row 2, email: “zoe” is not an email address"),
+        (CLEAN_TEXT.replace("zoe@example.com", "a@example.com; B <b@example.com>"), "not an email"),
         (f"Staff\n{CLEAN_TEXT}\n{ROW}", "Row 5, username: zoe is also in row 3"),
     ],
 )

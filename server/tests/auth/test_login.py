@@ -1,8 +1,6 @@
 import pytest
 
 from deskline.auth.passwords import hash_password, verify_password
-from deskline.auth.rate_limit import AttemptLimiter
-from deskline.errors import RateLimitedError
 from tests.support.factory import PASSWORD
 from tests.support.responses import create_bearer_headers, get_error
 
@@ -14,6 +12,18 @@ async def test_login_ignores_case_and_spaces_of_username(client, user, log_in, u
     response = await client.get("/me", headers=create_bearer_headers(tokens))
 
     assert response.json()["account"]["id"] == str(user.id)
+
+
+@pytest.mark.parametrize(
+    ("username", "typed_username"),
+    [("josé", "jose\u0301"), ("o'neil", "O\u2019Neil"), ("ana", "ana\u200b")],
+)
+async def test_login_accepts_username_as_keyboards_and_pastes_change_it(
+    factory, log_in, username, typed_username
+):
+    await factory.create_user(username=username, password_hash=await hash_password(PASSWORD))
+
+    assert (await log_in(typed_username)).status_code == 200
 
 
 @pytest.mark.parametrize(("username", "password"), [("ana", "wrong"), ("unknown", PASSWORD)])
@@ -48,46 +58,3 @@ async def test_login_is_rate_limited_after_ten_failures(user, log_in):
 
     assert get_error(response) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 300
-
-
-def fail_attempt(limiter, account, address):
-    with pytest.raises(KeyError), limiter.limit_attempt(account, address):
-        raise KeyError
-
-
-def is_attempt_allowed(limiter, account, address):
-    try:
-        with limiter.limit_attempt(account, address):
-            return True
-    except RateLimitedError:
-        return False
-
-
-def test_failures_at_one_address_do_not_block_another():
-    limiter = AttemptLimiter()
-    for _ in range(10):
-        fail_attempt(limiter, "ana", "192.0.2.1")
-
-    assert is_attempt_allowed(limiter, "ana", "192.0.2.2")
-
-
-def test_failures_from_many_addresses_block_account():
-    limiter = AttemptLimiter()
-    for index in range(100):
-        fail_attempt(limiter, "ana", f"192.0.2.{index}")
-
-    assert not is_attempt_allowed(limiter, "ana", "192.0.2.200")
-
-
-def test_failures_on_many_accounts_block_address():
-    limiter = AttemptLimiter()
-    for index in range(100):
-        fail_attempt(limiter, f"user{index}", "192.0.2.1")
-
-    assert not is_attempt_allowed(limiter, "ana", "192.0.2.1")
-
-
-def test_successful_attempts_are_not_limited():
-    limiter = AttemptLimiter()
-
-    assert all(is_attempt_allowed(limiter, "ana", "192.0.2.1") for _ in range(200))

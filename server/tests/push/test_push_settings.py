@@ -2,6 +2,7 @@ import pytest
 
 from deskline.push.platform_sender import create_push_sender, load_apns_key, load_fcm_credentials
 from deskline.push.settings import PushSettings
+from deskline.settings import SettingsError
 
 
 def test_partial_apns_settings_are_refused():
@@ -18,7 +19,7 @@ def test_wrong_key_file_names_its_variable(tmp_path, load_key, variable_name, co
     key_path = tmp_path / "key"
     key_path.write_text(content)
 
-    with pytest.raises(ValueError, match=variable_name):
+    with pytest.raises(SettingsError, match=variable_name):
         load_key(key_path)
 
 

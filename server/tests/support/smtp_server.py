@@ -4,10 +4,16 @@ import asyncio
 import json
 from contextlib import asynccontextmanager
 from email import message_from_bytes, policy
+from typing import NamedTuple
 
 from aiosmtpd.smtp import SMTP
 
 REJECTED_ADDRESS = "rejected@example.com"
+
+
+class SmtpServer(NamedTuple):
+    port: int
+    messages: asyncio.Queue
 
 
 class MailQueueHandler:
@@ -23,13 +29,12 @@ class MailQueueHandler:
 
 @asynccontextmanager
 async def run_smtp_server(**smtp_options):
-    """Yields the port and the queue of received messages."""
     handler = MailQueueHandler()
     server = await asyncio.get_running_loop().create_server(
         lambda: SMTP(handler, hostname="localhost", **smtp_options), "127.0.0.1", 0
     )
     try:
-        yield server.sockets[0].getsockname()[1], handler.messages
+        yield SmtpServer(server.sockets[0].getsockname()[1], handler.messages)
     finally:
         server.close()
 

@@ -49,15 +49,21 @@
   margin-bottom: 4px !important;
 }
 
+/* The fields of a row are stacked on a phone. */
+.page-body form[action] .row {
+  row-gap: 16px;
+}
+
 .page-header {
   margin-top: 28px;
 }
 
-.sign-in {
+.narrow-page {
   margin: 10vh auto 0;
+  padding-inline: 16px;
 }
 
-.sign-in .brand {
+.narrow-page .brand {
   justify-content: center;
 }
 
@@ -125,4 +131,70 @@ td[data-column="name"] {
 .cell-text {
   display: block;
   max-width: 22em;
+}
+
+.empty-symbol {
+  display: grid;
+  place-items: center;
+  width: 64px;
+  height: 64px;
+  margin-bottom: 16px;
+  border-radius: 50%;
+  background: color-mix(in srgb, var(--primary) 12.5%, transparent);
+  color: var(--primary);
+  font-size: 24px;
+}
+
+/* A row's menu stays in view while a wide table scrolls. */
+tr[data-sa-pk] > td:last-child {
+  position: sticky;
+  right: 0;
+  background: var(--surface);
+}
+
+tr[data-sa-pk] > td:last-child:has(.dropdown-menu.show) {
+  z-index: 1;
+}
+
+@media (width < 576px) {
+  .card-header:has(.card-actions) {
+    flex-direction: column;
+    align-items: stretch;
+    gap: 12px;
+  }
+
+  .card-header:has(.card-actions) .card-actions {
+    margin: 0;
+    padding: 0;
+  }
+
+  .card-title > form {
+    flex: 1;
+  }
+
+  .card-footer {
+    flex-wrap: wrap;
+    gap: 8px;
+  }
+
+  .table .checkbox-cell ~ * {
+    padding-inline: 6px;
+  }
+
+  .cell-text {
+    max-width: 10em;
+  }
+
+  /* A user's page and the edit forms show these. */
+  .checkbox-cell ~ [data-column="username"],
+  [data-column="email"],
+  [data-column="extension"],
+  [data-column="role"],
+  [data-column="label"],
+  [data-column="route_name"],
+  [data-column="member_count"],
+  [data-column="max_wait_sec"],
+  [data-column="overflow_target"] {
+    display: none;
+  }
 }

@@ -84,6 +84,20 @@ pre {
   color: var(--muted);
 }
 
+.modal-content,
+.dropdown-menu {
+  border: 1px solid var(--outline);
+}
+
+.modal-header {
+  border-bottom: 0;
+  background: transparent;
+}
+
+.modal-header:not(.d-none) + .modal-body {
+  padding-top: 0;
+}
+
 body .select2-dropdown {
   border-color: var(--outline);
   background: var(--surface);

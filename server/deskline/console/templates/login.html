@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% set title = "Sign in" %}
 {% block body %}
-<main class="container-tight sign-in">
+<main class="container-tight narrow-page">
   <p class="brand"><img src="/static/icon.svg" alt="" /> Deskline</p>
   <form class="card card-md" method="post">
     {{ csrf_input(request) }}

@@ -22,7 +22,7 @@ class AdministratorView(TableView[Administrator]):
     exclude_fields_from_list = ("password",)
     exclude_fields_from_edit = ("username",)
     fields = (
-        StringField("username", required=True),
+        StringField("username", required=True, list_template="fields/edit_link.html"),
         StringField(
             "password",
             label="New password",

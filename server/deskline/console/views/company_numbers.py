@@ -29,6 +29,7 @@ class CompanyNumberView(TableView[CompanyNumber]):
             label="Phone number",
             required=True,
             input_type="tel",
+            list_template="fields/edit_link.html",
             getter=lambda request, row: format_number(row.number),
         ),
         StringField("label", help_text="Optional, such as Main line."),

@@ -31,7 +31,12 @@ class QueueView(TableView[Queue]):
     exclude_fields_from_list = ("member_ids",)
     exclude_fields_from_create = exclude_fields_from_edit = ("member_count",)
     fields = (
-        StringField("name", required=True, help_text="Members see it on incoming calls."),
+        StringField(
+            "name",
+            required=True,
+            help_text="Members see it on incoming calls.",
+            list_template="fields/edit_link.html",
+        ),
         StringField("number", required=True, help_text="2 to 6 digits, dialed like an extension."),
         EnumField(
             "kind",

@@ -3,7 +3,7 @@ from enum import StrEnum
 
 from sqlalchemy import Case, case, select
 
-from deskline.auth.models import DeviceSession, SetupToken
+from deskline.auth.models import DeviceSession, QueuedSetupMail, SetupToken
 from deskline.directory.models import User
 
 
@@ -12,6 +12,7 @@ class SetupState(StrEnum):
 
     DISABLED = "Disabled"
     SIGNED_IN = "Signed in"
+    MAIL_QUEUED = "Mail queued"
     MAIL_FAILED = "Mail failed"
     INVITED = "Invited"
     SIGNED_OUT = "Signed out"
@@ -22,6 +23,7 @@ class SetupState(StrEnum):
 BADGE_TONE_BY_STATE = {
     SetupState.DISABLED: "danger",
     SetupState.SIGNED_IN: "success",
+    SetupState.MAIL_QUEUED: "primary",
     SetupState.MAIL_FAILED: "danger",
     SetupState.INVITED: "primary",
     SetupState.SIGNED_OUT: "muted",
@@ -35,6 +37,7 @@ def create_setup_state_column(now: datetime) -> Case[str]:
     return case(
         (User.is_disabled, SetupState.DISABLED),
         (User.id.in_(select(DeviceSession.user_id)), SetupState.SIGNED_IN),
+        (User.id.in_(select(QueuedSetupMail.user_id)), SetupState.MAIL_QUEUED),
         (SetupToken.mail_error.is_not(None), SetupState.MAIL_FAILED),
         (SetupToken.used_at.is_(None) & (SetupToken.expires_at > now), SetupState.INVITED),
         (User.set_up_at.is_not(None) & User.password_hash.is_not(None), SetupState.SIGNED_OUT),

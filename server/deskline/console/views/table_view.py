@@ -4,13 +4,14 @@ from contextlib import asynccontextmanager, suppress
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import ColumnElement, Select, Text, func, select
 from starlette.requests import Request
 from starlette_admin import BaseModelView, RowActionsDisplayType, RowActionsPosition
 from starlette_admin.exceptions import FormValidationError
 from starlette_admin.filters import FilterGroup
 
-from deskline.administration.forms import FieldError, normalize_text
+from deskline.administration.forms import FieldError
+from deskline.console.views.search import create_search_conditions, fold_text
 from deskline.context import AppContext
 from deskline.database import Base, DatabaseSession
 
@@ -27,6 +28,11 @@ def parse_ids(values: Iterable[object]) -> list[UUID]:
         with suppress(ValueError):
             ids.append(UUID(str(value)))
     return ids
+
+
+def create_sort_key(column: ColumnElement[Any], direction: str) -> ColumnElement[Any]:
+    key = fold_text(column) if isinstance(column.type, Text) else column
+    return key.desc() if direction == "desc" else key
 
 
 class TableView(BaseModelView, Generic[Model]):
@@ -75,10 +81,7 @@ class TableView(BaseModelView, Generic[Model]):
     ) -> Sequence[Any]:
         statement = self.create_search_statement(q)
         columns = statement.selected_columns
-        order = [
-            columns[name].desc() if direction == "desc" else columns[name]
-            for name, direction in sorts or []
-        ]
+        order = [create_sort_key(columns[name], direction) for name, direction in sorts or []]
         statement = statement.order_by(*order, columns.id).offset(min(skip, MAX_OFFSET))
         return await self._load_rows(statement.limit(limit if limit > 0 else None))
 
@@ -124,10 +127,7 @@ class TableView(BaseModelView, Generic[Model]):
     def create_search_statement(self, query: str | None) -> Select[*tuple[Any, ...]]:
         statement = self.create_statement()
         columns = [statement.selected_columns[name] for name in self.searchable_fields or ()]
-        for word in normalize_text(query or "").split():
-            matches = (column.icontains(word, autoescape=True) for column in columns)
-            statement = statement.where(or_(*matches))
-        return statement
+        return statement.where(*create_search_conditions(columns, query or ""))
 
     async def _load_rows(self, statement: Select[*tuple[Any, ...]]) -> Sequence[Any]:
         async with self.context.database.open_session() as session:

@@ -8,7 +8,8 @@ from starlette.responses import Response
 from starlette_admin import ActionSelection, action, flash, row_action
 from starlette_admin.exceptions import ActionFailed
 
-from deskline.administration.invitations import mail_setup_code, mail_setup_codes
+from deskline.administration.invitation_queue import queue_setup_mails
+from deskline.administration.invitations import mail_setup_code
 from deskline.administration.users import set_user_disabled
 from deskline.auth.service import reset_password
 from deskline.auth.setup_codes import SetupCode, issue_setup_code
@@ -46,8 +47,9 @@ class UserActions(TableView[User]):
     @row_action(
         name="show_code",
         text="Show setup code",
+        header="Create a setup code?",
         icon_class="fa-solid fa-qrcode",
-        confirmation="This creates a setup code. Any earlier code of this user stops working.",
+        confirmation="Any earlier code of this user stops working.",
         form=render_user_name,
         submit_btn_text="Create code",
         custom_response=True,
@@ -61,8 +63,9 @@ class UserActions(TableView[User]):
     @row_action(
         name="mail_code",
         text="Mail setup code",
+        header="Mail a setup code?",
         icon_class="fa-solid fa-envelope",
-        confirmation="This mails a setup code. Any earlier code of this user stops working.",
+        confirmation="Any earlier code of this user stops working.",
         form=render_user_name,
         submit_btn_text="Send mail",
     )
@@ -72,8 +75,9 @@ class UserActions(TableView[User]):
     @action(
         name="mail_codes",
         text="Mail setup codes",
+        header="Mail setup codes?",
         icon_class="fa-solid fa-envelope",
-        confirmation="This mails each selected user a setup code. Earlier codes stop working.",
+        confirmation="Each selected user gets a new code. Their earlier codes stop working.",
         submit_btn_text="Send mails",
     )
     async def mail_codes(self, request: Request, selection: ActionSelection) -> None:
@@ -82,6 +86,7 @@ class UserActions(TableView[User]):
     @row_action(
         name="reset_password",
         text="Reset password",
+        header="Reset the password?",
         icon_class="fa-solid fa-key",
         confirmation="This signs the user out everywhere, and creates a setup code for choosing "
         "a new password.",
@@ -100,6 +105,7 @@ class UserActions(TableView[User]):
     @row_action(
         name="disable",
         text="Disable",
+        header="Disable this user?",
         icon_class="fa-solid fa-ban",
         confirmation="This signs the user out everywhere and hides them from the directory. "
         "Their extension and data stay.",
@@ -123,6 +129,7 @@ class UserActions(TableView[User]):
     @row_action(
         name="delete",
         text="Remove",
+        header="Remove this user?",
         icon_class="fa-solid fa-trash",
         confirmation="This permanently deletes the user with their call history and voicemail, "
         "and frees their extension.",
@@ -153,9 +160,7 @@ class UserActions(TableView[User]):
         else:
             flash(request, f"A setup code was mailed to {first_user.email}.", "success")
         if other_users:
-            self.context.background_tasks.start_task(
-                mail_setup_codes(self.context, mailer, [user.id for user in other_users])
-            )
+            await queue_setup_mails(self.context, [user.id for user in other_users])
             flash(request, f"Sending {len(other_users):,} more. The App column shows each result.")
 
     async def _load_user(self, session: DatabaseSession, pk: str) -> User:

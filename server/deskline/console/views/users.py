@@ -6,7 +6,6 @@ from sqlalchemy import Row, Select, select
 from starlette.requests import Request
 from starlette_admin import BaseField, EnumField, StringField
 
-from deskline.administration.forms import normalize_text
 from deskline.administration.user_csv import MAX_ROW_COUNT
 from deskline.administration.users import create_user, remove_user, update_user
 from deskline.auth.models import DeviceSession, SetupToken
@@ -20,6 +19,7 @@ from deskline.context import AppContext
 from deskline.database import DatabaseSession
 from deskline.directory.models import Role, User
 from deskline.phone_numbers import format_number
+from deskline.typed_text import normalize_text
 
 UserRow = Row[*tuple[Any, ...]]
 

@@ -1,4 +1,4 @@
-/* The app's palette, for the public pages and the console. */
+/* The app's palette, for every page that the server renders. */
 :root {
   --font: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif;
   --background: #f8faff;
