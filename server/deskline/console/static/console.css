@@ -133,6 +133,10 @@ td[data-column="name"] {
   max-width: 22em;
 }
 
+.card .empty {
+  padding: 48px 20px;
+}
+
 .empty-symbol {
   display: grid;
   place-items: center;
@@ -168,6 +172,11 @@ tr[data-sa-pk] > td:last-child:has(.dropdown-menu.show) {
     padding: 0;
   }
 
+  .card-actions .btn-primary {
+    flex: 1;
+    margin: 0 !important;
+  }
+
   .card-title > form {
     flex: 1;
   }
@@ -192,6 +201,7 @@ tr[data-sa-pk] > td:last-child:has(.dropdown-menu.show) {
   [data-column="role"],
   [data-column="label"],
   [data-column="route_name"],
+  [data-column="kind"],
   [data-column="member_count"],
   [data-column="max_wait_sec"],
   [data-column="overflow_target"] {

@@ -86,7 +86,7 @@ pre {
 
 .modal-content,
 .dropdown-menu {
-  border: 1px solid var(--outline);
+  border: 1px solid color-mix(in srgb, var(--outline) 40%, transparent);
 }
 
 .modal-header {

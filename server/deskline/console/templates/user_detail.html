@@ -36,7 +36,8 @@
           <div class="me-auto">
             <strong class="text-break">{{ device_name }}</strong>
             <div class="text-secondary">
-              Signed in {{ device.created_at | relative_time }} · active {{ device.refreshed_at | relative_time }}
+              <div>Active {{ device.refreshed_at | relative_time }}</div>
+              <div>Signed in {{ device.created_at | relative_time }}</div>
             </div>
           </div>
           <form method="post" action="{{ url_for('admin:sign_out_device', user_id=obj.id, device_session_id=device.id) }}" onsubmit="return confirm('Sign out this device? It stops ringing at once.')">
