@@ -38,7 +38,7 @@ export function QueueAgentsScreen({ navigation, route }: RootScreenProps<"QueueA
                 <QueueFigures stat={stat} isStale={!isOnline || statsQuery.isError} />
               </Card>
             )}
-            {Boolean(query.data?.length) && <SectionHeader title="Agents" />}
+            <SectionHeader title="Agents" />
           </>
         }
         emptyState={{

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { SwipeRow } from "@/components/ui/swipe-row";
+import { useScaledWidth } from "@/hooks/use-scaled-width";
 import { useToggleFavorite } from "@/hooks/use-toggle-favorite";
 import type { DirectoryEntry } from "@/lib/directory/directory-entry";
 
@@ -22,8 +22,7 @@ export const TeamRow = memo(function TeamRow({ entry, onOpenActions }: TeamRowPr
   const navigation = useNavigation();
   const { call, message } = useContactActions(getContactTarget(entry));
   const { toggleFavorite } = useToggleFavorite(entry);
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForMessage = width / fontScale >= MIN_WIDTH_FOR_MESSAGE_BUTTON;
+  const hasRoomForMessage = useScaledWidth() >= MIN_WIDTH_FOR_MESSAGE_BUTTON;
   const openActions = () => onOpenActions(entry);
   const hasOneNumber = entry.numbers.length === 1;
   const openColleague = () => navigation.navigate("Colleague", { colleagueId: entry.id });

@@ -19,7 +19,7 @@ const BANNERS: Record<CallPermissionName, ComponentProps<typeof Banner>> = {
   phoneAccount: {
     icon: "call",
     title: "Calling account is off",
-    message: "Turn on Deskline so that calls ring.",
+    message: "Calls won’t ring.",
   },
 };
 

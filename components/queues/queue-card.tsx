@@ -21,7 +21,7 @@ export function QueueCard({ stat, isStale, onPress }: QueueCardProps) {
   const isQueue = stat.kind === "queue";
   const hasCallers = stat.waiting > 0 && !isStale;
   return (
-    <Card className={`mx-4 mb-3 ${hasCallers ? "border-warning/60" : ""}`}>
+    <Card className={`mx-4 mb-3 ${hasCallers ? "border-amber" : ""}`}>
       <Pressable feedback="highlight" accessibilityHint="Lists the agents" onPress={onPress}>
         <View className="flex-row items-center gap-3 p-4">
           <IconTile

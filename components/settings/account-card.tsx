@@ -19,11 +19,11 @@ export function AccountCard({ me }: { me: Schemas["Me"] }) {
     <Pressable
       accessibilityHint="Opens your status and forwarding"
       onPress={() => navigation.navigate("Status")}
-      className="flex-row items-center gap-4 overflow-hidden rounded-card bg-primary-fill p-4"
+      className="flex-row items-center gap-3 overflow-hidden rounded-card bg-primary-fill p-4"
     >
       <View className="absolute -right-16 -top-20 size-48 rounded-full bg-scrim/10" />
       <View className="absolute -right-6 -top-10 size-28 rounded-full bg-scrim/10" />
-      <View className="size-16 items-center justify-center rounded-full bg-scrim/20">
+      <View className="size-14 items-center justify-center rounded-full bg-scrim/20">
         <Text aria-hidden variant="title" color="onFill" allowFontScaling={false}>
           {getInitials(displayName)}
         </Text>

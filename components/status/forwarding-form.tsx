@@ -84,7 +84,7 @@ export function ForwardingForm({ me, draft, onChangeDraft }: ForwardingFormProps
         <TextField
           label="Forward to"
           placeholder="Extension or phone number"
-          hint={targetName ?? undefined}
+          hint={targetName ? `Calls go to ${targetName}.` : "A colleague, a queue or your mobile."}
           error={targetError}
           value={fields.target}
           inputMode="tel"

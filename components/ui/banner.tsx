@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { getTint, useColors, type ColorToken } from "@/hooks/use-colors";
 import { useIsOnline } from "@/hooks/use-is-online";
+import { useScaledWidth } from "@/hooks/use-scaled-width";
 
 import { Icon, type IconName } from "./icon";
 import { Pressable } from "./pressable";
@@ -9,6 +10,8 @@ import { Text } from "./text";
 
 /** A banner also sits on screens that do not scroll, such as the Dialer. */
 const MAX_FONT_SCALE = 1.4;
+/** Below this width, a word of the text would not fit beside the action. */
+const MIN_WIDTH_FOR_INLINE_ACTION = 280;
 
 interface BannerProps {
   icon: IconName;
@@ -29,30 +32,35 @@ export function Banner({
   className = "mx-4 mb-2",
 }: BannerProps) {
   const backgroundColor = getTint(useColors()[color]);
+  const isActionInline = useScaledWidth() >= MIN_WIDTH_FOR_INLINE_ACTION;
   return (
     <View
-      className={`min-h-touch flex-row items-center gap-3 rounded-input pl-3.5 ${action ? "" : "pr-3.5"} ${className}`}
+      className={`rounded-input ${isActionInline ? "flex-row" : "flex-col"} ${className}`}
       style={{ backgroundColor }}
     >
-      <Icon name={icon} size={20} color={color} />
-      <View accessible role="alert" aria-live="polite" className="flex-1 py-2.5">
-        <Text
-          variant="secondary"
-          weight="semibold"
-          color="foreground"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="secondary" color="foreground" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {message}
+      <View
+        className={`min-h-touch shrink grow flex-row items-center gap-3 pl-3.5 ${action && isActionInline ? "basis-0 pr-3" : "pr-3.5"}`}
+      >
+        <Icon name={icon} size={20} color={color} />
+        <View accessible role="alert" aria-live="polite" className="flex-1 py-2.5">
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="foreground"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {title}
           </Text>
-        ) : null}
+          {message ? (
+            <Text variant="secondary" color="foreground" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {action && (
         <Pressable
-          className="min-h-touch justify-center self-stretch pl-1 pr-3.5"
+          className="min-h-touch items-end justify-center pl-1 pr-3.5"
           onPress={action.onPress}
         >
           <Text

@@ -10,7 +10,7 @@ const DEMO_PASSWORD = "deskline-demo";
 
 export interface ScreenInspector {
   /** Leaves `page` in the light theme, at the size and in the state that it had. */
-  inspect(page: Page, stateName: string, database: TestDatabase): Promise<void>;
+  inspect(page: Page, stateName: string, database: TestDatabase, content: Locator): Promise<void>;
 }
 
 export interface CatalogOptions {
@@ -46,8 +46,9 @@ export const test = base.extend<CatalogFixtures & CatalogOptions>({
     await provide(async ({ page }, stateName, content) => {
       const isText = typeof content === "string" || content instanceof RegExp;
       const locator = isText ? page.getByText(content) : content;
-      await expect(locator.filter({ visible: true }).first()).toBeVisible();
-      await screenInspector.inspect(page, stateName, server.database);
+      const element = locator.filter({ visible: true }).first();
+      await expect(element).toBeVisible();
+      await screenInspector.inspect(page, stateName, server.database, element);
     });
   },
 });

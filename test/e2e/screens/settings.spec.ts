@@ -5,7 +5,7 @@ test("settings screens", async ({ openDemoPhone, inspectScreen }) => {
   const phone = await openDemoPhone("priya");
   const { page } = phone;
   await phone.openTab("Settings");
-  await inspectScreen(phone, "settings", "Signed in as");
+  await inspectScreen(phone, "settings", "Default caller ID");
   await phone.tapButton(/^Default caller ID/);
   await inspectScreen(phone, "settings-caller-id-sheet", page.getByRole("radio"));
   await closeSheet(phone);

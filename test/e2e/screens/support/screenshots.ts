@@ -42,7 +42,7 @@ async function lengthenNames(page: Page, names: string[]): Promise<() => Promise
 
 /** Saves each state in both themes, and on a small phone with long names. */
 export const screenshotInspector: ScreenInspector = {
-  async inspect(page, stateName, database) {
+  async inspect(page, stateName, database, content) {
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, colorScheme, stateName);
@@ -52,6 +52,8 @@ export const screenshotInspector: ScreenInspector = {
     const { rows } = await database.query(NAMES_SQL);
     await page.setViewportSize(SMALL_VIEWPORT);
     await waitForStableLayout(page);
+    // `evaluateAll` accepts no match, as when a toast has gone.
+    await content.evaluateAll(([element]) => element?.scrollIntoView({ block: "nearest" }));
     const restoreNames = await lengthenNames(page, rows.map(({ name }) => name).filter(Boolean));
     await saveScreenshot(page, "small", stateName);
     await restoreNames();
