@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useRef, useState } from "react";
-import { View, type TextInput } from "react-native";
+import { useWindowDimensions, View, type TextInput } from "react-native";
 
 import { AppLogo } from "@/components/setup/app-logo";
 import { SetupHeading } from "@/components/setup/setup-heading";
@@ -21,10 +21,14 @@ import { formatServerUrl } from "@/lib/auth/server-name";
 
 import type { RootScreenProps } from "../navigation/routes";
 
+/** On a shorter window, the logo would push the Sign in button out of view. */
+const MIN_HEIGHT_FOR_LOGO = 700;
+
 export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   const { session } = useServices();
   const account = useSession((state) => state);
   const { needsPassword } = account;
+  const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   const passwordInput = useRef<TextInput>(null);
   const [username, setUsername] = useState(account.username);
   const [password, setPassword] = useState("");
@@ -53,7 +57,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
 
   return (
     <ScrollScreen edges={["top", "bottom"]} className="gap-5 p-gutter">
-      <AppLogo size={56} />
+      {hasRoomForLogo && <AppLogo size={56} />}
       <SetupHeading
         title={needsPassword ? "Choose a password" : "Sign in"}
         message={

@@ -44,7 +44,7 @@ export const TeamList = memo(function TeamList({
   const items = useMemo(() => listTeamItems(colleagues, contacts), [colleagues, contacts]);
   const listRef = useScrollToTopOnChange<TeamItem>(searchText);
   const isSearching = searchText.trim() !== "";
-  const hasFavoritesHint = !isSearching && items.length > 0 && items[0] !== FAVORITES_HEADING;
+  const hasFavoritesHint = !isSearching && colleagues.length > 0 && items[0] !== FAVORITES_HEADING;
 
   const openActions = useCallback((entry: DirectoryEntry) => {
     Keyboard.dismiss();

@@ -13,6 +13,8 @@ import { Spinner } from "./spinner";
 import { Text } from "./text";
 
 const ROW_CLASSES = "min-h-[56px] flex-row items-center gap-3 px-4 py-2.5";
+/** A disabled row is gray instead of faded, so that its subtitle can say why. */
+const DISABLED_COLORS = { titleColor: "muted", iconColor: "outline" } as const;
 
 interface RowContentProps {
   title: string;
@@ -63,7 +65,11 @@ export function CardRow({
   const subtitleLines = [contentProps.subtitle, isValueBelowTitle && value].filter(Boolean);
   const content = (
     <>
-      <RowContent {...contentProps} subtitle={subtitleLines.join("\n")} />
+      <RowContent
+        {...contentProps}
+        {...(disabled && DISABLED_COLORS)}
+        subtitle={subtitleLines.join("\n")}
+      />
       {value && !isValueBelowTitle ? (
         <Text color="muted" className="max-w-[58%] text-right">
           {value}
@@ -84,7 +90,7 @@ export function CardRow({
       haptic={haptic}
       aria-busy={isPending}
       disabled={disabled || isPending}
-      className={`${ROW_CLASSES} ${disabled ? "opacity-40" : ""}`}
+      className={ROW_CLASSES}
       onPress={onPress}
     >
       {content}
