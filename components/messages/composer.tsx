@@ -47,7 +47,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   return (
     <View className="gap-1.5 px-3 py-2">
       {bodyProblem && <FieldError message={bodyProblem} />}
-      {kind === "sms" && text !== "" && <SegmentCounter text={text} />}
+      {kind === "sms" && text !== "" && !bodyProblem && <SegmentCounter text={text} />}
       <View className="flex-row items-end gap-2">
         {kind !== "sms" && <AttachButton conversationId={id} />}
         <View

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import { ProfileHeader } from "@/components/directory/profile-header";
 import { CallBlockedBanner } from "@/components/permissions/call-blocked-banner";
+import { OfflineBanner } from "@/components/ui/banner";
 import { CardGroup } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { ScrollScreen } from "@/components/ui/screen";
@@ -45,7 +46,7 @@ export function VoicemailDetails({ voicemail, shouldPlay, ...props }: VoicemailD
   const captionParts = [party.name && party.formattedNumber, formatDateTime(voicemail.receivedAt)];
   return (
     <ScrollScreen className="gap-5 p-4">
-      <CallBlockedBanner />
+      {number ? <CallBlockedBanner /> : <OfflineBanner className="" />}
       <ProfileHeader {...party} caption={captionParts.filter(Boolean).join(" · ")} />
       <VoicemailPlayer audioKey={voicemail.audioKey} shouldAutoplay={shouldPlay} />
       {number && <ReplyButtons number={number} name={party.name} colleagueId={party.colleagueId} />}

@@ -7,7 +7,7 @@ const VOICEMAIL_ERROR_TEXTS: ErrorTexts = {
   greeting_too_long: "A greeting can be up to 2 minutes long. Record a shorter one.",
   invalid_greeting_audio: "The recording is damaged. Record it again.",
   too_many_greetings: "You already have 10 greetings. Delete one to save another.",
-  storage_full: "Your company’s server is out of space. Tell your administrator.",
+  storage_full: "The server is full. Tell your administrator.",
 };
 
 export function getVoicemailErrorText(error: unknown): string {

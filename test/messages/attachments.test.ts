@@ -1,8 +1,8 @@
 import { CanceledError } from "axios";
 
+import { UPLOAD_STALL_TIMEOUT_MS } from "@/lib/files/uploads";
 import { MAX_ATTACHMENT_BYTES } from "@/lib/messages/message-rules";
 import { RETRY_DELAY_MS } from "@/lib/messages/outbox";
-import { UPLOAD_STALL_TIMEOUT_MS } from "@/lib/files/uploads";
 import { ACK_TIMEOUT_MS } from "@/lib/realtime/pending-requests";
 
 import { createAppWithConversation, getOutboxItems, getSendEvents, PDF_FILE } from "./support";
@@ -32,13 +32,20 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe("an attachment", () => {
-  it("is sent at exactly 25 MB, and its local copy is deleted", async () => {
+  it("is sent at exactly 25 MB", async () => {
     const app = await createAppWithConversation();
 
     await sendFile(app, { ...PDF_FILE, sizeBytes: MAX_ATTACHMENT_BYTES });
 
     const message = app.backend.messages.listMessages(app.conversationId).at(-1);
     expect(message.attachment.name).toBe("report.pdf");
+  });
+
+  it("has no local copy once it is sent", async () => {
+    const app = await createAppWithConversation();
+
+    await sendFile(app);
+
     expect(app.adapters.attachmentFiles.storedFiles.size).toBe(0);
   });
 
@@ -61,13 +68,21 @@ describe("an attachment", () => {
     expect(getUploadRequests(app)).toHaveLength(1);
   });
 
-  it("fails after three failed uploads, and keeps its file for a retry", async () => {
+  it("fails after three failed uploads", async () => {
     const app = await createAppWithConversation();
     app.backend.router.failNext("post", "/files", "network", 3);
 
     await sendFile(app, PDF_FILE, 3 * RETRY_DELAY_MS);
 
     expect(getOutboxItems(app)).toMatchObject([{ state: "failed" }]);
+  });
+
+  it("keeps its local copy after it fails, for a retry", async () => {
+    const app = await createAppWithConversation();
+    app.backend.router.failNext("post", "/files", "network", 3);
+
+    await sendFile(app, PDF_FILE, 3 * RETRY_DELAY_MS);
+
     expect(app.adapters.attachmentFiles.storedFiles.size).toBe(1);
   });
 

@@ -87,7 +87,7 @@ describe("the outbox", () => {
     const app = await createAppWithConversation();
     refuseEvents(app, 503, "database_unavailable");
 
-    await sendText(app, "Unlucky", 10 * RETRY_DELAY_MS);
+    await sendText(app, "Undeliverable", 10 * RETRY_DELAY_MS);
 
     expect(getSendEvents(app)).toHaveLength(3);
     expect(getOutboxItems(app)).toMatchObject([{ state: "failed" }]);

@@ -9,12 +9,19 @@ from tests.messages.actions import COMPANY_NUMBER, CUSTOMER_NUMBER
 pytestmark = pytest.mark.usefixtures("company_number")
 
 
-async def test_sms_goes_from_the_users_number_and_becomes_sent(ada, thread_id, sms_gateway):
+async def test_sms_becomes_sent_when_the_gateway_accepts_it(ada, thread_id):
     message = await ada.send_message(thread_id, "Your order shipped")
 
     event = await ada.socket.receive_event("message.state")
 
     assert (message["state"], event["message"]["state"]) == ("sending", "sent")
+
+
+async def test_sms_is_sent_from_the_users_number(ada, thread_id, sms_gateway):
+    await ada.send_message(thread_id, "Your order shipped")
+
+    await ada.socket.receive_event("message.state")
+
     [sms] = sms_gateway.sent_messages
     assert (sms.from_number, sms.to_number) == (COMPANY_NUMBER, CUSTOMER_NUMBER)
 

@@ -11,12 +11,15 @@ async def mark_read(messenger, conversation_id, sequence):
     return await messenger.post_json(f"/{conversation_id}/read", {"sequence": sequence})
 
 
-async def test_device_that_was_offline_gets_the_messages_and_the_count(
-    create_messenger, ben, chat_id
-):
+async def test_device_that_was_offline_gets_the_messages(create_messenger, ben, chat_id):
     reconnected = await create_messenger(ben.user)
 
     assert await reconnected.list_bodies(chat_id) == ["one", "two", "three"]
+
+
+async def test_device_that_was_offline_gets_the_unread_count(create_messenger, ben, chat_id):
+    reconnected = await create_messenger(ben.user)
+
     assert await reconnected.get_json("/unread") == {"chat": 3, "sms": 0}
 
 

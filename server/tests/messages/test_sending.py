@@ -31,12 +31,19 @@ async def test_non_member_receives_no_event(ada, cy, chat_id):
     assert await cy.socket.drain_events("message.new") == []
 
 
-async def test_repeated_send_returns_the_same_message_and_notifies_once(ada, ben, chat_id):
+async def test_repeated_send_returns_the_same_message(ada, chat_id):
     first_reply = await ada.send_message(chat_id, clientMessageId="same")
 
     second_reply = await ada.send_message(chat_id, clientMessageId="same")
 
     assert second_reply == first_reply
+
+
+async def test_repeated_send_notifies_the_recipient_once(ada, ben, chat_id):
+    await ada.send_message(chat_id, clientMessageId="same")
+
+    await ada.send_message(chat_id, clientMessageId="same")
+
     assert len(await ben.socket.drain_events("message.new")) == 1
 
 

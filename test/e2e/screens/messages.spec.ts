@@ -5,6 +5,8 @@ import { closeSheet, goBack, launchWithoutCache } from "./support/page-state";
 
 const MESSAGES_URL = /\/messages(\?|$)/;
 const SIGNED_FILE_URL = "**/signed-files/**";
+const FAIL_SMS_SQL = `
+  UPDATE messages SET delivery_status = 'undelivered' WHERE sender_id = $1 AND body LIKE 'Dock 1%'`;
 
 test("chat screens", async ({ openDemoPhone, inspectScreen }) => {
   const phone = await openDemoPhone("leo");
@@ -106,7 +108,8 @@ test("conversation screens without messages", async ({ openDemoPhone, inspectScr
   await inspectScreen(phone, "chat-unavailable", "Conversation not available");
 });
 
-test("SMS screens", async ({ openDemoPhone, inspectScreen }) => {
+test("SMS screens", async ({ findDemoUser, openDemoPhone, inspectScreen, server }) => {
+  await server.database.query(FAIL_SMS_SQL, [(await findDemoUser("leo")).id]);
   const phone = await openDemoPhone("leo");
   await phone.openTab("Messages");
   await phone.openTab("SMS");
@@ -115,8 +118,18 @@ test("SMS screens", async ({ openDemoPhone, inspectScreen }) => {
   await getComposer(phone).fill("Of course. I’ve added them.");
   await inspectScreen(phone, "sms-thread", "Your order 4821");
   await goBack(phone);
+  await phone.tapButton(/555-0132/);
+  await inspectScreen(phone, "sms-thread-failed", "It couldn’t be delivered.");
+  await getComposer(phone).fill("Please use dock 1. ".repeat(90));
+  await inspectScreen(phone, "sms-thread-too-long", "Too long");
+  await goBack(phone);
   await phone.tapButton("New SMS");
   await inspectScreen(phone, "sms-new", "Who do you want to text?");
+  await phone.tapButton(/^From /);
+  await inspectScreen(phone, "sms-sender-sheet", "Send from");
+  await closeSheet(phone);
+  await phone.tapButton("Allow");
+  await inspectScreen(phone, "sms-new-contacts", phone.getButton(/^(?!From )[A-Z].*555-01/));
   await phone.page.getByLabel("To", { exact: true }).fill("2025550161");
   await inspectScreen(phone, "sms-new-number", phone.getButton(/^Text \(/));
   await phone.page.context().setOffline(true);

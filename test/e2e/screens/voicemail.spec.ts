@@ -1,9 +1,15 @@
 import { test } from "./fixtures";
 import { launchFromUnknownAlert } from "./support/alerts";
-import { goBack, launchWithoutCache, tapFirstButton } from "./support/page-state";
+import { goBack, launchWithoutCache, swipeRowOpen, tapFirstButton } from "./support/page-state";
 
 const VOICEMAIL_URL = /\/voicemails\/[\da-f-]{36}$/;
 const GREETINGS_URL = "**/greetings";
+/** Leaves the withheld number's voicemail without a transcript, and Carmen's waiting for one. */
+const REMOVE_TRANSCRIPTS_SQL = `
+  UPDATE voicemails
+  SET transcript = NULL,
+    transcription_due_at = CASE WHEN from_number IS NOT NULL THEN now() + interval '1 day' END
+  WHERE user_id = $1 AND (from_number IS NULL OR from_name LIKE 'Carmen%')`;
 
 test("voicemail screens", async ({ openDemoPhone, inspectScreen }) => {
   const phone = await openDemoPhone("leo");
@@ -11,7 +17,10 @@ test("voicemail screens", async ({ openDemoPhone, inspectScreen }) => {
   await inspectScreen(phone, "voicemail", "this is Sam");
   await phone.tapButton("Play voicemail from Juniper Freight");
   await inspectScreen(phone, "voicemail-details", phone.getButton(/^Pause/));
-  await phone.tapButton("Delete voicemail");
+  await goBack(phone);
+  await swipeRowOpen(phone, phone.getButton(/^Juniper Freight, Read/));
+  await inspectScreen(phone, "voicemail-swipe", phone.page.getByText("Delete", { exact: true }));
+  await phone.page.mouse.up();
   await inspectScreen(phone, "voicemail-undo-toast", "Undo");
 });
 
@@ -22,13 +31,12 @@ test("voicemail details that cannot play or call back", async ({
 }) => {
   const phone = await openDemoPhone("maya");
   const { page } = phone;
-  const sql = "UPDATE voicemails SET transcript = NULL WHERE user_id = $1 AND from_number IS NULL";
-  await server.database.query(sql, [phone.user.id]);
+  await server.database.query(REMOVE_TRANSCRIPTS_SQL, [phone.user.id]);
   await page.evaluate(() => sessionStorage.setItem("permission.microphone", "denied"));
   await launchWithoutCache(phone);
   await phone.openTab("Voicemail");
   await phone.tapButton(/^Carmen/);
-  await inspectScreen(phone, "voicemail-details-denied", phone.getButton("Play"));
+  await inspectScreen(phone, "voicemail-details-denied-transcribing", phone.getButton("Play"));
   await goBack(phone);
   await phone.tapButton(/^Unknown caller/);
   await inspectScreen(phone, "voicemail-details-no-transcript", "Transcript not available");
