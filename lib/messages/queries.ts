@@ -34,6 +34,8 @@ export function getMessageListQuery(api: ApiClient, conversationId: string) {
       api.get("/conversations/{conversation_id}/messages", { path, query: { cursor: pageParam } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    // Many conversations are stored, and all of them share one size limit.
+    meta: { isFirstPageOnly: true },
   });
 }
 

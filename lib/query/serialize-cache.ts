@@ -9,7 +9,10 @@ export const MAX_STORED_PAGE_COUNT = 5;
 /** Android cannot read a storage value above 2 MB, and some characters take several bytes. */
 export const MAX_STORED_LENGTH = 1_500_000;
 
-/** Encodes the cache as JSON. If that is too long, only the first page of each list is kept. */
+/**
+ * Encodes the cache as JSON. If that is too long, only the first page of each list is kept, as it
+ * always is for a query with `meta: { isFirstPageOnly: true }`.
+ */
 export function serializeCache(cache: PersistedClient): string {
   const json = JSON.stringify(limitCachedPages(cache, MAX_STORED_PAGE_COUNT));
   return json.length <= MAX_STORED_LENGTH ? json : JSON.stringify(limitCachedPages(cache, 1));
@@ -19,7 +22,8 @@ function limitCachedPages(cache: PersistedClient, pageCount: number): PersistedC
   const queries = cache.clientState.queries.map((query) => {
     const { data } = query.state;
     if (!isInfiniteData(data)) return query;
-    return { ...query, state: { ...query.state, data: limitPages(data, pageCount) } };
+    const storedData = limitPages(data, query.meta?.isFirstPageOnly ? 1 : pageCount);
+    return { ...query, state: { ...query.state, data: storedData } };
   });
   return { ...cache, clientState: { ...cache.clientState, queries } };
 }
