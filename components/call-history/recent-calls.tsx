@@ -5,7 +5,7 @@ import { CardRow } from "@/components/ui/card-row";
 import { useLoadedCallRecords } from "@/hooks/use-call-history";
 import { getOutcomeLabel, isMissedCall, type CallRecord } from "@/lib/call-history/call-record";
 import { formatDateTime } from "@/lib/format/date-time";
-import { formatDurationInWords } from "@/lib/format/duration";
+import { formatDuration } from "@/lib/format/duration";
 
 import { CallOutcomeIcon } from "./call-outcome-icon";
 
@@ -31,7 +31,7 @@ export function RecentCalls({ title, isIncluded }: RecentCallsProps) {
           title={getOutcomeLabel(record)}
           titleColor={isMissedCall(record) ? "danger" : "foreground"}
           subtitle={formatDateTime(record.startedAt)}
-          value={record.durationSec > 0 ? formatDurationInWords(record.durationSec) : undefined}
+          value={record.durationSec > 0 ? formatDuration(record.durationSec) : undefined}
           onPress={() => navigation.dispatch(StackActions.push("CallDetails", { record }))}
         />
       ))}

@@ -5,16 +5,23 @@ import type { ActiveCall } from "@/lib/calls/active-call";
 import { getCallStatus } from "@/lib/calls/call-texts";
 import { formatDuration } from "@/lib/format/duration";
 
+/** The scale limit keeps the longest status on one line of a small phone. */
+const DEFAULT_TEXT_PROPS: TextProps = {
+  variant: "heading",
+  weight: "medium",
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.5,
+};
+
 /** The call's timer, or its status whenever the two parties are not speaking. */
 export function CallStatusText({ call, ...textProps }: { call: ActiveCall } & TextProps) {
   const status = getCallStatus(call, useCallMedia(call.id)?.status);
-  const sharedProps: TextProps = { variant: "heading", weight: "medium", numberOfLines: 1 };
   if (!status) {
-    return <CallTimer startMs={call.connectedAtMs ?? 0} {...sharedProps} {...textProps} />;
+    return <CallTimer startMs={call.connectedAtMs ?? 0} {...DEFAULT_TEXT_PROPS} {...textProps} />;
   }
   const color = status.isInterrupted ? "warning" : "muted";
   return (
-    <Text aria-live="polite" color={color} {...sharedProps} {...textProps}>
+    <Text aria-live="polite" color={color} {...DEFAULT_TEXT_PROPS} {...textProps}>
       {status.text}
     </Text>
   );

@@ -1,22 +1,32 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+
 import { Button } from "@/components/ui/button";
 import { useAdapters } from "@/hooks/use-services";
 import { useStartCall } from "@/hooks/use-start-call";
-import { ApiError } from "@/lib/api/api-error";
+import { ApiError, hasErrorCode } from "@/lib/api/api-error";
 import type { EndedCall } from "@/lib/calls/active-call";
 import { findDeniedPermission } from "@/lib/calls/call-errors";
 
 /** The action that can follow an unsuccessful call. Renders nothing if there is none. */
 export function RecoveryButton({ call }: { call: EndedCall }) {
+  const navigation = useNavigation();
   const { permissions } = useAdapters();
   const { startCall, blockedReason } = useStartCall();
-  const { remoteNumber, remoteName, callerIdUsed, direction, endReason, error } = call;
+  const { remoteNumber, remoteName, callerIdUsed, direction, error } = call;
   const deniedPermission = findDeniedPermission(error);
   if (deniedPermission) {
     return (
       <Button label="Open settings" onPress={() => permissions.openSettings(deniedPermission)} />
     );
   }
-  if (!remoteNumber || endReason === "unknown_number" || isRefusal(error)) return null;
+  if (!remoteNumber) return null;
+  if (isUnknownNumber(call)) {
+    const openDialer = StackActions.replace("Dialer", { number: remoteNumber });
+    return (
+      <Button label="Edit number" icon="keypad" onPress={() => navigation.dispatch(openDialer)} />
+    );
+  }
+  if (isRefusal(error)) return null;
   const options = { number: remoteNumber, name: remoteName, callerId: callerIdUsed ?? undefined };
   const isOffline = blockedReason === "offline";
   const callLabel = direction === "out" ? "Call again" : "Call back";
@@ -30,6 +40,10 @@ export function RecoveryButton({ call }: { call: EndedCall }) {
       onPress={() => startCall(options)}
     />
   );
+}
+
+function isUnknownNumber({ endReason, error }: EndedCall): boolean {
+  return endReason === "unknown_number" || hasErrorCode(error, "unknown_number");
 }
 
 /** Whether the server rejected the request itself, so that repeating it cannot help. */

@@ -79,6 +79,17 @@ describe("the call screen", () => {
     expect(screen.getByText("Reconnecting…")).toBeOnTheScreen();
   });
 
+  it("shows a held call as on hold while it reconnects", async () => {
+    const { adapters } = await renderActiveCall();
+    await pressButton("Hold");
+    await findButton("Resume");
+    adapters.webRtc.canConnect = false;
+
+    await act(async () => adapters.networkStatus.setState({ type: "cellular" }));
+
+    expect(screen.getByText("On hold")).toBeOnTheScreen();
+  });
+
   it("offers Resume when a cellular call holds the call", async () => {
     const { adapters, backend, callId } = await renderActiveCall();
     backend.router.failNext("post", "/calls/{call_id}/hold", "network");
@@ -192,6 +203,15 @@ describe("an ended call", () => {
     act(() => void backend.calls.endCall(callId, endReason));
 
     expect(screen.getByRole("alert", { name: text })).toBeOnTheScreen();
+  });
+
+  it("opens an unknown number in the Dialer for correction", async () => {
+    const { backend, callId } = await renderActiveCall();
+    act(() => void backend.calls.endCall(callId, "unknown_number"));
+
+    await pressButton("Edit number");
+
+    expect(await screen.findByLabelText("Number")).toHaveDisplayValue("102");
   });
 
   it("offers no call back to a withheld number", async () => {

@@ -33,3 +33,15 @@ test("the microphone closes when the other party hangs up", async ({ devApi, ope
 
   await phone.page.waitForFunction(() => !window.mediaProbe.isMicrophoneOpen());
 });
+
+test("Settings shows the codec of the last call @asterisk", async ({ devApi, openPhone }) => {
+  const colleague = await devApi.createUser({ simulatedToneHz: 2200 });
+  const phone = await openPhone();
+  await phone.dialNumber(colleague.extension);
+  await phone.expectTone({ toneHz: 2200 });
+  await phone.tapButton("End call");
+
+  await phone.openTab("Settings");
+
+  await expect(phone.page.getByText("Opus HD")).toBeVisible();
+});

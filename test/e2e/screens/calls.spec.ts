@@ -81,6 +81,7 @@ test("voice call screens", async ({ openDemoPhone, findDemoUser, inspectScreen }
   await tapFirstButton(phone, "Details for Amara Diallo");
   await inspectScreen(phone, "call-details-error", "Couldn’t load the recording");
   await page.context().setOffline(true);
+  await page.getByText("Available when you’re online").scrollIntoViewIfNeeded();
   await inspectScreen(phone, "call-details-offline", "Available when you’re online");
   await page.unroute(SIGNED_URL_PATTERN);
   await page.context().setOffline(false);
@@ -138,6 +139,7 @@ test("screens of concurrent incoming calls", async ({
   await inspectScreen(phone, "call-second", "On hold");
   await callFrom("grace");
   await inspectScreen(phone, "call-third-missed", "Missed call");
+  await phone.page.getByText("Missed call").waitFor({ state: "hidden" });
   await phone.page.context().setOffline(true);
   await inspectScreen(phone, "call-reconnecting", "Reconnecting…");
 });
