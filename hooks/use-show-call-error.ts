@@ -3,7 +3,10 @@ import { toast } from "sonner-native";
 
 import { findDeniedPermission, getCallErrorText } from "@/lib/calls/call-errors";
 
+import { SINGLE_ROW_TOAST_STYLES } from "./toast-styles";
 import { useAdapters } from "./use-services";
+
+const DENIED_TITLES = { microphone: "Microphone is off", camera: "Camera is off" };
 
 /** Returns a function that shows why a call command failed, with a link to a denied permission. */
 export function useShowCallError(): (error: unknown) => void {
@@ -11,11 +14,11 @@ export function useShowCallError(): (error: unknown) => void {
   return useCallback(
     (error) => {
       const permissionName = findDeniedPermission(error);
-      toast.error(getCallErrorText(error), {
-        action: permissionName && {
-          label: "Open settings",
-          onClick: () => void permissions.openSettings(permissionName),
-        },
+      if (!permissionName) return void toast.error(getCallErrorText(error));
+      const onClick = () => void permissions.openSettings(permissionName);
+      toast.warning(DENIED_TITLES[permissionName], {
+        action: { label: "Open settings", onClick },
+        styles: SINGLE_ROW_TOAST_STYLES,
       });
     },
     [permissions],

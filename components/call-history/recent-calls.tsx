@@ -5,7 +5,7 @@ import { CardRow } from "@/components/ui/card-row";
 import { useLoadedCallRecords } from "@/hooks/use-call-history";
 import { getOutcomeLabel, isMissedCall, type CallRecord } from "@/lib/call-history/call-record";
 import { formatDateTime } from "@/lib/format/date-time";
-import { formatDuration } from "@/lib/format/duration";
+import { formatDurationInWords } from "@/lib/format/duration";
 
 import { CallOutcomeIcon } from "./call-outcome-icon";
 
@@ -14,6 +14,11 @@ const MAX_RECORD_COUNT = 3;
 interface RecentCallsProps {
   title: string;
   isIncluded: (record: CallRecord) => boolean;
+}
+
+function formatSubtitle({ startedAt, durationSec }: CallRecord): string {
+  const time = formatDateTime(startedAt);
+  return durationSec > 0 ? `${time} · ${formatDurationInWords(durationSec)}` : time;
 }
 
 /** The latest matching calls among the loaded history. Renders nothing if there are none. */
@@ -30,8 +35,7 @@ export function RecentCalls({ title, isIncluded }: RecentCallsProps) {
           leading={<CallOutcomeIcon record={record} size={20} />}
           title={getOutcomeLabel(record)}
           titleColor={isMissedCall(record) ? "danger" : "foreground"}
-          subtitle={formatDateTime(record.startedAt)}
-          value={record.durationSec > 0 ? formatDuration(record.durationSec) : undefined}
+          subtitle={formatSubtitle(record)}
           onPress={() => navigation.dispatch(StackActions.push("CallDetails", { record }))}
         />
       ))}

@@ -90,6 +90,15 @@ describe("Dialer", () => {
     await expectCallRequest(backend, { target: "102", isVideo: true });
   });
 
+  it("says that a video call needs the camera permission", async () => {
+    await openDialer(({ adapters }) => (adapters.permissions.statuses.camera = "denied"));
+    await pressKeys("102");
+
+    await pressButton("Video call");
+
+    expect(await screen.findByText("Camera is off")).toBeOnTheScreen();
+  });
+
   it("offers no video call to an outside number", async () => {
     await openDialer();
 

@@ -40,3 +40,10 @@ test("screens of ended calls", async ({ openPhone, inspectScreen }) => {
   await phone.tapButton("End call");
   await inspectScreen(phone, "call-ended", "Call ended");
 });
+
+test("a video call without the camera permission", async ({ openPhone, inspectScreen }) => {
+  const phone = await openPhone({ name: "Ines Duarte" }, { deny: "camera" });
+  await phone.enterNumber("101");
+  await phone.tapButton("Video call");
+  await inspectScreen(phone, "dialer-camera-denied", "Camera is off");
+});

@@ -1,11 +1,17 @@
+import type { Phone } from "../support/phone";
 import { createEmptyQueue } from "../support/queues";
-import { test } from "./fixtures";
+import { expect, test } from "./fixtures";
 import { closeSheet, launchWithoutCache, tapFirstButton } from "./support/page-state";
 
 const TIMER_TEXT = /^\d+:\d\d$/;
 const NO_ANSWER_NUMBER = "2025550196";
 const ANSWERING_NUMBER = "2025550143";
 const SIGNED_URL_PATTERN = "**/signed-url";
+
+async function waitForRemoteVideo({ page }: Phone): Promise<void> {
+  const countFrames = () => page.evaluate(() => window.mediaProbe.countDecodedVideoFrames());
+  await expect.poll(countFrames).toBeGreaterThan(0);
+}
 
 test("screens of calls that wait for an answer", async ({
   openDemoPhone,
@@ -81,7 +87,7 @@ test("voice call screens", async ({ openDemoPhone, findDemoUser, inspectScreen }
   await tapFirstButton(phone, "Details for Amara Diallo");
   await inspectScreen(phone, "call-details-error", "Couldn’t load the recording");
   await page.context().setOffline(true);
-  await page.getByText("Available when you’re online").scrollIntoViewIfNeeded();
+  await page.getByText("Available when you’re online").evaluate((text) => text.scrollIntoView());
   await inspectScreen(phone, "call-details-offline", "Available when you’re online");
   await page.unroute(SIGNED_URL_PATTERN);
   await page.context().setOffline(false);
@@ -158,8 +164,10 @@ test("screens of a call between two apps", async ({ openPhone, inspectScreen }) 
   await caller.tapButton("Resume");
   await caller.tapButton("Add video");
   await inspectScreen(caller, "call-video-camera-off", "Their camera is off");
+  await waitForRemoteVideo(callee);
   await inspectScreen(callee, "call-video", callee.page.getByRole("img", { name: /^Video of/ }));
   await callee.tapButton("Turn camera on");
+  await waitForRemoteVideo(caller);
   await inspectScreen(
     caller,
     "call-video-two-way",
