@@ -83,7 +83,7 @@ test("voice call screens", async ({ openDemoPhone, findDemoUser, inspectScreen }
   await tapFirstButton(phone, "Details for Amara Diallo");
   await inspectScreen(phone, "call-details-loading", page.getByRole("progressbar"));
   await page.route(SIGNED_URL_PATTERN, (route) => route.fulfill({ status: 404 }));
-  await phone.launchApp();
+  await launchWithoutCache(phone);
   await tapFirstButton(phone, "Details for Amara Diallo");
   await inspectScreen(phone, "call-details-error", "Couldn’t load the recording");
   await page.context().setOffline(true);
