@@ -29,7 +29,7 @@ export function AudioQualityRow() {
       <Sheet isVisible={isSheetVisible} title="Audio" onClose={() => setIsSheetVisible(false)}>
         <CardGroup footer="This applies between your phone and your company’s server. Calls to desk phones and outside numbers can have lower quality beyond it.">
           <CardRow title="Preferred codec" value="Opus" />
-          <CardRow title="Codec in last call" value={codec?.name ?? "No calls yet"} />
+          <CardRow title="Codec in last call" value={codec?.name ?? "Not known yet"} />
           {codec && <CardRow title="Quality" value={formatQuality(codec)} />}
           <CardRow title="Audio encryption" value="DTLS-SRTP" />
           <CardRow title="Data encryption" value="TLS" />

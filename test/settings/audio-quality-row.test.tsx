@@ -22,7 +22,7 @@ describe("the audio row", () => {
 
     await pressButton(/Audio/);
 
-    expect(await screen.findByText("No calls yet")).toBeOnTheScreen();
+    expect(await screen.findByText("Not known yet")).toBeOnTheScreen();
   });
 
   it.each([
