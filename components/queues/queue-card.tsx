@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
+import { useColors } from "@/hooks/use-colors";
 import type { QueueStat } from "@/lib/queues/queues";
 
 import { QueueFigures } from "./queue-figures";
@@ -18,10 +19,11 @@ interface QueueCardProps {
 }
 
 export function QueueCard({ stat, isStale, onPress }: QueueCardProps) {
+  const colors = useColors();
   const isQueue = stat.kind === "queue";
   const hasCallers = stat.waiting > 0 && !isStale;
   return (
-    <Card className={`mx-4 mb-3 ${hasCallers ? "border-amber" : ""}`}>
+    <Card className="mx-4 mb-3" style={{ borderColor: hasCallers ? colors.amber : colors.border }}>
       <Pressable feedback="highlight" accessibilityHint="Lists the agents" onPress={onPress}>
         <View className="flex-row items-center gap-3 p-4">
           <IconTile

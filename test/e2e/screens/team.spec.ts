@@ -20,7 +20,7 @@ test("team screens", async ({ openDemoPhone, inspectScreen }) => {
   await inspectScreen(phone, "colleague", phone.getButton("Video"));
   await goBack(phone);
 
-  await searchField.fill("al");
+  await searchField.fill("be");
   await inspectScreen(phone, "team-search", "Call your own contacts too");
   await phone.tapButton("Allow");
   await inspectScreen(phone, "team-search-contacts", "Beatriz Álvarez");

@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { REPOSITORY_ROOT } from "../../support/processes";
 import type { ScreenInspector } from "../fixtures";
@@ -40,6 +40,24 @@ async function lengthenNames(page: Page, names: string[]): Promise<() => Promise
   return () => originalTexts.evaluate((texts) => texts.forEach((text, node) => (node.data = text)));
 }
 
+/** Returns a function that scrolls each scroll view back to its current offset. */
+async function saveScrollOffsets(page: Page): Promise<() => Promise<void>> {
+  const offsets = await page.evaluateHandle(() =>
+    [...document.querySelectorAll("div")].map((element) => [element, element.scrollTop] as const),
+  );
+  return () =>
+    offsets.evaluate((entries) => entries.forEach(([element, top]) => (element.scrollTop = top)));
+}
+
+/** Scrolls to `content` if it starts below the viewport. It may have gone, as a toast does. */
+function revealContent(content: Locator): Promise<void> {
+  return content.evaluateAll(([element]) => {
+    if (element && element.getBoundingClientRect().top > window.innerHeight) {
+      element.scrollIntoView({ block: "center" });
+    }
+  });
+}
+
 /** Saves each state in both themes, and on a small phone with long names. */
 export const screenshotInspector: ScreenInspector = {
   async inspect(page, stateName, database, content) {
@@ -50,13 +68,14 @@ export const screenshotInspector: ScreenInspector = {
 
     const viewport = page.viewportSize()!;
     const { rows } = await database.query(NAMES_SQL);
+    const restoreScrollOffsets = await saveScrollOffsets(page);
     await page.setViewportSize(SMALL_VIEWPORT);
     await waitForStableLayout(page);
-    // `evaluateAll` accepts no match, as when a toast has gone.
-    await content.evaluateAll(([element]) => element?.scrollIntoView({ block: "nearest" }));
+    await revealContent(content);
     const restoreNames = await lengthenNames(page, rows.map(({ name }) => name).filter(Boolean));
     await saveScreenshot(page, "small", stateName);
     await restoreNames();
     await page.setViewportSize(viewport);
+    await restoreScrollOffsets();
   },
 };
