@@ -8,13 +8,7 @@ import type { Method, PathFor, RequestData, ResponseBody } from "./types";
 const REQUEST_TIMEOUT_MS = 15_000;
 const READ_RETRY_DELAYS_MS = [200, 600];
 
-interface RequestSettings extends Pick<
-  AxiosRequestConfig,
-  "signal" | "timeout" | "onUploadProgress"
-> {
-  /** Set it to false for a read that must fail at its first timeout. */
-  shouldRetryTimeout?: boolean;
-}
+type RequestSettings = Pick<AxiosRequestConfig, "signal" | "timeout" | "onUploadProgress">;
 
 interface UntypedRequest extends RequestSettings {
   path?: Record<string, string | number>;
@@ -84,12 +78,12 @@ export function createApiClient(
   }
 
   async function sendRequest(method: Method, template: string, request: UntypedRequest = {}) {
-    const { path, query, body, shouldRetryTimeout = true, ...settings } = request;
+    const { path, query, body, ...settings } = request;
     const { serverUrl, tokens } = await getEndpoint();
     const url = transport.resolveUrl(serverUrl + expandPath(template, path));
     const config = { ...settings, method, url, params: query, data: body };
     const send = () => sendAuthorized(config, tokens);
-    return method === "get" ? retryRead(send, shouldRetryTimeout) : send();
+    return method === "get" ? retryTransientFailures(send) : send();
   }
 
   const bindMethod = <M extends Method>(method: M) =>
@@ -111,20 +105,20 @@ function expandPath(template: string, parameters: UntypedRequest["path"] = {}): 
   );
 }
 
-async function retryRead(send: () => Promise<unknown>, shouldRetryTimeout: boolean) {
+async function retryTransientFailures(send: () => Promise<unknown>): Promise<unknown> {
   for (const delayMs of READ_RETRY_DELAYS_MS) {
     try {
       return await send();
     } catch (error) {
-      const isRetried = hasErrorCode(error, "timeout") ? shouldRetryTimeout : isTransient(error);
-      if (!isRetried) throw error;
+      if (!isTransientFailure(error)) throw error;
       await new Promise((resolve) => setTimeout(resolve, delayMs));
     }
   }
   return send();
 }
 
-function isTransient(error: unknown): boolean {
+/** A timeout is not retried, so that a screen reports a slow server after 15 s instead of 46 s. */
+function isTransientFailure(error: unknown): boolean {
   const isServerError = error instanceof ApiError && (error.status ?? 0) >= 500;
   return isServerError || hasErrorCode(error, "network_error");
 }

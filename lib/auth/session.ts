@@ -143,8 +143,7 @@ export function createSession(adapters: Adapters, queryCache: QueryCache): Sessi
   function fetchMe(serverUrl: string, accessToken: string) {
     const getAccessToken = async () => accessToken;
     const tokens = { getAccessToken, replaceAccessToken: getAccessToken };
-    const signInApi = createApiClient(transport, () => ({ serverUrl, tokens }));
-    return signInApi.get("/me", { shouldRetryTimeout: false });
+    return createApiClient(transport, () => ({ serverUrl, tokens })).get("/me");
   }
 
   async function signIn(credentials: Credentials) {

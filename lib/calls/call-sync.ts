@@ -51,9 +51,7 @@ export function createCallSync(core: CoreServices, callStore: CallStore): CallSy
 
   async function refreshCall(callId: string) {
     try {
-      // On iOS a stale push rings until this request settles.
-      const request = { path: { call_id: callId }, shouldRetryTimeout: false };
-      applyServerCall(await api.get("/calls/{call_id}", request));
+      applyServerCall(await api.get("/calls/{call_id}", { path: { call_id: callId } }));
     } catch (error) {
       const isUnknown = hasErrorCode(error, "call_not_found");
       if (isUnknown && !isStarting(callStore.getCall(callId))) callStore.endCall(callId, "failed");
