@@ -16,10 +16,11 @@ const BACKGROUND_START = `#if !DEBUG
     // In any other launch the scene has started it by then, with the link that opened the app.
     DispatchQueue.main.asyncAfter(deadline: .now() + 0.5) {
       guard application.connectedScenes.isEmpty else { return }
+      // RCTDevMenuConfiguration.default() is nil in a release, and the parameter is not optional.
       factory.rootViewFactory.initializeReactHost(
         launchOptions: launchOptions,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: RCTDevMenuConfiguration.default())
+        devMenuConfiguration: RCTDevMenuConfiguration())
     }
 #endif`;
 

@@ -58,6 +58,10 @@ describe("the iOS app", () => {
     expect(readAppDelegate()).toContain("initializeReactHost");
   });
 
+  it("does not unwrap the default dev menu configuration, which is nil in a release", () => {
+    expect(readAppDelegate()).toContain("devMenuConfiguration: RCTDevMenuConfiguration())");
+  });
+
   it("accepts a call back from Recents", () => {
     expect(readInfoPlist().NSUserActivityTypes).toContain("INStartCallIntent");
   });
