@@ -52,9 +52,10 @@ function Player({ audioKey, shouldAutoplay, onRetry }: VoicemailPlayerProps & { 
     if (!isLoading) applyRate(rate);
   }, [isLoading, rate]);
 
+  // Autoplay can also start behind another screen, after a slow download.
   useEffect(() => {
     if (!isFocused) pausePlayer();
-  }, [isFocused]);
+  }, [isFocused, player.isPlaying]);
 
   function retryLoading() {
     player.discardCopy();

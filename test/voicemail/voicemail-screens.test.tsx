@@ -168,6 +168,23 @@ describe("the voicemail player", () => {
     await waitFor(() => expect(player.status.state).toBe("paused"));
   });
 
+  it("stays paused when its download ends behind another screen", async () => {
+    let finishDownload!: (uri: string) => void;
+    const download = new Promise<string>((resolve) => (finishDownload = resolve));
+    const app = await openVoicemailTab(({ adapters, backend }) => {
+      jest.spyOn(adapters.audioCache, "downloadFile").mockReturnValue(download);
+      backend.voicemail.addVoicemail(createVoicemail());
+    });
+    await pressButton("Play voicemail from Harbor Dental");
+    await pressButton("SMS");
+    await screen.findByLabelText("Text message");
+
+    finishDownload("cached:audio");
+
+    const player = await waitForPlayer(app);
+    await waitFor(() => expect(player.status.state).toBe("paused"));
+  });
+
   it("changes speed", async () => {
     const { player } = await startPlayback();
 
