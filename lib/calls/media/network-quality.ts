@@ -16,19 +16,9 @@ const THRESHOLDS = [
   { quality: "fair", lossRatio: 0.02, jitterSec: 0.04, roundTripSec: 0.3 },
 ] as const;
 
-type StatsReport = Record<string, unknown>;
-
-/** The phone server starts a new stream at each hold or transfer, and the old ones stay listed. */
-function findCurrentAudioReport(reports: StatsReport[]): StatsReport | undefined {
-  const getLastPacketTime = (report: StatsReport) =>
-    Number(report.lastPacketReceivedTimestamp ?? 0);
-  return reports
-    .filter(({ type, kind }) => type === "inbound-rtp" && kind === "audio")
-    .sort((first, second) => getLastPacketTime(second) - getLastPacketTime(first))[0];
-}
-
-export function readNetworkSample(reports: StatsReport[]): NetworkSample {
-  const audio = findCurrentAudioReport(reports);
+/** The phone server starts a new stream at each hold or transfer. WebRTC reports only the newest. */
+export function readNetworkSample(reports: Record<string, unknown>[]): NetworkSample {
+  const audio = reports.find(({ type, kind }) => type === "inbound-rtp" && kind === "audio");
   const pair = reports.find(({ type, nominated }) => type === "candidate-pair" && nominated);
   return {
     ssrc: audio?.ssrc as number | undefined,
