@@ -7,6 +7,7 @@ from deskline.calls import notifications
 from deskline.calls.history.writer import write_call_record
 from deskline.calls.media.plan import MediaPlan
 from deskline.calls.models import Party
+from deskline.calls.recording.segments import split_recording_at_hold
 from deskline.calls.routing.agents import dispatch_queued_callers
 from deskline.calls.states import PartyState
 from deskline.calls.transaction import CallTransaction
@@ -32,6 +33,8 @@ async def _complete_transaction(transaction: CallTransaction) -> None:
         await dispatch_queued_callers(transaction)
     for party in list(transaction.parties.values()):
         await _exchange_peer_flags(transaction, party)
+    for party in transaction.parties.values():
+        split_recording_at_hold(transaction, party)
 
     notifications.announce_calls(transaction)
     await notifications.announce_presence(transaction)

@@ -106,6 +106,10 @@ class Party(MappedAsDataclass, Base, kw_only=True, eq=False):
         return self.state not in (PartyState.RINGING, PartyState.ENDED) and not self.is_holding
 
     @property
+    def is_hold_in_effect(self) -> bool:
+        return self.is_holding or self.is_held_by_peer
+
+    @property
     def is_queued(self) -> bool:
         return self.state is PartyState.QUEUED
 

@@ -118,7 +118,10 @@ class PhoneServer(Protocol):
         """Plays a beep to a channel outside any bridge, then records what its far end says."""
 
     async def record_bridge(self, bridge_id: str, recording_name: str) -> None:
-        """Records all members of the bridge, those that join later included."""
+        """Records all members of the bridge, those that join later included.
+
+        The recording can end when the last member leaves, even for a moment.
+        """
 
     async def stop_recording(self, recording_name: str) -> None:
         """Returns once the recording is complete and can be downloaded."""

@@ -73,6 +73,40 @@ async def test_recording_continues_through_a_handoff(harness, calls):
     assert [*harness.phone_server.state.live_recordings.values()] == [calls[0].leg.bridge_id]
 
 
+async def test_peers_leg_stays_in_the_recorded_bridge_during_a_handoff(calls):
+    join_count = calls[1].leg.join_count
+
+    await calls[0].replace_leg()
+
+    assert calls[1].leg.join_count == join_count
+
+
+@pytest.mark.parametrize("holder_index", [0, 1])
+async def test_recording_pauses_during_a_hold(harness, calls, holder_index):
+    await calls[holder_index].send_command("hold")
+
+    assert harness.phone_server.state.live_recordings == {}
+    assert await calls[0].get_fields("isRecording")
+
+
+@pytest.mark.parametrize("holder_index", [0, 1])
+async def test_recording_has_the_parts_before_and_after_a_hold(calls, alice, holder_index):
+    await calls[holder_index].send_command("hold")
+    await calls[holder_index].send_command("resume")
+
+    await calls[0].hang_up()
+
+    assert await get_recording_duration_sec(alice) == 2 * SEGMENT_SEC
+
+
+async def test_recording_is_stored_when_the_call_ends_on_hold(calls, alice):
+    await calls[0].send_command("hold")
+
+    await calls[0].hang_up()
+
+    assert await get_recording_duration_sec(alice) == SEGMENT_SEC
+
+
 async def test_recording_follows_added_video_into_its_bridge(harness, calls):
     await calls[0].send_command("video", isCameraOn=True)
 

@@ -79,6 +79,9 @@ class MediaDriver:
             for channel_id, plan in after.channels.items()
             if plan.bridge_id != before.get_channel(channel_id).bridge_id
         }
+        # A rejoin can leave a bridge empty, which ends its recording. A recorded bridge needs none,
+        # since it mixes the audio under timestamps of its own.
+        rejoined_bridge_ids = joined_bridge_ids - set(new_recordings.values())
         await self._run_commands(
             *(self._hang_up_channel(channel_id, after) for channel_id in replaced_ids),
             *map(phone_server.create_bridge, after.bridge_ids - before.bridge_ids),
@@ -89,7 +92,7 @@ class MediaDriver:
                     channel_id,
                     before.get_channel(channel_id),
                     plan,
-                    has_new_source=plan.bridge_id in joined_bridge_ids,
+                    has_new_source=plan.bridge_id in rejoined_bridge_ids,
                 )
                 for channel_id, plan in after.channels.items()
             ),

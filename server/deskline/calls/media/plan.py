@@ -55,7 +55,7 @@ class MediaPlan:
         self.channels.update(dict.fromkeys(party.prepared_legs, ChannelPlan()))
         if party.bridge_id:
             self.bridge_ids.add(party.bridge_id)
-            if party.is_recording:
+            if party.is_recording and not party.is_hold_in_effect:
                 self.bridge_ids_by_recording_name[party.recording_names[-1]] = party.bridge_id
 
     def get_channel(self, channel_id: str) -> ChannelPlan:

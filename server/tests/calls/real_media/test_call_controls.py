@@ -2,7 +2,7 @@ from io import BytesIO
 
 from dev.media.samples import read_samples
 from dev.media.sounds import BEEP_HZ, HOLD_MUSIC_BASS_HZ, RINGBACK_HZ
-from tests.support.tones import has_tone, wait_for_tone, wait_for_tone_to_end
+from tests.support.tones import has_tone, wait_for_packets, wait_for_tone, wait_for_tone_to_end
 from tests.support.waiting import wait_until
 
 
@@ -29,6 +29,12 @@ async def wait_for_video(*calls):
     await wait_until(
         lambda: all(call.leg.received_video_frame_count > 2 for call in calls), "video"
     )
+
+
+async def read_recording(phone):
+    [record] = await phone.list_records()
+    response = await phone.device.get(f"/files/{record['recordingId']}")
+    return read_samples(BytesIO(response.content))
 
 
 async def test_caller_hears_ringback_and_then_the_callee(harness, alice, bob):
@@ -138,7 +144,44 @@ async def test_recording_beeps_and_stores_both_voices(harness, factory, alice, b
     await harness.wait_for_two_way_audio(*calls)
     await bob_call.hang_up()
 
-    [record] = await alice.list_records()
-    response = await alice.device.get(f"/files/{record['recordingId']}")
-    samples = read_samples(BytesIO(response.content))
+    samples = await read_recording(alice)
     assert all(has_tone(samples, harness.get_tone_hz(call)) for call in calls)
+
+
+async def start_recording_without_bob(harness, factory, alice, bob):
+    """Closes Bob's leg first, so that only a later leg can put his tone in the recording."""
+    await factory.update_company(recording_allowed=True)
+    alice_call, bob_call = await connect_with_audio(harness, alice, bob)
+    await bob_call.leg.close()
+    await wait_for_tone_to_end(alice_call.leg, harness.get_tone_hz(bob_call))
+    await alice_call.send_command("recording", isRecording=True)
+    await wait_for_tone(alice_call.leg, BEEP_HZ)
+    return alice_call, bob_call
+
+
+async def talk_and_hang_up(harness, *calls):
+    await harness.wait_for_two_way_audio(*calls)
+    for party in await harness.list_live_parties():
+        await wait_for_packets(harness.phone_server, party.channel_id, 10)
+    await calls[0].hang_up()
+
+
+async def test_recording_stores_the_audio_after_a_handoff(harness, factory, alice, bob):
+    alice_call, bob_call = await start_recording_without_bob(harness, factory, alice, bob)
+
+    await bob_call.replace_leg()
+    await talk_and_hang_up(harness, alice_call, bob_call)
+
+    assert has_tone(await read_recording(alice), harness.get_tone_hz(bob_call))
+
+
+async def test_recording_stores_the_audio_after_a_hold(harness, factory, alice, bob):
+    alice_call, bob_call = await start_recording_without_bob(harness, factory, alice, bob)
+    await bob_call.send_command("hold")
+    await wait_for_tone(alice_call.leg, HOLD_MUSIC_BASS_HZ)
+    await bob_call.replace_leg()
+
+    await bob_call.send_command("resume")
+    await talk_and_hang_up(harness, alice_call, bob_call)
+
+    assert has_tone(await read_recording(alice), harness.get_tone_hz(bob_call))
