@@ -11,7 +11,11 @@ from deskline.asterisk.recorder import AsteriskRecorder
 from deskline.asterisk.settings import AsteriskSettings
 from deskline.phone_server import arguments, errors
 from deskline.phone_server.events import ChannelEnded, PhoneEvent
-from deskline.phone_server.sdp import add_missing_media_id, rewrite_sdp_offer
+from deskline.phone_server.sdp import (
+    add_missing_media_id,
+    request_error_correction,
+    rewrite_sdp_offer,
+)
 from deskline.phone_server.types import (
     AudioSource,
     AudioUrl,
@@ -64,7 +68,7 @@ class AsteriskPhoneServer:
         async with self._connection.expect_event(ChannelStarted(channel_id)):
             sip_client = self._connection.get_sip_client()
             sdp_answer = await sip_client.invite(endpoint_name, channel_id, sdp_offer)
-        return add_missing_media_id(sdp_answer, sdp_offer)
+        return request_error_correction(add_missing_media_id(sdp_answer, sdp_offer))
 
     async def has_dialplan_number(self, number: str) -> bool:
         arguments.check_number(number)

@@ -9,6 +9,7 @@ MAX_SDP_OFFER_BYTES = 32 * 1024
 _LINE_PATTERN = re.compile(r"[a-z]=[ -~]*")
 _MEDIA_PATTERN = re.compile(r"m=(audio|video) \d+ UDP/TLS/RTP/SAVPF?( \d+)+")
 _MEDIA_ID_PATTERN = re.compile(r"^a=mid:\S+", re.MULTILINE)
+_OPUS_LINE_PATTERN = re.compile(r"^a=rtpmap:(\d+) opus/\S+", re.MULTILINE)
 _CODEC_PATTERN = re.compile(r"a=rtpmap:(\d+) ([\w-]+)/")
 _PAYLOAD_ATTRIBUTE_PATTERN = re.compile(r"a=(?:rtpmap|fmtp|rtcp-fb):(\d+) ")
 _CODEC_BY_MEDIA_KIND = {"audio": "opus", "video": "vp8"}
@@ -46,6 +47,14 @@ def add_missing_media_id(sdp_answer: str, sdp_offer: str) -> str:
     if media_id_match is None or _MEDIA_ID_PATTERN.search(sdp_answer):
         return sdp_answer
     return f"{sdp_answer}{media_id_match[0]}\r\n"
+
+
+def request_error_correction(sdp_answer: str) -> str:
+    """Asks the phone for Opus in-band FEC. Asterisk omits the parameter, whose default is off."""
+    opus_match = _OPUS_LINE_PATTERN.search(sdp_answer)
+    if opus_match is None or f"a=fmtp:{opus_match[1]} " in sdp_answer:
+        return sdp_answer
+    return _OPUS_LINE_PATTERN.sub(r"\g<0>\r\na=fmtp:\1 useinbandfec=1", sdp_answer)
 
 
 def _parse_offer(sdp_offer: str, is_video: bool) -> list[list[str]]:

@@ -4,6 +4,7 @@ from deskline.phone_server.errors import InvalidSdpOfferError
 from deskline.phone_server.sdp import (
     MAX_SDP_OFFER_BYTES,
     add_missing_media_id,
+    request_error_correction,
     rewrite_sdp_offer,
     validate_sdp_offer,
 )
@@ -84,3 +85,15 @@ def test_answer_with_a_media_id_is_unchanged():
     answer = "v=0\r\na=mid:0\r\n"
 
     assert add_missing_media_id(answer, f"{AUDIO_OFFER}a=mid:0\r\n") == answer
+
+
+def test_answer_without_opus_parameters_requests_error_correction():
+    answer = request_error_correction("a=rtpmap:111 opus/48000/2\r\na=ptime:20\r\n")
+
+    assert answer == "a=rtpmap:111 opus/48000/2\r\na=fmtp:111 useinbandfec=1\r\na=ptime:20\r\n"
+
+
+def test_answer_with_opus_parameters_is_unchanged():
+    answer = "a=rtpmap:111 opus/48000/2\r\na=fmtp:111 useinbandfec=0\r\n"
+
+    assert request_error_correction(answer) == answer
